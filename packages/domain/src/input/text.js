@@ -1,0 +1,17 @@
+// Zero-width space and bidirectional marks, which chat apps add to copied text. The zero-width
+// joiner and non-joiner are not listed, because Indic scripts and emoji depend on them.
+const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+
+/** Returns `text` on one line, in NFC, with single spaces and no invisible characters. */
+export function normalizeText(text) {
+  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+export function getFirstName(fullName) {
+  return fullName.split(' ')[0];
+}
+
+/** Returns `count` followed by the noun in the matching number, for example "1 run" or "2 runs". */
+export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+  return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
+}

@@ -1,0 +1,21 @@
+import { formatCount, normalizeText } from './text.js';
+
+test('normalizeText collapses whitespace', () => {
+  expect(normalizeText('  Asha \n\u00A0Rao ')).toBe('Asha Rao');
+});
+
+test('normalizeText removes bidirectional marks', () => {
+  expect(normalizeText('\u202AAsha\u202C')).toBe('Asha');
+});
+
+test.each(['आशा राव', 'Asha 👩‍👧'])('normalizeText preserves %s', (name) => {
+  expect(normalizeText(name)).toBe(name);
+});
+
+test.each([
+  [0, '0 runs'],
+  [1, '1 run'],
+  [2, '2 runs'],
+])('formatCount formats %i as "%s"', (count, expected) => {
+  expect(formatCount(count, 'run')).toBe(expected);
+});

@@ -1,0 +1,3 @@
+export * from './rupees.js';
+export * from './split.js';
+export * from './upiId.js';

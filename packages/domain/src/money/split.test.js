@@ -1,0 +1,54 @@
+import { computeSplit } from './split.js';
+
+function buildAttendeeIds(attendeeCount) {
+  return Array.from({ length: attendeeCount }, (_, index) => `member-${index}`);
+}
+
+test('the cost is divided equally among the attendees', () => {
+  const split = computeSplit({ totalCostPaise: 70000, attendeeIds: buildAttendeeIds(7) });
+
+  expect(split.sharePaise).toBe(10000);
+});
+
+test('a share is rounded up to a whole rupee and the surplus is reported', () => {
+  const split = computeSplit({ totalCostPaise: 180000, attendeeIds: buildAttendeeIds(13) });
+
+  expect(split).toMatchObject({ sharePaise: 13900, roundingPaise: 700 });
+});
+
+test('a fixed sponsor reduces the cost and is not a payer', () => {
+  const split = computeSplit({
+    totalCostPaise: 70000,
+    attendeeIds: buildAttendeeIds(7),
+    sponsors: [{ membershipId: 'member-0', mode: 'fixed', amountPaise: 21000 }],
+  });
+
+  expect(split.payerIds).toHaveLength(6);
+  expect(split.sharePaise).toBe(8200);
+});
+
+test('a full sponsor makes every share 0', () => {
+  const split = computeSplit({
+    totalCostPaise: 70000,
+    attendeeIds: buildAttendeeIds(7),
+    sponsors: [{ membershipId: 'member-0', mode: 'full', amountPaise: null }],
+  });
+
+  expect(split.sharePaise).toBe(0);
+});
+
+test('remainingPaise is 0 when fixed sponsors exceed the cost', () => {
+  const split = computeSplit({
+    totalCostPaise: 70000,
+    attendeeIds: buildAttendeeIds(7),
+    sponsors: [{ membershipId: 'member-0', mode: 'fixed', amountPaise: 90000 }],
+  });
+
+  expect(split.remainingPaise).toBe(0);
+});
+
+test('sharePaise is 0 without payers', () => {
+  const split = computeSplit({ totalCostPaise: 70000, attendeeIds: [] });
+
+  expect(split).toMatchObject({ payerIds: [], sharePaise: 0, roundingPaise: 0 });
+});
