@@ -1,0 +1,6 @@
+/** Prints each message instead of sending it. */
+export const consoleMailer = {
+  async sendMail({ to, subject, text }) {
+    console.log(`Mail to ${to}: ${subject}\n${text}\n`);
+  },
+};

@@ -1,0 +1,52 @@
+-- Up Migration
+
+CREATE TABLE games (
+  id uuid PRIMARY KEY,
+  -- Incremented by every write to the game document.
+  version integer NOT NULL DEFAULT 1,
+  group_id uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
+  sport sport NOT NULL,
+  venue text NOT NULL,
+  starts_at timestamptz(3) NOT NULL,
+  total_cost_paise integer CHECK (total_cost_paise >= 0),
+  status text NOT NULL DEFAULT 'scheduled'
+    CHECK (status IN ('scheduled', 'live', 'completed', 'cancelled')),
+  player_cap integer CHECK (player_cap > 0),
+  is_attendance_saved boolean NOT NULL DEFAULT false,
+  is_bonus boolean NOT NULL DEFAULT false,
+  collector_id uuid NOT NULL,
+  collector_upi_id text NOT NULL,
+  created_by uuid NOT NULL REFERENCES users,
+  created_at timestamptz(3) NOT NULL,
+  UNIQUE (group_id, id),
+  FOREIGN KEY (group_id, collector_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON games (group_id, starts_at, id);
+
+CREATE TABLE sponsors (
+  group_id uuid NOT NULL,
+  game_id uuid NOT NULL,
+  membership_id uuid NOT NULL,
+  mode text NOT NULL CHECK (mode IN ('full', 'fixed')),
+  amount_paise integer CHECK (amount_paise > 0),
+  PRIMARY KEY (game_id, membership_id),
+  FOREIGN KEY (group_id, game_id) REFERENCES games (group_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (group_id, membership_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE,
+  CHECK ((mode = 'fixed') = (amount_paise IS NOT NULL))
+);
+
+CREATE TABLE rsvps (
+  group_id uuid NOT NULL,
+  game_id uuid NOT NULL,
+  membership_id uuid NOT NULL,
+  -- Null for a player who was marked present without replying.
+  response text CHECK (response IN ('going', 'not_going')),
+  -- games.version when `response` last changed. It orders the waitlist.
+  response_version integer NOT NULL,
+  attended boolean,
+  updated_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (game_id, membership_id),
+  FOREIGN KEY (group_id, game_id) REFERENCES games (group_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (group_id, membership_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON rsvps (membership_id);

@@ -1,0 +1,18 @@
+-- Up Migration
+
+CREATE TABLE notifications (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  group_id uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
+  type text NOT NULL,
+  title text NOT NULL,
+  body text NOT NULL,
+  -- The ids that the inbox row opens, beside group_id: gameId, matchId, pollId and so on.
+  subject jsonb NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  read_at timestamptz(3),
+  -- When PushSender is next due to send this row. Null once sent, and for inbox-only types.
+  push_due_at timestamptz(3)
+);
+CREATE INDEX ON notifications (user_id, id);
+CREATE INDEX ON notifications (push_due_at) WHERE push_due_at IS NOT NULL;

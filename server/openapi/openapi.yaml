@@ -1,0 +1,36 @@
+openapi: 3.1.0
+info:
+  title: Toli API
+  version: 1.0.0
+  description: |
+    Amounts are integer paise and times are ISO 8601. The client generates the UUID of everything
+    that it creates. A write that repeats an `Idempotency-Key` changes nothing and returns the
+    current state. Errors are `{ code, message, details }`.
+servers:
+  - url: /
+security:
+  - bearerAuth: []
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer }
+paths:
+  /me:
+    $ref: './account.yaml#/paths/~1me'
+  /auth/code:
+    $ref: './auth.yaml#/paths/~1auth~1code'
+  /auth/verify:
+    $ref: './auth.yaml#/paths/~1auth~1verify'
+  /auth/session:
+    $ref: './auth.yaml#/paths/~1auth~1session'
+  /groups/{groupId}/games:
+    $ref: './games.yaml#/paths/~1groups~1{groupId}~1games'
+  /games/{gameId}:
+    $ref: './games.yaml#/paths/~1games~1{gameId}'
+  /groups:
+    $ref: './groups.yaml#/paths/~1groups'
+  /groups/{groupId}:
+    $ref: './groups.yaml#/paths/~1groups~1{groupId}'
+  /invites/join:
+    $ref: './invites.yaml#/paths/~1invites~1join'
+  /groups/{groupId}/guests:
+    $ref: './members.yaml#/paths/~1groups~1{groupId}~1guests'

@@ -1,0 +1,41 @@
+import { createDatabase, rethrowDriverError } from './database/database.js';
+
+/**
+ * Returns the first argument of every service function: the server's dependencies, with
+ * `database`, `now` and the signed-in `user` (null for jobs and public routes).
+ */
+export function createContext(dependencies, user = null) {
+  return {
+    ...dependencies,
+    database: createDatabase(dependencies.pool),
+    now: dependencies.clock.getNow(),
+    user,
+  };
+}
+
+/**
+ * Calls `callback` with a copy of `context` whose `database` is one transaction, and returns its
+ * result. Functions passed to that context's `runAfterCommit` are called only if it commits.
+ */
+export async function runInTransaction(context, callback) {
+  const client = await context.pool.connect().catch(rethrowDriverError);
+  const database = createDatabase(client);
+  const commitListeners = [];
+  let result;
+  try {
+    await database.executeStatement('BEGIN');
+    result = await callback({
+      ...context,
+      database,
+      runAfterCommit: (listener) => commitListeners.push(listener),
+    });
+    await database.executeStatement('COMMIT');
+  } catch (error) {
+    await database.executeStatement('ROLLBACK');
+    throw error;
+  } finally {
+    client.release();
+  }
+  commitListeners.forEach((listener) => listener());
+  return result;
+}

@@ -1,0 +1,38 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+
+// Rows hold JSON values: counts and sums are numbers, and dates and timestamps are ISO strings.
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.NUMERIC, Number);
+types.setTypeParser(builtins.DATE, String);
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+
+/**
+ * A checked-out client without an `error` listener terminates the process when its connection
+ * drops. The socket.io adapter also never releases its LISTEN client, so that is done here.
+ */
+function handleClientErrors(client) {
+  client.on('error', (error) => {
+    if (client.listenerCount('notification') === 0) return;
+    client.removeAllListeners('notification');
+    client.release(error);
+  });
+}
+
+export function createPool(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types,
+  });
+  pool.on('connect', handleClientErrors);
+  pool.on('error', (error) =>
+    logger.warn({ reason: error.message }, 'idle database connection failed'),
+  );
+  return pool;
+}

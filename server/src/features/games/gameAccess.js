@@ -1,0 +1,23 @@
+import { createNotFoundError } from '../../apiError.js';
+import { announceToGroup } from '../../live/announcements.js';
+import * as queries from './gamesQueries.js';
+
+/**
+ * Starts a write to a game document: locks the row, increments its version and announces the
+ * change. Returns the game's columns with the user's membership as `actor`:
+ * `{ id, role, isArchived }`, or null for a job, a public page or a non-member. The caller checks
+ * access.
+ */
+export async function lockGameUnchecked(context, gameId) {
+  const game = await queries.incrementGameVersion(context.database, gameId, context.user?.id);
+  if (!game) throw createNotFoundError('gameId', gameId);
+  announceToGroup(context, game.groupId, { entity: 'game', id: gameId, seq: game.version });
+  return game;
+}
+
+/** Like lockGameUnchecked, and throws status 404 unless the user is an active member. */
+export async function lockGame(context, gameId) {
+  const game = await lockGameUnchecked(context, gameId);
+  if (!game.actor || game.actor.isArchived) throw createNotFoundError('gameId', gameId);
+  return game;
+}

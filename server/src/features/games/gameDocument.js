@@ -1,0 +1,47 @@
+import { createNotFoundError } from '../../apiError.js';
+import { buildReaderCondition } from '../groups/groupsQueries.js';
+import { GAME_MATCH_COLUMNS } from '../matches/gameMatchColumns.js';
+import { GAME_PAYMENT_COLUMNS } from '../payments/gamePaymentColumns.js';
+
+const RSVPS_JSON = `
+  SELECT coalesce(json_agg(json_build_object(
+    'membershipId', membership_id, 'response', response, 'attended', attended
+  ) ORDER BY response_version, membership_id), '[]')
+  FROM rsvps WHERE game_id = games.id`;
+
+const SPONSORS_JSON = `
+  SELECT coalesce(json_agg(json_build_object(
+    'membershipId', membership_id, 'mode', mode, 'amountPaise', amount_paise
+  ) ORDER BY membership_id), '[]')
+  FROM sponsors WHERE game_id = games.id`;
+
+/** The select list of the game document, for a query over `games`. */
+export const GAME_COLUMNS = `
+  games.id, games.version, games.group_id AS "groupId", games.sport, games.venue,
+  games.starts_at AS "startsAt", games.total_cost_paise AS "totalCostPaise", games.status,
+  games.player_cap AS "playerCap", games.is_attendance_saved AS "isAttendanceSaved",
+  games.is_bonus AS "isBonus", games.collector_id AS "collectorId",
+  games.collector_upi_id AS "collectorUpiId", games.created_by AS "createdBy",
+  (${RSVPS_JSON}) AS rsvps, (${SPONSORS_JSON}) AS sponsors,
+  ${GAME_PAYMENT_COLUMNS}, ${GAME_MATCH_COLUMNS}`;
+
+/** Returns the game document without an access check, or undefined. */
+export function findGame(database, gameId) {
+  return database.queryRow(`SELECT ${GAME_COLUMNS} FROM games WHERE id = $1`, [gameId]);
+}
+
+/** Returns the game document. Throws status 404 unless the user may read its group. */
+export async function getGame({ database, user }, gameId) {
+  const game = await database.queryRow(
+    `SELECT ${GAME_COLUMNS} FROM games
+     WHERE id = $1 AND ${buildReaderCondition('games.group_id', '$2')}`,
+    [gameId, user.id],
+  );
+  if (!game) throw createNotFoundError('gameId', gameId);
+  return game;
+}
+
+/** The `read` argument of handleRequest or handleWrite for a route with a `gameId` parameter. */
+export async function readGame(context, { params }) {
+  return { game: await getGame(context, params.gameId) };
+}

@@ -1,0 +1,58 @@
+/** Returns an SQL condition that is true if the user may read the group. Both arguments are SQL. */
+export function buildReaderCondition(groupIdSql, userIdSql) {
+  return `(
+    EXISTS (
+      SELECT FROM memberships reader
+      WHERE reader.group_id = ${groupIdSql} AND reader.user_id = ${userIdSql}
+        AND NOT reader.is_archived
+    )
+    OR EXISTS (SELECT FROM groups example WHERE example.id = ${groupIdSql} AND example.is_example)
+  )`;
+}
+
+export async function isGroupReadable(database, groupId, userId) {
+  const row = await database.queryRow(
+    `SELECT ${buildReaderCondition('$1', '$2')} AS "isReadable"`,
+    [groupId, userId],
+  );
+  return row.isReadable;
+}
+
+/** Returns false, and inserts nothing, if another group has `inviteCode`. */
+export async function insertGroup(database, group) {
+  const rowCount = await database.executeStatement(
+    `INSERT INTO groups (id, name, sport, invite_code, upi_id, upi_qr_payload, owner_id, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (invite_code) DO NOTHING`,
+    [
+      group.id,
+      group.name,
+      group.sport,
+      group.inviteCode,
+      group.upiId,
+      group.upiQrPayload,
+      group.ownerId,
+      group.createdAt,
+    ],
+  );
+  return rowCount === 1;
+}
+
+export function incrementGroupVersion(database, groupId, userId) {
+  return database.queryRow(
+    `UPDATE groups SET version = version + 1
+     FROM memberships actor
+     WHERE groups.id = $1 AND actor.group_id = $1 AND actor.user_id = $2 AND NOT actor.is_archived
+     RETURNING groups.id, version, name, sport, upi_id AS "upiId", owner_id AS "ownerId",
+       json_build_object('id', actor.id, 'role', actor.role) AS actor`,
+    [groupId, userId],
+  );
+}
+
+export async function listUserGroupIds(database, userId) {
+  const rows = await database.queryRows(
+    'SELECT group_id AS "groupId" FROM memberships WHERE user_id = $1 AND NOT is_archived',
+    [userId],
+  );
+  return rows.map((row) => row.groupId);
+}

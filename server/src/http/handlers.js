@@ -1,0 +1,41 @@
+import { createContext, runInTransaction } from '../context.js';
+
+/** Returns false if this user has already completed a request with `key`. */
+async function claimIdempotencyKey({ database, user, now }, key) {
+  const rowCount = await database.executeStatement(
+    `INSERT INTO idempotency_keys (user_id, key, created_at) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [user.id, key, now],
+  );
+  return rowCount === 1;
+}
+
+export function createRequestContext(request) {
+  return createContext(request.app.locals.dependencies, request.user);
+}
+
+/**
+ * Returns an Express handler that responds with the result of `respond(context, request)` as JSON,
+ * or with status 204 if the result is undefined.
+ */
+export function handleRequest(respond) {
+  return async (request, response) => {
+    const body = await respond(createRequestContext(request), request);
+    if (body === undefined) response.sendStatus(204);
+    else response.json(body);
+  };
+}
+
+/**
+ * Returns an Express handler that runs `write` and then `read` in one transaction and responds with
+ * the result of `read`. A repeated Idempotency-Key skips `write`, so a retry returns current state.
+ */
+export function handleWrite(write, read = () => undefined) {
+  return handleRequest((requestContext, request) =>
+    runInTransaction(requestContext, async (context) => {
+      const key = request.get('Idempotency-Key');
+      if (!key || (await claimIdempotencyKey(context, key))) await write(context, request);
+      return read(context, request);
+    }),
+  );
+}

@@ -1,0 +1,35 @@
+import pino from 'pino';
+import { systemClock } from './clock.js';
+import { loadConfig } from './config.js';
+import { createPool } from './database/pool.js';
+import { createSmtpMailer } from './mail/smtpMailer.js';
+import { startScheduler } from './scheduler.js';
+import { startServer } from './server.js';
+
+const config = loadConfig(process.env);
+const logger = pino({ level: config.LOG_LEVEL });
+const pool = createPool(config.DATABASE_URL, logger);
+
+const server = await startServer(
+  {
+    pool,
+    logger,
+    clock: systemClock,
+    mailer: createSmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
+    publicUrl: new URL(config.PUBLIC_URL).origin,
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+  },
+  { port: config.PORT },
+);
+const scheduler = await startScheduler(server.dependencies);
+logger.info({ port: server.port }, 'listening');
+
+async function shutDown(signal) {
+  logger.info({ signal }, 'shutting down');
+  await scheduler.stop();
+  await server.close();
+  await pool.end();
+}
+
+process.once('SIGINT', shutDown);
+process.once('SIGTERM', shutDown);

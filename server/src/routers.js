@@ -1,0 +1,49 @@
+import { accountRouter } from './features/account/accountRoutes.js';
+import { authRouter } from './features/auth/authRoutes.js';
+import { cardsRouter } from './features/cards/cardsRoutes.js';
+import { mediaFileRouter } from './features/cards/mediaFileRoutes.js';
+import { gamesRouter } from './features/games/gamesRoutes.js';
+import { groupsRouter } from './features/groups/groupsRoutes.js';
+import { healthRouter } from './features/health/healthRoutes.js';
+import { historyRouter } from './features/history/historyRoutes.js';
+import { homeRouter } from './features/home/homeRoutes.js';
+import { invitePageRouter } from './features/invites/invitePageRoutes.js';
+import { invitesRouter } from './features/invites/invitesRoutes.js';
+import { livePageRouter } from './features/matches/livePageRoutes.js';
+import { matchesRouter } from './features/matches/matchesRoutes.js';
+import { membersRouter } from './features/members/membersRoutes.js';
+import { notificationsRouter } from './features/notifications/notificationsRoutes.js';
+import { paymentsRouter } from './features/payments/paymentsRoutes.js';
+import { payPageRouter } from './features/payments/payPageRoutes.js';
+import { plansRouter } from './features/plans/plansRoutes.js';
+import { pollsRouter } from './features/polls/pollsRoutes.js';
+import { statsRouter } from './features/stats/statsRoutes.js';
+import { pageAssetRouter } from './pages/pageAssetRoutes.js';
+
+/** Routes outside the OpenAPI contract, which need no session. */
+export const PAGE_ROUTERS = [
+  healthRouter,
+  invitePageRouter,
+  livePageRouter,
+  mediaFileRouter,
+  pageAssetRouter,
+  payPageRouter,
+];
+
+export const API_ROUTERS = [
+  accountRouter,
+  authRouter,
+  cardsRouter,
+  gamesRouter,
+  groupsRouter,
+  historyRouter,
+  homeRouter,
+  invitesRouter,
+  matchesRouter,
+  membersRouter,
+  notificationsRouter,
+  paymentsRouter,
+  plansRouter,
+  pollsRouter,
+  statsRouter,
+];

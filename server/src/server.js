@@ -1,0 +1,17 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApp } from './app.js';
+import { createSocketServer } from './live/socketServer.js';
+
+/**
+ * Serves the API and the socket on `listenOptions` (`{ port, host }`).
+ * `wrapApp` receives the Express app and returns the request listener to use.
+ */
+export async function startServer(baseDependencies, listenOptions, wrapApp = (app) => app) {
+  const io = createSocketServer(baseDependencies);
+  const dependencies = { ...baseDependencies, io };
+  const httpServer = createServer(wrapApp(createApp(dependencies), dependencies));
+  io.attach(httpServer);
+  await once(httpServer.listen(listenOptions), 'listening');
+  return { dependencies, port: httpServer.address().port, close: () => io.close() };
+}
