@@ -1,0 +1,3 @@
+export const PLAN_MESSAGES = {
+  plan_limit_reached: ({ maxCount }) => `The plan’s limit of ${maxCount} is reached.`,
+};

@@ -1,0 +1,69 @@
+import { avatarPalette, createStyles, radius, useTheme } from '../theme';
+import { getInitials } from '../utils/names';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+const STACK_OVERLAP = 6;
+
+function getPaletteColor(name) {
+  const hash = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
+  return avatarPalette[hash % avatarPalette.length];
+}
+
+/** `player` is `{ name, isGuest, isCurrentUser }`, as useRoster returns it. */
+export function Avatar({ player, size = 36, initialCount = 2, style }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const backgroundColor = player.isCurrentUser ? colors.primary : getPaletteColor(player.name);
+  const fontSize = Math.max(Math.round(size * 0.36), 11);
+
+  return (
+    <Column
+      aria-hidden
+      align="center"
+      justify="center"
+      style={[
+        styles.circle,
+        { width: size, height: size },
+        player.isGuest ? styles.guest : { backgroundColor },
+        style,
+      ]}
+    >
+      <Text
+        color={player.isGuest ? 'textSubtle' : 'onAvatar'}
+        weight={600}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.4 }}
+      >
+        {getInitials(player.name, initialCount)}
+      </Text>
+    </Column>
+  );
+}
+
+/** The first `maxCount` of `players`, overlapped. `ringColor` is the token of the surface behind. */
+export function AvatarStack({ players, maxCount = 4, size = 30, ringColor = 'surface' }) {
+  const { colors } = useTheme();
+  return (
+    <Row gap="none">
+      {players.slice(0, maxCount).map((player, index) => (
+        <Avatar
+          key={index}
+          player={{ ...player, isGuest: false }}
+          size={size}
+          initialCount={1}
+          style={{
+            borderWidth: 2,
+            borderColor: colors[ringColor],
+            marginLeft: index === 0 ? 0 : -STACK_OVERLAP,
+          }}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  circle: { borderRadius: radius.pill },
+  guest: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderStrong },
+}));

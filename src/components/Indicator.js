@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { Animated } from 'react-native';
+import { useIsMotionReduced, useTheme } from '../theme';
+
+const ENTER_DURATION_MS = 180;
+
+/** The bar under a tab, which scales in when `isActive` becomes true. */
+export function Indicator({ isActive, width }) {
+  const { colors } = useTheme();
+  const isMotionReduced = useIsMotionReduced();
+  const [progress] = useState(() => new Animated.Value(Number(isActive)));
+
+  useEffect(() => {
+    Animated.timing(progress, {
+      toValue: Number(isActive),
+      duration: ENTER_DURATION_MS,
+      useNativeDriver: true,
+    }).start();
+  }, [isActive, progress]);
+
+  return (
+    <Animated.View
+      style={{
+        width,
+        height: 3,
+        borderRadius: 2,
+        backgroundColor: colors.primary,
+        opacity: progress,
+        transform: [{ scaleX: isMotionReduced ? 1 : progress }],
+      }}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { FlashList } from '@shopify/flash-list';
+import { createContext, useContext, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, radius, spacing, useTheme } from '../theme';
+
+/** The element that every Screen shows under its header, unless it has its own `banner`. */
+export const ScreenBannerContext = createContext(null);
+
+/** The tab bar already covers the bottom inset of a tab's screen. */
+function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+}
+
+function useRefreshControl(onRefresh) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      tintColor={colors.textSubtle}
+      onRefresh={handleRefresh}
+    />
+  );
+}
+
+/**
+ * The frame of every screen: safe areas, keyboard avoidance, `header` and the banner.
+ * Its children are usually a ScreenBody or a ScreenList, then a ScreenFooter.
+ */
+export function Screen({ header, banner, children }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const defaultBanner = useContext(ScreenBannerContext);
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
+        {header}
+        {banner === undefined ? defaultBanner : banner}
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Scrolling content. `onRefresh` returns a promise and enables pull to refresh. */
+export function ScreenBody({ onRefresh, style, ...scrollViewProps }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={[styles.content, styles.body, style]}
+      {...scrollViewProps}
+    />
+  );
+}
+
+/** A virtualized ScreenBody, with FlashList's props. */
+export function ScreenList({ onRefresh, ...listProps }) {
+  const styles = useStyles();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      // By default FlashList scrolls to keep an item that is added at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={useRefreshControl(onRefresh)}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+/** Actions pinned to the bottom. `isPanel` puts them on a surface that reaches the screen's edge. */
+export function ScreenFooter({ isPanel, style, children }) {
+  const styles = useStyles();
+  const bottom = useBottomInset();
+  const panelStyle = [styles.panel, { marginBottom: -bottom, paddingBottom: bottom + spacing.md }];
+  return <View style={[styles.footer, isPanel && panelStyle, style]}>{children}</View>;
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  body: { flexGrow: 1, gap: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  panel: {
+    paddingTop: spacing.md,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,133 @@
+import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing, useIsMotionReduced, useTheme } from '../theme';
+import { Toast } from './Toast';
+
+const TOAST_BOTTOM_OFFSET = sizes.control + 2 * spacing.md;
+
+const SheetContext = createContext(null);
+
+/**
+ * Returns the functions that control the app's one bottom sheet:
+ * - `openSheet(element)` shows `element` instead of any open sheet.
+ * - `pushSheet(element)` shows it over the open sheet, which keeps its state.
+ * - `closeSheet()` closes the top sheet.
+ * - `closeAllSheets()` resolves once they are hidden. iOS presents a share sheet, a picker or a
+ *   modal screen only after that.
+ */
+export function useSheet() {
+  return useContext(SheetContext);
+}
+
+function useSheetStack() {
+  // `sheets` outlives `isVisible` by the exit animation.
+  const [stack, setStack] = useState({ sheets: [], isVisible: false });
+  const lastKeyRef = useRef(0);
+  const isPresentedRef = useRef(false);
+  const hideListenersRef = useRef([]);
+
+  const controls = useMemo(() => {
+    function createSheet(element) {
+      Keyboard.dismiss();
+      return { element, key: ++lastKeyRef.current };
+    }
+    return {
+      openSheet: (element) => setStack({ sheets: [createSheet(element)], isVisible: true }),
+      pushSheet(element) {
+        const sheet = createSheet(element);
+        setStack(({ sheets, isVisible }) => ({
+          sheets: isVisible ? [...sheets, sheet] : [sheet],
+          isVisible: true,
+        }));
+      },
+      closeSheet: () =>
+        setStack((current) =>
+          current.sheets.length > 1
+            ? { ...current, sheets: current.sheets.slice(0, -1) }
+            : { ...current, isVisible: false },
+        ),
+      async closeAllSheets() {
+        setStack((current) => ({ ...current, isVisible: false }));
+        if (isPresentedRef.current)
+          await new Promise((resolve) => hideListenersRef.current.push(resolve));
+      },
+    };
+  }, []);
+
+  function handleShow() {
+    isPresentedRef.current = true;
+  }
+
+  function handleHide() {
+    isPresentedRef.current = false;
+    setStack((current) => (current.isVisible ? current : { sheets: [], isVisible: false }));
+    hideListenersRef.current.splice(0).forEach((listener) => listener());
+  }
+
+  return { ...stack, controls, handleShow, handleHide };
+}
+
+/** Hosts every sheet in one modal, because iOS cannot present two modals at once. */
+export function SheetProvider({ children }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const isMotionReduced = useIsMotionReduced();
+  const { sheets, isVisible, controls, handleShow, handleHide } = useSheetStack();
+
+  return (
+    <SheetContext value={controls}>
+      {children}
+      {!isVisible && <Toast style={{ bottom: insets.bottom + TOAST_BOTTOM_OFFSET }} />}
+      <Modal
+        isVisible={isVisible}
+        animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+        animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+        animationInTiming={240}
+        animationOutTiming={180}
+        backdropTransitionOutTiming={180}
+        backdropColor={colors.scrim}
+        backdropOpacity={1}
+        deviceHeight={frame.height}
+        deviceWidth={frame.width}
+        statusBarTranslucent
+        navigationBarTranslucent
+        style={styles.modal}
+        onBackButtonPress={controls.closeSheet}
+        onBackdropPress={controls.closeSheet}
+        onModalWillShow={handleShow}
+        onModalHide={handleHide}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.host, { paddingTop: insets.top + spacing.xxl }]}
+        >
+          {sheets.map(({ key, element }, index) => (
+            // A closing sheet takes no touches, so a double tap cannot repeat its action.
+            <View
+              key={key}
+              style={[
+                styles.sheet,
+                index < sheets.length - 1 && styles.covered,
+                !isVisible && styles.closing,
+              ]}
+            >
+              {element}
+            </View>
+          ))}
+          {isVisible && <Toast style={{ top: insets.top + spacing.sm }} />}
+        </KeyboardAvoidingView>
+      </Modal>
+    </SheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  host: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: { flexShrink: 1 },
+  covered: { display: 'none' },
+  closing: { pointerEvents: 'none' },
+});

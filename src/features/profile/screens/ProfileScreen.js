@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '../../../components';
+
+export function ProfileScreen() {
+  return <Screen header={<TabHeader title="Profile" />} />;
+}

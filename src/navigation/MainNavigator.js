@@ -1,0 +1,29 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { usePlanEffects } from '../features/plans/usePlanEffects';
+import { useAccountEffects } from '../features/profile/useAccountEffects';
+import { STACK_SCREENS } from './screens';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+// Not `presentation: 'modal'`: iOS cannot present the sheet host over a native modal.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom' };
+
+export function MainNavigator() {
+  useAccountEffects();
+  usePlanEffects();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {STACK_SCREENS.map(({ name, component, isModal }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={isModal ? MODAL_OPTIONS : undefined}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

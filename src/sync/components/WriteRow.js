@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { getErrorMessage } from '../../api/errorMessages';
+import { Badge, Button, Column, FieldError, ListRow, Row } from '../../components';
+import { spacing } from '../../theme';
+import { formatTime } from '../../utils/dates';
+import { writesDiscarded, writesRetried } from '../queueSlice';
+import { describeBatch } from '../writeBatches';
+
+function formatTimeRange(batch) {
+  const startText = formatTime(batch[0].createdAt);
+  const endText = formatTime(batch.at(-1).createdAt);
+  return startText === endText ? startText : `${startText} to ${endText}`;
+}
+
+/** One request in the sync sheet. A refused one shows its reason, Retry and Discard. */
+export function WriteRow({ batch }) {
+  const dispatch = useDispatch();
+  const { icon, title, caption, detail } = describeBatch(batch);
+  const { error } = batch[0];
+  const ids = batch.map((write) => write.id);
+
+  return (
+    <View>
+      <ListRow
+        icon={icon}
+        title={title}
+        caption={[caption, formatTimeRange(batch)].filter(Boolean).join(' · ')}
+        trailing={
+          error ? (
+            <Badge label="Not saved" tone="danger" />
+          ) : (
+            <Badge label="Waiting" icon="clock-outline" />
+          )
+        }
+      />
+      {detail && <View style={styles.detail}>{detail}</View>}
+      {error && (
+        <Column gap="sm" style={styles.detail}>
+          <FieldError message={getErrorMessage(error)} />
+          <Row>
+            <Button
+              label="Retry"
+              variant="inverse"
+              isSmall
+              isFlexible
+              onPress={() => dispatch(writesRetried({ ids }))}
+            />
+            <Button
+              label="Discard"
+              variant="secondary"
+              isSmall
+              isFlexible
+              onPress={() => dispatch(writesDiscarded({ ids }))}
+            />
+          </Row>
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ detail: { paddingLeft: 34, paddingBottom: spacing.md } });
