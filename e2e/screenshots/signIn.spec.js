@@ -1,0 +1,25 @@
+import { blockApi, getButton, pressButton } from '../support/actions.js';
+import { expect, test } from '../support/fixtures.js';
+import { captureScreen } from '../support/screenshots.js';
+
+const EMAIL = 'asha.rao@example.com';
+
+test('sign-in screens', async ({ openPhone, server }) => {
+  const page = await openPhone();
+  await page.getByLabel('Email', { exact: true }).fill(EMAIL);
+  await captureScreen(page, 'sign-in');
+
+  const restoreApi = await blockApi(page, server);
+  await pressButton(page, 'Email me a code');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'sign-in-unreachable');
+
+  await restoreApi();
+  await pressButton(page, 'Try again');
+  await page.getByLabel('6-digit code').fill('48291');
+  await captureScreen(page, 'sign-in-code');
+
+  await page.getByLabel('6-digit code').fill(server.inbox.getSignInCode(EMAIL));
+  await page.getByLabel('Your name').fill('Asha Rao');
+  await captureScreen(page, 'sign-in-name');
+});

@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+export default defineConfig({
+  // These run in Node as they are, without Playwright's transform.
+  build: { external: ['**/dev/**', '**/packages/domain/**', '**/server/**'] },
+  globalSetup: './e2e/support/servePreview.js',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+});
