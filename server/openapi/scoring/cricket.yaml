@@ -1,0 +1,4 @@
+components:
+  schemas:
+    Rules: { type: object, additionalProperties: false }
+    Payloads: { type: object, additionalProperties: false }

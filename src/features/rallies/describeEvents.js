@@ -1,0 +1,5 @@
+import { formatCount } from '@toli/domain';
+
+export function describeEvents(events) {
+  return { title: formatCount(events.length, 'score change') };
+}
