@@ -2,6 +2,10 @@ import { ApiError, createNotFoundError } from '../../apiError.js';
 import { announceToGroup } from '../../live/announcements.js';
 import * as queries from './groupsQueries.js';
 
+export function announceGroupChange(context, { id, version }) {
+  announceToGroup(context, id, { entity: 'group', id, seq: version });
+}
+
 /**
  * Starts a write to a group document: locks the row, increments its version and announces the
  * change. Returns the group's columns with the user's membership as `actor`: `{ id, role }`.
@@ -10,8 +14,14 @@ import * as queries from './groupsQueries.js';
 export async function lockGroup(context, groupId) {
   const group = await queries.incrementGroupVersion(context.database, groupId, context.user.id);
   if (!group) throw createNotFoundError('groupId', groupId);
-  announceToGroup(context, groupId, { entity: 'group', id: groupId, seq: group.version });
+  announceGroupChange(context, group);
   return group;
+}
+
+/** Locks, increments and announces every group whose roster shows the name of `userId`. */
+export async function announceUserChange(context, userId) {
+  const groups = await queries.incrementUserGroupVersions(context.database, userId);
+  groups.forEach((group) => announceGroupChange(context, group));
 }
 
 /** Throws status 404 unless the user is an active member or `groupId` is the example group. */

@@ -49,6 +49,19 @@ export function incrementGroupVersion(database, groupId, userId) {
   );
 }
 
+/** Locks the rows in id order, so that two such transactions cannot deadlock. */
+export function incrementUserGroupVersions(database, userId) {
+  return database.queryRows(
+    `UPDATE groups SET version = version + 1
+     WHERE id IN (
+       SELECT groups.id FROM groups JOIN memberships ON group_id = groups.id
+       WHERE user_id = $1 ORDER BY groups.id FOR NO KEY UPDATE OF groups
+     )
+     RETURNING id, version`,
+    [userId],
+  );
+}
+
 export async function listUserGroupIds(database, userId) {
   const rows = await database.queryRows(
     'SELECT group_id AS "groupId" FROM memberships WHERE user_id = $1 AND NOT is_archived',
