@@ -6,6 +6,8 @@ import { startServer } from '../src/server.js';
 import { consoleMailer } from './consoleMailer.js';
 import { createDatabaseIfMissing, migrateDatabase } from './databaseSetup.js';
 import { createDevApp } from './devApp.js';
+import { createFakePushSender } from './fakePushSender.js';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier.js';
 import { seedIfEmpty } from './seed/index.js';
 import { TEST_LOGINS } from './testLogins.js';
 
@@ -36,6 +38,8 @@ const server = await startServer(
     logger,
     clock: systemClock,
     mailer: consoleMailer,
+    pushSender: createFakePushSender(),
+    receiptVerifier: fakeReceiptVerifier,
     publicUrl,
   },
   { host: HOST, port: Number(PORT) },

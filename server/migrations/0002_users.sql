@@ -15,6 +15,7 @@ CREATE TABLE users (
   is_email_enabled boolean NOT NULL DEFAULT true,
   created_at timestamptz(3) NOT NULL
 );
+CREATE INDEX ON users (push_token) WHERE push_token IS NOT NULL;
 
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,

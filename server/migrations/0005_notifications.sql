@@ -12,7 +12,9 @@ CREATE TABLE notifications (
   created_at timestamptz(3) NOT NULL,
   read_at timestamptz(3),
   -- When PushSender is next due to send this row. Null once sent, and for inbox-only types.
-  push_due_at timestamptz(3)
+  push_due_at timestamptz(3),
+  push_failure_count integer NOT NULL DEFAULT 0
 );
 CREATE INDEX ON notifications (user_id, id);
-CREATE INDEX ON notifications (push_due_at) WHERE push_due_at IS NOT NULL;
+CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
+CREATE INDEX ON notifications (push_due_at, id) WHERE push_due_at IS NOT NULL;

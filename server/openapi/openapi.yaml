@@ -34,3 +34,9 @@ paths:
     $ref: './invites.yaml#/paths/~1invites~1join'
   /groups/{groupId}/guests:
     $ref: './members.yaml#/paths/~1groups~1{groupId}~1guests'
+  /usage:
+    $ref: './plans.yaml#/paths/~1usage'
+  /usage/games:
+    $ref: './plans.yaml#/paths/~1usage~1games'
+  /purchases:
+    $ref: './plans.yaml#/paths/~1purchases'

@@ -2,6 +2,8 @@ import pino from 'pino';
 import { systemClock } from './clock.js';
 import { loadConfig } from './config.js';
 import { createPool } from './database/pool.js';
+import { createEmailPushSender } from './features/notifications/emailPushSender.js';
+import { rejectingReceiptVerifier } from './features/plans/receiptVerifier.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
 import { startScheduler } from './scheduler.js';
 import { startServer } from './server.js';
@@ -9,13 +11,16 @@ import { startServer } from './server.js';
 const config = loadConfig(process.env);
 const logger = pino({ level: config.LOG_LEVEL });
 const pool = createPool(config.DATABASE_URL, logger);
+const mailer = createSmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM });
 
 const server = await startServer(
   {
     pool,
     logger,
     clock: systemClock,
-    mailer: createSmtpMailer({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
+    mailer,
+    pushSender: createEmailPushSender({ pool, mailer }),
+    receiptVerifier: rejectingReceiptVerifier,
     publicUrl: new URL(config.PUBLIC_URL).origin,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
   },

@@ -1,6 +1,8 @@
 import pino from 'pino';
 import { dropDatabase } from '../../dev/databaseSetup.js';
 import { createDevApp } from '../../dev/devApp.js';
+import { createFakePushSender } from '../../dev/fakePushSender.js';
+import { fakeReceiptVerifier } from '../../dev/fakeReceiptVerifier.js';
 import { createPool } from '../../src/database/pool.js';
 import { runDueJobs } from '../../src/jobs.js';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
@@ -17,7 +19,16 @@ export async function startTestServer({ clock, ...overrides }) {
   const inbox = await startSmtpInbox();
   const mailer = createSmtpMailer({ smtpUrl: inbox.url, from: 'Toli <toli@example.com>' });
   const { dependencies, port, close } = await startServer(
-    { pool, logger, clock, mailer, isResponseValidationEnabled: true, ...overrides },
+    {
+      pool,
+      logger,
+      clock,
+      mailer,
+      pushSender: createFakePushSender(),
+      receiptVerifier: fakeReceiptVerifier,
+      isResponseValidationEnabled: true,
+      ...overrides,
+    },
     { host: '127.0.0.1', port: 0 },
     createDevApp,
   );
@@ -32,6 +43,7 @@ export async function startTestServer({ clock, ...overrides }) {
     dependencies,
     inbox,
     pool,
+    pushSender: dependencies.pushSender,
     runDueJobs: () => runDueJobs(dependencies, clock.getNow()),
     resetRateLimits: () => pool.query('DELETE FROM rate_limits'),
     async close() {

@@ -1,9 +1,15 @@
+/** Ordered from the lowest limits to the highest. */
+export const PLAN_KEYS = ['free', 'player', 'captain', 'club'];
+
+export const PLAN_NAMES = { free: 'Free', player: 'Player', captain: 'Captain', club: 'Club' };
+
 export const PLAN_LIMITS = {
   free: {
     groupCount: 5,
     memberCount: 20,
     monthlyGameCount: 5,
     statsWindowDays: 90,
+    hasBonusGame: true,
     hasAds: true,
     hasGroupStats: false,
     hasAnalytics: false,
@@ -13,6 +19,7 @@ export const PLAN_LIMITS = {
     memberCount: 40,
     monthlyGameCount: 15,
     statsWindowDays: 365,
+    hasBonusGame: false,
     hasAds: true,
     hasGroupStats: false,
     hasAnalytics: false,
@@ -22,6 +29,7 @@ export const PLAN_LIMITS = {
     memberCount: 75,
     monthlyGameCount: Infinity,
     statsWindowDays: Infinity,
+    hasBonusGame: false,
     hasAds: false,
     hasGroupStats: true,
     hasAnalytics: false,
@@ -31,6 +39,7 @@ export const PLAN_LIMITS = {
     memberCount: 150,
     monthlyGameCount: Infinity,
     statsWindowDays: Infinity,
+    hasBonusGame: false,
     hasAds: false,
     hasGroupStats: true,
     hasAnalytics: true,
@@ -40,4 +49,8 @@ export const PLAN_LIMITS = {
 /** Returns the plan that applies at `now`: `free` once `planExpiresAt` has passed. */
 export function getEffectivePlan({ plan, planExpiresAt }, now) {
   return planExpiresAt && new Date(planExpiresAt) <= now ? 'free' : plan;
+}
+
+export function isHigherPlan(plan, otherPlan) {
+  return PLAN_KEYS.indexOf(plan) > PLAN_KEYS.indexOf(otherPlan);
 }

@@ -1,3 +1,5 @@
+const MAX_UNREAD_COUNT = 100;
+
 export function insertNotifications(database, userIds, notification) {
   const { groupId, type, title, body, subject, createdAt, pushDueAt } = notification;
   return database.executeStatement(
@@ -14,4 +16,15 @@ export async function listMemberUserIds(database, groupId) {
     [groupId],
   );
   return rows.map((row) => row.userId);
+}
+
+/** The count stops at MAX_UNREAD_COUNT, so that its cost does not grow with the inbox. */
+export async function countUnreadNotifications(database, userId) {
+  const row = await database.queryRow(
+    `SELECT count(*) FROM (
+       SELECT FROM notifications WHERE user_id = $1 AND read_at IS NULL LIMIT ${MAX_UNREAD_COUNT}
+     ) unread`,
+    [userId],
+  );
+  return row.count;
 }

@@ -1,27 +1,30 @@
-import { getEffectivePlan, PLAN_LIMITS } from '@toli/domain';
+import { findLimitViolation, getEffectivePlan } from '@toli/domain';
 import { ApiError } from '../../apiError.js';
 import * as queries from './plansQueries.js';
 
-function requireBelowLimit(plan, limitName, usedCount) {
-  const maxCount = PLAN_LIMITS[plan][limitName];
-  if (usedCount >= maxCount) {
-    throw new ApiError(
-      403,
-      'plan_limit_reached',
-      `${limitName} is limited to ${maxCount} on plan ${plan}`,
-      { limitName, maxCount, plan },
-    );
-  }
+/** `isOwnPlan` tells the app whether the requesting user can lift `violation` by upgrading. */
+export function createLimitError(violation, { isOwnPlan }) {
+  const { limitName, maxCount, plan } = violation;
+  return new ApiError(
+    403,
+    'plan_limit_reached',
+    `${limitName} is limited to ${maxCount} on plan ${plan}`,
+    { ...violation, isOwnPlan },
+  );
 }
 
 /** Locks the user's row and throws status 403 if they cannot own another group. */
-export async function requireGroupCapacity({ database, now }, userId) {
+export async function requireGroupCapacity({ database, now, user }, userId) {
   const plan = getEffectivePlan(await queries.lockUserPlan(database, userId), now);
-  requireBelowLimit(plan, 'groupCount', await queries.countOwnedGroups(database, userId));
+  const groupCount = await queries.countOwnedGroups(database, userId);
+  const violation = findLimitViolation(plan, 'groupCount', groupCount + 1);
+  if (violation) throw createLimitError(violation, { isOwnPlan: userId === user.id });
 }
 
 /** Throws status 403 if `group`, which the caller has locked, cannot take another player. */
-export async function requireMemberCapacity({ database, now }, group) {
+export async function requireMemberCapacity({ database, now, user }, group) {
   const plan = getEffectivePlan(await queries.findUserPlan(database, group.ownerId), now);
-  requireBelowLimit(plan, 'memberCount', await queries.countActiveMemberships(database, group.id));
+  const memberCount = await queries.countActiveMemberships(database, group.id);
+  const violation = findLimitViolation(plan, 'memberCount', memberCount + 1);
+  if (violation) throw createLimitError(violation, { isOwnPlan: group.ownerId === user.id });
 }

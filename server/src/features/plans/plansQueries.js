@@ -20,3 +20,20 @@ export async function countActiveMemberships(database, groupId) {
   );
   return row.count;
 }
+
+export function updateUserPlan(database, userId, { plan, planPeriod, planExpiresAt }) {
+  return database.executeStatement(
+    'UPDATE users SET plan = $2, plan_period = $3, plan_expires_at = $4 WHERE id = $1',
+    [userId, plan, planPeriod, planExpiresAt],
+  );
+}
+
+/** Returns false, and changes nothing, if `transactionId` belongs to another user. */
+export async function upsertPurchase(database, { transactionId, userId, productId, createdAt }) {
+  const rowCount = await database.executeStatement(
+    `INSERT INTO purchases (transaction_id, user_id, product_id, created_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (transaction_id) DO UPDATE SET product_id = $3 WHERE purchases.user_id = $2`,
+    [transactionId, userId, productId, createdAt],
+  );
+  return rowCount === 1;
+}
