@@ -1,1 +1,3 @@
-export {};
+export * from './lineup.js';
+export * from './rotation.js';
+export * from './teamSelection.js';

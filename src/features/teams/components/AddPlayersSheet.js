@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import { formatCount, normalizeText } from '@toli/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Avatar,
+  BottomSheet,
+  Button,
+  Icon,
+  ListRow,
+  Row,
+  Text,
+  TextField,
+  useSheet,
+} from '../../../components';
+import { sizes, spacing } from '../../../theme';
+import { useRoster } from '../../groups/useRoster';
+import { AddGuestSheet } from '../../members/components/AddGuestSheet';
+
+const MAX_VISIBLE_ROW_COUNT = 8;
+
+function PlayerCheckbox({ player, isChecked, onPress }) {
+  return (
+    <ListRow
+      role="checkbox"
+      aria-label={player.name}
+      aria-checked={isChecked}
+      leading={<Avatar player={player} />}
+      title={player.name}
+      minHeight={sizes.control}
+      trailing={
+        <Icon
+          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={24}
+          color={isChecked ? 'success' : 'textSubtle'}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** Selects from the roster without `excludedIds`, or adds a guest. `onAdd` receives membership ids. */
+export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
+  const { pushSheet, closeSheet } = useSheet();
+  const [selectedIds, setSelectedIds] = useState([]);
+  const [searchText, setSearchText] = useState('');
+  const players = useRoster(groupId).players.filter((player) => !excludedIds.includes(player.id));
+  const query = normalizeText(searchText).toLowerCase();
+  const visibleRowCount = Math.min(Math.max(players.length, 1), MAX_VISIBLE_ROW_COUNT);
+
+  function togglePlayer(id) {
+    setSelectedIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
+  }
+
+  function openGuestSheet() {
+    pushSheet(<AddGuestSheet groupId={groupId} onAdded={togglePlayer} />);
+  }
+
+  function handleAdd() {
+    onAdd(selectedIds);
+    closeSheet();
+  }
+
+  return (
+    <BottomSheet
+      title="Add players"
+      caption="Attendance decides who shares the cost"
+      isScrollable={false}
+      footer={
+        <Row>
+          <Button
+            label="New guest"
+            icon="account-plus-outline"
+            variant="secondary"
+            onPress={openGuestSheet}
+          />
+          <Button
+            label={
+              selectedIds.length > 0 ? `Add ${formatCount(selectedIds.length, 'player')}` : 'Add'
+            }
+            isFlexible
+            isDisabled={selectedIds.length === 0}
+            onPress={handleAdd}
+          />
+        </Row>
+      }
+    >
+      {players.length > MAX_VISIBLE_ROW_COUNT && (
+        <TextField
+          label="Search players"
+          isLabelHidden
+          icon="magnify"
+          placeholder="Search players"
+          autoCorrect={false}
+          value={searchText}
+          style={styles.gutter}
+          onChangeText={setSearchText}
+        />
+      )}
+      <View style={[styles.list, { height: visibleRowCount * sizes.control }]}>
+        <FlashList
+          data={players.filter((player) => player.name.toLowerCase().includes(query))}
+          keyExtractor={(player) => player.id}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.gutter}
+          renderItem={({ item: player }) => (
+            <PlayerCheckbox
+              player={player}
+              isChecked={selectedIds.includes(player.id)}
+              onPress={() => togglePlayer(player.id)}
+            />
+          )}
+          ListEmptyComponent={
+            <Text color="textSubtle">
+              {query ? 'Nobody else has that name.' : 'The whole group is already here.'} Add
+              someone new as a guest.
+            </Text>
+          }
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: spacing.lg },
+  list: { flexShrink: 1 },
+});
