@@ -1,5 +1,27 @@
 -- Up Migration
 
+-- A weekly game. Its weekday, time and dates are in Asia/Kolkata.
+CREATE TABLE series (
+  id uuid PRIMARY KEY,
+  group_id uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
+  -- 0 is Sunday.
+  weekday integer NOT NULL CHECK (weekday BETWEEN 0 AND 6),
+  time_of_day time NOT NULL,
+  latest_occurrence_date date NOT NULL,
+  sport sport NOT NULL,
+  venue text NOT NULL,
+  total_cost_paise integer,
+  player_cap integer,
+  -- Null selects whoever owns the group when a game is created.
+  collector_id uuid,
+  is_active boolean NOT NULL DEFAULT true,
+  -- Whether the plan refused the next game. The owner is notified when this becomes true.
+  is_blocked boolean NOT NULL DEFAULT false,
+  created_by uuid NOT NULL REFERENCES users,
+  UNIQUE (group_id, id),
+  FOREIGN KEY (group_id, collector_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE
+);
+
 CREATE TABLE games (
   id uuid PRIMARY KEY,
   -- Incremented by every write to the game document.
@@ -16,12 +38,19 @@ CREATE TABLE games (
   is_bonus boolean NOT NULL DEFAULT false,
   collector_id uuid NOT NULL,
   collector_upi_id text NOT NULL,
+  series_id uuid,
+  -- The date of the series that this game fills. Moving the game does not change it.
+  occurrence_date date,
+  is_rsvp_reminder_sent boolean NOT NULL DEFAULT false,
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz(3) NOT NULL,
   UNIQUE (group_id, id),
+  UNIQUE (series_id, occurrence_date),
+  FOREIGN KEY (group_id, series_id) REFERENCES series (group_id, id) ON DELETE CASCADE,
   FOREIGN KEY (group_id, collector_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON games (group_id, starts_at, id);
+CREATE INDEX ON games (starts_at) WHERE status = 'scheduled' AND NOT is_rsvp_reminder_sent;
 
 CREATE TABLE sponsors (
   group_id uuid NOT NULL,

@@ -26,6 +26,16 @@ paths:
     $ref: './games.yaml#/paths/~1groups~1{groupId}~1games'
   /games/{gameId}:
     $ref: './games.yaml#/paths/~1games~1{gameId}'
+  /games/{gameId}/cancel:
+    $ref: './games.yaml#/paths/~1games~1{gameId}~1cancel'
+  /games/{gameId}/finish:
+    $ref: './games.yaml#/paths/~1games~1{gameId}~1finish'
+  /games/{gameId}/series:
+    $ref: './games.yaml#/paths/~1games~1{gameId}~1series'
+  /games/{gameId}/rsvps/{membershipId}:
+    $ref: './games.yaml#/paths/~1games~1{gameId}~1rsvps~1{membershipId}'
+  /games/{gameId}/attendance:
+    $ref: './games.yaml#/paths/~1games~1{gameId}~1attendance'
   /groups:
     $ref: './groups.yaml#/paths/~1groups'
   /groups/{groupId}:

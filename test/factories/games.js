@@ -17,8 +17,14 @@ export function buildGame(overrides) {
     createdBy: 'user-rohan',
     rsvps: [],
     sponsors: [],
+    series: null,
     payments: [],
     matches: [],
     ...overrides,
   };
+}
+
+/** Returns a `going` reply for each of `membershipIds`, in that order. */
+export function buildGoingRsvps(membershipIds) {
+  return membershipIds.map((membershipId) => ({ membershipId, response: 'going', attended: null }));
 }

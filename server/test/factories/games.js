@@ -12,9 +12,40 @@ export function buildGameFields(overrides = {}) {
   };
 }
 
-export async function createGame(captain, group, overrides) {
-  const { game } = await readBody(
-    captain.post(`/groups/${group.id}/games`, buildGameFields(overrides)),
-  );
-  return game;
+async function readGame(request) {
+  return (await readBody(request)).game;
+}
+
+export function createGame(captain, group, overrides) {
+  return readGame(captain.post(`/groups/${group.id}/games`, buildGameFields(overrides)));
+}
+
+export function getGame(account, game) {
+  return readGame(account.get(`/games/${game.id}`));
+}
+
+/** Returns the first page of the group's games, latest start first. */
+export async function listGames(account, group) {
+  return (await readBody(account.get(`/groups/${group.id}/games`))).games;
+}
+
+export function updateGame(captain, game, changes) {
+  return readGame(captain.patch(`/games/${game.id}`, changes));
+}
+
+/** Replies for `account` itself, unless a captain passes another `membershipId`. */
+export function setRsvp(account, game, response = 'going', membershipId = account.membershipId) {
+  return readGame(account.put(`/games/${game.id}/rsvps/${membershipId}`, { response }));
+}
+
+export function saveAttendance(captain, game, attendeeIds) {
+  return readGame(captain.put(`/games/${game.id}/attendance`, { attendeeIds }));
+}
+
+export function cancelGame(captain, game) {
+  return readGame(captain.post(`/games/${game.id}/cancel`));
+}
+
+export function finishGame(captain, game) {
+  return readGame(captain.post(`/games/${game.id}/finish`));
 }

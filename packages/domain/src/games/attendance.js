@@ -18,3 +18,16 @@ export function listAttendeeIds(game) {
   if (!game.isAttendanceSaved) return partitionGoingIds(game).goingIds;
   return game.rsvps.filter((rsvp) => rsvp.attended).map((rsvp) => rsvp.membershipId);
 }
+
+/** Returns `game` with `attendeeIds` marked present and every other player marked absent. */
+export function applyAttendance(game, { attendeeIds }) {
+  const listedIds = new Set(game.rsvps.map((rsvp) => rsvp.membershipId));
+  const unansweredRsvps = attendeeIds
+    .filter((membershipId) => !listedIds.has(membershipId))
+    .map((membershipId) => ({ membershipId, response: null }));
+  const rsvps = [...game.rsvps, ...unansweredRsvps].map((rsvp) => ({
+    ...rsvp,
+    attended: attendeeIds.includes(rsvp.membershipId),
+  }));
+  return { ...game, isAttendanceSaved: true, rsvps };
+}

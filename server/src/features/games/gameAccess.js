@@ -1,5 +1,6 @@
-import { createNotFoundError } from '../../apiError.js';
+import { ApiError, createNotFoundError } from '../../apiError.js';
 import { announceToGroup } from '../../live/announcements.js';
+import { requireCaptain } from '../groups/groupAccess.js';
 import * as queries from './gamesQueries.js';
 
 /**
@@ -20,4 +21,17 @@ export async function lockGame(context, gameId) {
   const game = await lockGameUnchecked(context, gameId);
   if (!game.actor || game.actor.isArchived) throw createNotFoundError('gameId', gameId);
   return game;
+}
+
+/** Like lockGame, and throws status 403 unless the user is a captain. */
+export async function lockGameAsCaptain(context, gameId) {
+  const game = await lockGame(context, gameId);
+  requireCaptain(game.actor);
+  return game;
+}
+
+export function requireNotCancelled(game) {
+  if (game.status === 'cancelled') {
+    throw new ApiError(409, 'game_cancelled', `game ${game.id} has status cancelled`);
+  }
 }

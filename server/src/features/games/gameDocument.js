@@ -1,7 +1,12 @@
 import { createNotFoundError } from '../../apiError.js';
+import { buildPage, decodeCursor, PAGE_SIZE } from '../../http/pagination.js';
+import { requireGroupReader } from '../groups/groupAccess.js';
 import { buildReaderCondition } from '../groups/groupsQueries.js';
 import { GAME_MATCH_COLUMNS } from '../matches/gameMatchColumns.js';
 import { GAME_PAYMENT_COLUMNS } from '../payments/gamePaymentColumns.js';
+
+// Sorts after the (starts_at, id) of every game.
+const FIRST_PAGE_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
 const RSVPS_JSON = `
   SELECT coalesce(json_agg(json_build_object(
@@ -15,6 +20,10 @@ const SPONSORS_JSON = `
   ) ORDER BY membership_id), '[]')
   FROM sponsors WHERE game_id = games.id`;
 
+const SERIES_JSON = `
+  SELECT json_build_object('weekday', weekday, 'isBlocked', is_blocked)
+  FROM series WHERE series.id = games.series_id AND is_active`;
+
 /** The select list of the game document, for a query over `games`. */
 export const GAME_COLUMNS = `
   games.id, games.version, games.group_id AS "groupId", games.sport, games.venue,
@@ -22,7 +31,7 @@ export const GAME_COLUMNS = `
   games.player_cap AS "playerCap", games.is_attendance_saved AS "isAttendanceSaved",
   games.is_bonus AS "isBonus", games.collector_id AS "collectorId",
   games.collector_upi_id AS "collectorUpiId", games.created_by AS "createdBy",
-  (${RSVPS_JSON}) AS rsvps, (${SPONSORS_JSON}) AS sponsors,
+  (${RSVPS_JSON}) AS rsvps, (${SPONSORS_JSON}) AS sponsors, (${SERIES_JSON}) AS series,
   ${GAME_PAYMENT_COLUMNS}, ${GAME_MATCH_COLUMNS}`;
 
 /** Returns the game document without an access check, or undefined. */
@@ -39,6 +48,19 @@ export async function getGame({ database, user }, gameId) {
   );
   if (!game) throw createNotFoundError('gameId', gameId);
   return game;
+}
+
+/** Returns a page of the group's game documents, latest start first. */
+export async function listGroupGames(context, groupId, cursor) {
+  await requireGroupReader(context, groupId);
+  const rows = await context.database.queryRows(
+    `SELECT ${GAME_COLUMNS} FROM games
+     WHERE group_id = $1 AND (starts_at, id) < ($2, $3)
+     ORDER BY starts_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
+    [groupId, ...(decodeCursor(cursor, 2) ?? FIRST_PAGE_KEY)],
+  );
+  const { items, nextCursor } = buildPage(rows, (game) => [game.startsAt, game.id]);
+  return { games: items, nextCursor };
 }
 
 /** The `read` argument of handleRequest or handleWrite for a route with a `gameId` parameter. */

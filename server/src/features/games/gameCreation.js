@@ -1,0 +1,21 @@
+import { announceToGroup } from '../../live/announcements.js';
+import { consumeGameQuota } from '../plans/gameQuota.js';
+import { notifyGameScheduled } from './gameNotifications.js';
+import * as queries from './gamesQueries.js';
+
+/**
+ * Stores a game under the quota of `group` (`{ id, ownerId }`), notifies the members and returns
+ * the game's columns. Throws `plan_limit_reached` before it writes anything.
+ */
+export async function addGame(context, group, fields) {
+  const { isBonus } = await consumeGameQuota(context, group, { isBonus: Boolean(fields.isBonus) });
+  const game = await queries.insertGame(context.database, {
+    ...fields,
+    groupId: group.id,
+    isBonus,
+    createdAt: context.now,
+  });
+  announceToGroup(context, group.id, { entity: 'game', id: game.id, seq: game.version });
+  await notifyGameScheduled(context, game);
+  return game;
+}

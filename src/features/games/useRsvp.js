@@ -1,0 +1,26 @@
+import { countOpenSpots, getRsvpStatus, isRsvpOpen } from '@toli/domain';
+import { useServices } from '../../services/ServicesContext';
+import { useNow } from '../../utils/useNow';
+import { useRoster } from '../groups/useRoster';
+import { useGameWrite } from './useGameWrite';
+
+/**
+ * Returns the user's own reply to `game`: its `status` (see getRsvpStatus), `canReply`, `isFull`
+ * and `setResponse(response)`.
+ */
+export function useRsvp(game) {
+  const { haptics } = useServices();
+  const { viewer } = useRoster(game.groupId);
+  const enqueueGameWrite = useGameWrite(game);
+  const now = useNow();
+
+  return {
+    status: getRsvpStatus(game, viewer?.id),
+    canReply: Boolean(viewer) && isRsvpOpen(game, now),
+    isFull: countOpenSpots(game) === 0,
+    setResponse(response) {
+      haptics.triggerFeedback('impactLight');
+      enqueueGameWrite('setRsvp', { membershipId: viewer.id, response });
+    },
+  };
+}
