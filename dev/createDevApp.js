@@ -7,11 +7,11 @@ import { TestLoginPicker } from './TestLoginPicker';
 export const DEV_API_URL = 'http://127.0.0.1:4000';
 
 /** Returns the root component of a development entry: fake ads and billing, and test logins. */
-export function createDevApp(apiUrl, deviceServices) {
+export function createDevApp(apiUrl, deviceServices, vendorSettings) {
   const services = {
     ...createCoreServices(apiUrl),
     ...deviceServices,
-    ...createFakeVendorServices(),
+    ...createFakeVendorServices(vendorSettings),
   };
   return function DevApp() {
     return (

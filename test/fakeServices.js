@@ -32,7 +32,7 @@ export function createFakeServices({ routes, device, ...overrides } = {}) {
     generateId: () => randomUUID(),
     datePicker: { openDialog: jest.fn() },
     ...createSimulatedServices(device),
-    ...createFakeVendorServices(),
+    ...createFakeVendorServices(device),
     ...overrides,
   };
 }
