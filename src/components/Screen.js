@@ -4,14 +4,19 @@ import { createContext, useContext, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing, useTheme } from '../theme';
+import { useToastClearance } from './Toast';
 
 /** The element that every Screen shows under its header, unless it has its own `banner`. */
 export const ScreenBannerContext = createContext(null);
 
+function useHasTabBar() {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** The tab bar already covers the bottom inset of a tab's screen. */
 function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return useHasTabBar() ? 0 : bottom;
 }
 
 function useRefreshControl(onRefresh) {
@@ -87,8 +92,13 @@ export function ScreenList({ onRefresh, ...listProps }) {
 export function ScreenFooter({ isPanel, style, children }) {
   const styles = useStyles();
   const bottom = useBottomInset();
+  const handleLayout = useToastClearance(useHasTabBar() ? sizes.tabBar : 0);
   const panelStyle = [styles.panel, { marginBottom: -bottom, paddingBottom: bottom + spacing.md }];
-  return <View style={[styles.footer, isPanel && panelStyle, style]}>{children}</View>;
+  return (
+    <View style={[styles.footer, isPanel && panelStyle, style]} onLayout={handleLayout}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStyles((colors) => ({

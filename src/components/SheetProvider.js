@@ -2,10 +2,8 @@ import { createContext, useContext, useMemo, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing, useIsMotionReduced, useTheme } from '../theme';
+import { spacing, useIsMotionReduced, useTheme } from '../theme';
 import { Toast } from './Toast';
-
-const TOAST_BOTTOM_OFFSET = sizes.control + 2 * spacing.md;
 
 const SheetContext = createContext(null);
 
@@ -80,7 +78,7 @@ export function SheetProvider({ children }) {
   return (
     <SheetContext value={controls}>
       {children}
-      {!isVisible && <Toast style={{ bottom: insets.bottom + TOAST_BOTTOM_OFFSET }} />}
+      {!isVisible && <Toast />}
       <Modal
         isVisible={isVisible}
         animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
@@ -117,7 +115,7 @@ export function SheetProvider({ children }) {
               {element}
             </View>
           ))}
-          {isVisible && <Toast style={{ top: insets.top + spacing.sm }} />}
+          {isVisible && <Toast isOverSheet />}
         </KeyboardAvoidingView>
       </Modal>
     </SheetContext>

@@ -1,5 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
@@ -9,12 +11,15 @@ import { Text } from './Text';
 const ENTER_DURATION_MS = 240;
 const VISIBLE_DURATION_MS = 4000;
 const EXIT_DURATION_MS = 180;
+const MIN_BOTTOM_OFFSET = sizes.tabBar + spacing.sm;
 
 const ToastContext = createContext(null);
 const ShowToastContext = createContext(null);
+const SetToastOffsetContext = createContext(null);
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [bottomOffset, setBottomOffset] = useState(0);
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -37,7 +42,9 @@ export function ToastProvider({ children }) {
 
   return (
     <ShowToastContext value={setToast}>
-      <ToastContext value={toast && { ...toast, opacity }}>{children}</ToastContext>
+      <SetToastOffsetContext value={setBottomOffset}>
+        <ToastContext value={toast && { ...toast, opacity, bottomOffset }}>{children}</ToastContext>
+      </SetToastOffsetContext>
     </ShowToastContext>
   );
 }
@@ -47,13 +54,38 @@ export function useToast() {
   return useContext(ShowToastContext);
 }
 
-/** Draws the current toast. Only its action receives touches. */
-export function Toast({ style }) {
+/** Returns the `onLayout` of a panel at the bottom of a screen, which keeps toasts above it. */
+export function useToastClearance(tabBarHeight = 0) {
+  const setBottomOffset = useContext(SetToastOffsetContext);
+  // Undefined on a screen outside the navigator, which is always focused.
+  const navigation = useContext(NavigationContext);
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    const applyHeight = () => setBottomOffset(height);
+    if (navigation?.isFocused() ?? true) applyHeight();
+    return navigation?.addListener('focus', applyHeight);
+  }, [height, navigation, setBottomOffset]);
+
+  useEffect(
+    () => navigation?.addListener('blur', () => setBottomOffset(0)),
+    [navigation, setBottomOffset],
+  );
+
+  return ({ nativeEvent }) => setHeight(nativeEvent.layout.height + tabBarHeight);
+}
+
+/** Draws the current toast, at the top if `isOverSheet`. Only its action receives touches. */
+export function Toast({ isOverSheet }) {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const toast = useContext(ToastContext);
   const showToast = useToast();
   if (!toast) return null;
-  const { message, icon = 'check-circle-outline', action, opacity } = toast;
+  const { message, icon = 'check-circle-outline', action, opacity, bottomOffset } = toast;
+  const position = isOverSheet
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + Math.max(bottomOffset, MIN_BOTTOM_OFFSET) + spacing.xs };
 
   function handleAction() {
     showToast(null);
@@ -61,7 +93,7 @@ export function Toast({ style }) {
   }
 
   return (
-    <Animated.View style={[styles.toast, { opacity }, style]}>
+    <Animated.View style={[styles.toast, { opacity }, position]}>
       <Row role="status" isFlexible style={styles.message}>
         <Icon name={icon} color="onInverse" />
         <Text color="onInverse" weight={500} style={styles.text}>

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Icon, Indicator, Row, Text, Touchable } from '../components';
-import { createStyles } from '../theme';
+import { createStyles, sizes } from '../theme';
 import { TAB_SCREENS } from './screens';
 
 const Tab = createBottomTabNavigator();
@@ -45,5 +45,5 @@ export function TabNavigator() {
 
 const useStyles = createStyles((colors) => ({
   tabBar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  tab: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  tab: { flex: 1, minHeight: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 1 },
 }));
