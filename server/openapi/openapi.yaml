@@ -22,6 +22,10 @@ paths:
     $ref: './auth.yaml#/paths/~1auth~1verify'
   /auth/session:
     $ref: './auth.yaml#/paths/~1auth~1session'
+  /dues:
+    $ref: './dues.yaml#/paths/~1dues'
+  /groups/{groupId}/dues/{membershipId}:
+    $ref: './dues.yaml#/paths/~1groups~1{groupId}~1dues~1{membershipId}'
   /groups/{groupId}/games:
     $ref: './games.yaml#/paths/~1groups~1{groupId}~1games'
   /games/{gameId}:
@@ -44,6 +48,14 @@ paths:
     $ref: './invites.yaml#/paths/~1invites~1join'
   /groups/{groupId}/guests:
     $ref: './members.yaml#/paths/~1groups~1{groupId}~1guests'
+  /payments:
+    $ref: './payments.yaml#/paths/~1payments'
+  /games/{gameId}/settlements:
+    $ref: './payments.yaml#/paths/~1games~1{gameId}~1settlements'
+  /games/{gameId}/payment-requests:
+    $ref: './payments.yaml#/paths/~1games~1{gameId}~1payment-requests'
+  /games/{gameId}/pay-links/{membershipId}:
+    $ref: './payments.yaml#/paths/~1games~1{gameId}~1pay-links~1{membershipId}'
   /usage:
     $ref: './plans.yaml#/paths/~1usage'
   /usage/games:

@@ -1,1 +1,3 @@
-export const PAYMENT_JOBS = [];
+import { sendPaymentReminders } from './paymentNotifications.js';
+
+export const PAYMENT_JOBS = [sendPaymentReminders];

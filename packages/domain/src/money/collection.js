@@ -1,0 +1,31 @@
+import { sumPaise } from './rupees.js';
+
+function sumPositive(shares, fieldName) {
+  return shares.reduce((sum, share) => sum + Math.max(share[fieldName], 0), 0);
+}
+
+function sumNegated(shares, fieldName) {
+  return shares.reduce((sum, share) => sum + Math.max(-share[fieldName], 0), 0);
+}
+
+/**
+ * Returns the totals of one game's `shares`. They reconcile with the split:
+ * paid + claimed + owed + waived + shortfall − surplus − refund = sharePaise × payerCount.
+ */
+export function summarizeCollection(shares) {
+  const countShares = (status) => shares.filter((share) => share.status === status).length;
+  return {
+    paidPaise: sumPaise(shares, 'paidPaise'),
+    claimedPaise: sumPaise(shares, 'claimedPaise'),
+    waivedPaise: sumPaise(shares, 'waivedPaise'),
+    owedPaise: sumPositive(shares, 'balancePaise'),
+    refundPaise: sumNegated(shares, 'balancePaise'),
+    shortfallPaise: sumPositive(shares, 'differencePaise'),
+    surplusPaise: sumNegated(shares, 'differencePaise'),
+    paidCount: shares.filter((share) => share.status === 'paid' && share.paidPaise > 0).length,
+    claimedCount: countShares('claimed'),
+    owedCount: countShares('owed'),
+    waivedCount: countShares('waived'),
+    refundCount: shares.filter((share) => share.balancePaise < 0).length,
+  };
+}
