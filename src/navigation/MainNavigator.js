@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePlanEffects } from '../features/plans/usePlanEffects';
 import { useAccountEffects } from '../features/profile/useAccountEffects';
+import { useServices } from '../services/ServicesContext';
 import { STACK_SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 
@@ -10,20 +11,24 @@ const Stack = createNativeStackNavigator();
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' };
 
 export function MainNavigator() {
+  const { ads } = useServices();
   useAccountEffects();
   usePlanEffects();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      {STACK_SCREENS.map(({ name, component, isModal }) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={isModal ? MODAL_OPTIONS : undefined}
-        />
-      ))}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_SCREENS.map(({ name, component, isModal }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={isModal ? MODAL_OPTIONS : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+      {ads.Host && <ads.Host />}
+    </>
   );
 }

@@ -1,1 +1,5 @@
-export const PLAN_SCREENS = [];
+import { PlansScreen } from './screens/PlansScreen';
+
+export const PLAN_SCREENS = [
+  { name: 'Plans', component: PlansScreen, path: 'plans', isModal: true },
+];
