@@ -1,1 +1,24 @@
-export const RALLY_SPORTS = {};
+import { ralliesEngine } from './ralliesEngine.js';
+import { RALLY_PRESETS } from './rallyPresets.js';
+
+function buildSport(sport, extraRules) {
+  const [defaultPreset] = RALLY_PRESETS[sport];
+  return { engine: ralliesEngine, defaultRules: { setsToWin: 1, ...defaultPreset, ...extraRules } };
+}
+
+export const RALLY_SPORTS = {
+  badminton: buildSport('badminton'),
+  tennis: buildSport('tennis', { hasAdvantage: true, finalSet: 'tiebreak' }),
+  table_tennis: buildSport('table_tennis'),
+  volleyball: buildSport('volleyball'),
+  pickleball: buildSport('pickleball', { scoringMode: 'side_out' }),
+};
+
+export { getPlayDurationMs } from './playClock.js';
+export { getPointStake, isDeuce } from './pointStatus.js';
+export { computeRallyTeamStats } from './rallyFigures.js';
+export { RALLY_PRESETS } from './rallyPresets.js';
+export { formatSetScore, listPlayedSets } from './rallyResult.js';
+export { findSetScoresViolation, listSetScores, parseSetScore } from './setScores.js';
+export { findWinnerBySets, getMaxSetCount, getSetLimits, getSetName, getSetNoun } from './sets.js';
+export { formatTennisPoints, isTiebreakInPlay, listTennisGames } from './tennis.js';
