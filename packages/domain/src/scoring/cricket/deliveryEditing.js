@@ -41,7 +41,8 @@ function buildWicketFields({ wicketType, dismissedId, fielderId, batterId, nonSt
  * `changes.completedRuns` is credited to the batter or to extras, as the extra type requires.
  */
 export function editDelivery(delivery, changes) {
-  const { completedRuns = getCompletedRuns(delivery), ...fields } = { ...delivery, ...changes };
+  const merged = { ...delivery, ...changes };
+  const { completedRuns = getCompletedRuns(merged), ...fields } = merged;
   const hasSwappedEnds = fields.batterId === fields.nonStrikerId;
   const edited = hasSwappedEnds ? { ...fields, nonStrikerId: delivery.batterId } : fields;
   return omitUndefined({
