@@ -8,7 +8,7 @@ import {
   writesRetried,
 } from './queueSlice';
 import { retryScheduled, syncRequested } from './syncStatusSlice';
-import { buildBatchRequest, groupIntoBatches } from './writeBatches';
+import { buildBatchRequest, buildResendRequest, groupIntoBatches } from './writeBatches';
 
 const MAX_BATCH_SIZE = 100;
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -32,6 +32,18 @@ function shouldRetry(failureStatuses) {
   );
 }
 
+/** A thunk that sends `batch`, after any earlier data that the server reports as missing. */
+function sendBatch(batch) {
+  return async (dispatch, getState) => {
+    const result = await dispatch(sendRequest(buildBatchRequest(batch)));
+    const resendRequest =
+      result.error && buildResendRequest(batch, result.error, getState().documents);
+    if (!resendRequest) return result;
+    const resendResult = await dispatch(sendRequest(resendRequest));
+    return resendResult.error ? resendResult : dispatch(sendBatch(batch));
+  };
+}
+
 /** Sends the pending writes in order, one request at a time. Returns a function that stops it. */
 export function startQueueRunner({ dispatch, getState }, getRetryDelayMs = computeRetryDelayMs) {
   let isSending = false;
@@ -53,7 +65,7 @@ export function startQueueRunner({ dispatch, getState }, getRetryDelayMs = compu
     if (!batch) return;
 
     isSending = true;
-    const result = await dispatch(sendRequest(buildBatchRequest(batch)));
+    const result = await dispatch(sendBatch(batch));
     isSending = false;
     if (isStopped) return;
 

@@ -23,6 +23,11 @@ export function buildBatchRequest(batch) {
   return { ...request, headers: { ...request.headers, 'Idempotency-Key': batch.at(-1).id } };
 }
 
+/** Returns the request that must succeed before the refused `batch` can, if there is one. */
+export function buildResendRequest([{ type, payload }], error, documents) {
+  return WRITE_TYPES[type].buildResendRequest?.(payload, error, documents);
+}
+
 export function describeBatch(batch) {
   const payloads = batch.map((write) => write.payload);
   return WRITE_TYPES[batch[0].type].describeWrite(payloads[0], payloads);

@@ -16,6 +16,8 @@ import { PROFILE_WRITES } from '../features/profile/profileWrites';
  *   row: `{ icon, title, caption, detail }`, where the optional `detail` is an element.
  * @property {(payload: object) => string} [getBatchKey] Consecutive writes with the same key share
  *   one request. `batch` holds their payloads, and `payload` is the first.
+ * @property {(payload: object, error: object, documents: object) => object | null} [buildResendRequest]
+ *   Returns a request with the earlier data whose absence on the server caused `error`.
  * @property {(payload: object) => object} [buildGroup] The group `payload.groupId` that it creates.
  * @property {(payload: object) => object} [buildGame] The game `payload.gameId` that it creates.
  * @property {(group: object, payload: object) => object} [applyToGroup] Must be idempotent: after

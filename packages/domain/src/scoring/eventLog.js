@@ -1,6 +1,9 @@
 /** The format version that new events carry. */
 export const EVENT_VERSION = 1;
 
+/** Keeps a whole log below Android's limit of 2 MB for one storage row. */
+export const MAX_EVENT_COUNT = 3000;
+
 export function isCorrection(event) {
   return event.type === 'amend' || event.type === 'void';
 }

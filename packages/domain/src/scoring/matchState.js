@@ -2,6 +2,7 @@ import { resolveEvents } from './eventLog.js';
 import { getEngine, SPORTS } from './sportTable.js';
 
 const NO_RESULT = { winner: null, marginText: null };
+const COMMON_EVENT_TYPES = ['amend', 'void', 'player_added', 'match_ended'];
 
 function listTeamIds(match, team) {
   return match.players
@@ -9,7 +10,8 @@ function listTeamIds(match, team) {
     .map((player) => player.membershipId);
 }
 
-function createMatchState(match) {
+/** Returns the state of `match` (`{ sport, rulesJson, players }`) before its first event. */
+export function createMatchState(match) {
   const { engine, defaultRules } = SPORTS[match.sport];
   const rules = { ...defaultRules, ...match.rulesJson };
   const players = { A: listTeamIds(match, 'A'), B: listTeamIds(match, 'B') };
@@ -49,7 +51,7 @@ export function applyMatchEvent(state, event) {
   return getEngine(state.sport).applyEvent(applyCommonEvent(state, event), event);
 }
 
-/** Returns the state of `match` (`{ sport, rulesJson, players }`) after its whole log. */
+/** Returns the state of `match` after its whole log. */
 export function reduceMatch(match, events) {
   return resolveEvents(events).reduce(applyMatchEvent, createMatchState(match));
 }
@@ -60,4 +62,10 @@ export function getMatchOutcome(state) {
   if (state.ending === 'no_result') return NO_RESULT;
   if (state.ending === 'by_score') return engine.getOutcomeByScore(state);
   return engine.getOutcome(state);
+}
+
+/** Returns why the sport's rules forbid `event` in `state`, in the user's words, or null. */
+export function findMatchViolation(state, event) {
+  if (COMMON_EVENT_TYPES.includes(event.type)) return null;
+  return getEngine(state.sport).findViolation(state, event);
 }

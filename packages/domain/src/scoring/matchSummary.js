@@ -1,5 +1,5 @@
 import { getMatchOutcome } from './matchState.js';
-import { getTeamName } from './sides.js';
+import { getTeamName, TEAMS } from './sides.js';
 import { getEngine } from './sportTable.js';
 
 function formatResult(match, { winner, marginText }) {
@@ -17,4 +17,38 @@ export function summarizeMatch(match, state) {
     resultText: outcome ? formatResult(match, outcome) : '',
     scores: getEngine(match.sport).getScores(state),
   };
+}
+
+/** Returns the membership id of everyone who plays in the match, once each. */
+export function listMatchPlayerIds(state) {
+  return [...new Set([...state.players.A, ...state.players.B])];
+}
+
+function getPlayerTeam(state, membershipId) {
+  const teams = TEAMS.filter((team) => state.players[team].includes(membershipId));
+  return teams.length === 1 ? teams[0] : 'both';
+}
+
+function getPlayerResult(team, winner) {
+  if (!winner || team === 'both') return null;
+  if (winner === 'draw') return 'drawn';
+  return team === winner ? 'won' : 'lost';
+}
+
+/**
+ * Returns `{ membershipId, team, result, figures }` for each player. `result` is null while the
+ * match is live, after no result, and for a player whose `team` is `both`.
+ */
+export function summarizePlayers(state) {
+  const winner = getMatchOutcome(state)?.winner;
+  const figuresById = getEngine(state.sport).getPlayerFigures(state);
+  return listMatchPlayerIds(state).map((membershipId) => {
+    const team = getPlayerTeam(state, membershipId);
+    return {
+      membershipId,
+      team,
+      result: getPlayerResult(team, winner),
+      figures: figuresById[membershipId] ?? {},
+    };
+  });
 }

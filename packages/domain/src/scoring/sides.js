@@ -13,3 +13,8 @@ export function getLeader(score) {
 export function getTeamName(match, team) {
   return team === 'A' ? match.teamA : match.teamB;
 }
+
+/** For example "Chargers v Kings". */
+export function formatFixture({ teamA, teamB }) {
+  return `${teamA} v ${teamB}`;
+}

@@ -1,0 +1,20 @@
+import { Badge, Card, Row, Text } from '../../../components';
+import { LiveBadge } from './LiveBadge';
+import { MatchScoreRows } from './MatchScoreRows';
+
+/** The score at the top of a scorecard. */
+export function FinalScoreCard({ session: { match } }) {
+  const isLive = match.status === 'live';
+  return (
+    <Card gap="md">
+      <Row justify="space-between">
+        <Text variant="overline" color="textSubtle">
+          {isLive ? 'Score so far' : 'Final score'}
+        </Text>
+        {isLive && <LiveBadge />}
+        {!isLive && !match.enteredLive && <Badge label="Entered after the game" />}
+      </Row>
+      <MatchScoreRows match={match} isLarge />
+    </Card>
+  );
+}

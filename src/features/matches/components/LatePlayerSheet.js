@@ -1,0 +1,64 @@
+import { getOpponent, getTeamName, TEAMS } from '@toli/domain';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { BottomSheet, Button, SegmentedControl, useSheet, useToast } from '../../../components';
+import { spacing } from '../../../theme';
+import { AddGuestSheet } from '../../members/components/AddGuestSheet';
+import { PlayerList } from './PlayerList';
+
+/** Adds a player from the roster, or a new guest, to one side of a live match. */
+export function LatePlayerSheet({ session: { group, match, state, roster, recordEvents } }) {
+  const { pushSheet, closeAllSheets } = useSheet();
+  const showToast = useToast();
+  const [team, setTeam] = useState(state.players.B.length < state.players.A.length ? 'B' : 'A');
+  const teamName = getTeamName(match, team);
+
+  const isOpponent = (player) => state.players[getOpponent(team)].includes(player.id);
+  const candidates = roster.players
+    .filter((player) => !state.players[team].includes(player.id))
+    .sort((a, b) => Number(isOpponent(a)) - Number(isOpponent(b)));
+
+  function addPlayer(membershipId) {
+    closeAllSheets();
+    const { violation } = recordEvents([{ type: 'player_added', payload: { team, membershipId } }]);
+    if (!violation) showToast({ message: `Added to ${teamName}` });
+  }
+
+  function openGuestSheet() {
+    pushSheet(<AddGuestSheet groupId={group.id} onAdded={addPlayer} />);
+  }
+
+  return (
+    <BottomSheet
+      title="Add a late player"
+      caption="Pick the side, then the player"
+      isScrollable={false}
+      footer={
+        <Button
+          label="New guest"
+          icon="account-plus-outline"
+          variant="secondary"
+          onPress={openGuestSheet}
+        />
+      }
+    >
+      <SegmentedControl
+        label="Side"
+        options={TEAMS.map((value) => ({ value, label: getTeamName(match, value) }))}
+        value={team}
+        style={styles.sideControl}
+        onChange={setTeam}
+      />
+      <PlayerList
+        players={candidates}
+        emptyMessage={`Everyone in the group already plays for ${teamName}.`}
+        getCaption={(player) =>
+          isOpponent(player) ? 'Would play for both sides' : 'Not in this match'
+        }
+        onSelect={(player) => addPlayer(player.id)}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ sideControl: { marginHorizontal: spacing.lg } });

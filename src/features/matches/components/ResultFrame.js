@@ -1,0 +1,33 @@
+import {
+  AppBar,
+  Button,
+  FieldError,
+  LinkButton,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+  useDiscardGuard,
+} from '../../../components';
+import { formatDay } from '../../../utils/dates';
+
+/** The frame of every sport's form for a result that is entered after the match. */
+export function ResultFrame({ setup, submitLabel, error, isDirty = false, onSubmit, children }) {
+  const { game, group, isCreated, openTeamPicker } = setup;
+  useDiscardGuard(isDirty && !isCreated);
+
+  return (
+    <Screen
+      header={
+        <AppBar title="Enter result" subtitle={`${group.name} · ${formatDay(game.startsAt)}`}>
+          <LinkButton label="Teams" icon="shuffle-variant" onPress={openTeamPicker} />
+        </AppBar>
+      }
+    >
+      <ScreenBody>{children}</ScreenBody>
+      <ScreenFooter>
+        <FieldError message={error} />
+        <Button label={submitLabel} onPress={onSubmit} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

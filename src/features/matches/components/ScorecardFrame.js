@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatFixture } from '@toli/domain';
+import {
+  AppBar,
+  AppBarButton,
+  Button,
+  IconButton,
+  MenuSheet,
+  Screen,
+  ScreenFooter,
+  useSheet,
+} from '../../../components';
+import { formatDay } from '../../../utils/dates';
+import { openMatch } from '../matchNavigation';
+import { useCaptainMenuItems } from '../useCaptainMenuItems';
+import { useMatchSharing } from '../useMatchSharing';
+import { TabbedBody } from './TabbedBody';
+
+function ScorecardActions({ session, sportItems }) {
+  const { openSheet } = useSheet();
+  const { shareScorecard } = useMatchSharing(session);
+  const items = [...sportItems, ...useCaptainMenuItems(session)].filter(Boolean);
+  const ShareButton = items.length > 0 ? IconButton : AppBarButton;
+
+  function openMenu() {
+    openSheet(
+      <MenuSheet title="Match options" caption={formatFixture(session.match)} items={items} />,
+    );
+  }
+
+  return (
+    <>
+      <ShareButton icon="share-variant-outline" label="Share scorecard" onPress={shareScorecard} />
+      {items.length > 0 && (
+        <AppBarButton icon="dots-vertical" label="Match options" onPress={openMenu} />
+      )}
+    </>
+  );
+}
+
+/** The frame of every sport's scorecard. It shows `tabs` (see TabbedBody), or else `children`. */
+export function ScorecardFrame({
+  session,
+  subtitle,
+  tabs,
+  menuItems = [],
+  isScrollable,
+  children,
+}) {
+  const { game, match, canScore } = session;
+  const navigation = useNavigation();
+
+  return (
+    <Screen
+      header={
+        <AppBar
+          title={match.resultText || formatFixture(match)}
+          subtitle={`${formatDay(game.startsAt)} · ${subtitle || game.venue}`}
+        >
+          <ScorecardActions session={session} sportItems={menuItems} />
+        </AppBar>
+      }
+    >
+      <TabbedBody tabs={tabs ?? [{ label: 'Scorecard', content: children, isScrollable }]} />
+      {match.status === 'live' && (
+        <ScreenFooter>
+          <Button
+            label={canScore ? 'Back to scoring' : 'Watch live'}
+            onPress={() => openMatch(navigation, game.id, match)}
+          />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}

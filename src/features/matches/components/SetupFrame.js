@@ -1,0 +1,60 @@
+import { getTeamName } from '@toli/domain';
+import { StyleSheet } from 'react-native';
+import {
+  AppBar,
+  Button,
+  Card,
+  CourtIllustration,
+  FieldError,
+  LinkButton,
+  Row,
+  Screen,
+  ScreenBody,
+  ScreenFooter,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { formatDay } from '../../../utils/dates';
+import { formatNameList } from '../../../utils/names';
+import { TeamHeading } from './TeamHeading';
+
+function LineupHeading({ setup: { lineup, roster }, team }) {
+  const names = lineup.players
+    .filter((player) => player.team === team)
+    .map((player) => roster.getPlayer(player.membershipId).shortName);
+  return (
+    <TeamHeading team={team} name={getTeamName(lineup, team)} caption={formatNameList(names)} />
+  );
+}
+
+/** The frame of every sport's match setup. `children` are its rules. */
+export function SetupFrame({ setup, submitLabel, error, onSubmit, children }) {
+  const { game, sport, openTeamPicker } = setup;
+  return (
+    <Screen
+      header={
+        <AppBar title="Match setup" subtitle={`${formatDay(game.startsAt)} · ${game.venue}`}>
+          <LinkButton label="Change teams" icon="shuffle-variant" onPress={openTeamPicker} />
+        </AppBar>
+      }
+    >
+      <ScreenBody>
+        <Card style={styles.teamsCard} onPress={openTeamPicker}>
+          <Row align="flex-start" gap="xs">
+            <LineupHeading setup={setup} team="A" />
+            <CourtIllustration sport={sport} width={84} strokeWidth={2.5} />
+            <LineupHeading setup={setup} team="B" />
+          </Row>
+        </Card>
+        {children}
+      </ScreenBody>
+      <ScreenFooter>
+        <FieldError message={error} />
+        <Button label={submitLabel} onPress={onSubmit} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  teamsCard: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+});

@@ -1,0 +1,39 @@
+import { formatFixture } from '@toli/domain';
+import { getErrorMessage } from '../../api/errorMessages';
+import { useSheet, useToast } from '../../components';
+import { useServices } from '../../services/ServicesContext';
+import { useCreateLiveLinkMutation, useRevokeLiveLinkMutation } from './matchesApi';
+import { formatScorecardMessage } from './matchText';
+
+/** Returns the actions that send a match to people outside the app. */
+export function useMatchSharing(session) {
+  const { match } = session;
+  const { share } = useServices();
+  const { closeAllSheets } = useSheet();
+  const showToast = useToast();
+  const [createLink] = useCreateLiveLinkMutation();
+  const [revokeLink] = useRevokeLiveLinkMutation();
+
+  function showError(error) {
+    showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+  }
+
+  async function shareScorecard() {
+    await closeAllSheets();
+    await share.shareText(formatScorecardMessage(session));
+  }
+
+  async function shareLiveLink() {
+    const [{ data, error }] = await Promise.all([createLink(match.id), closeAllSheets()]);
+    if (error) showError(error);
+    else await share.shareText(`Follow ${formatFixture(match)} on Toli: ${data.url}`);
+  }
+
+  async function revokeLiveLink() {
+    const { error } = await revokeLink(match.id);
+    if (error) showError(error);
+    else showToast({ message: 'The live link no longer works' });
+  }
+
+  return { shareScorecard, shareLiveLink, revokeLiveLink };
+}
