@@ -45,3 +45,10 @@ export function playMatch(sport, events, matchFields) {
 export function findViolation(state, event) {
   return getEngine(state.sport).findViolation(state, event);
 }
+
+/** Returns `players` for buildMatch, with the ids `a1`, `a2`, `b1` and so on. */
+export function buildPlayers(playerCounts) {
+  const listIds = (team) =>
+    Array.from({ length: playerCounts[team] }, (_, index) => `${team.toLowerCase()}${index + 1}`);
+  return { A: listIds('A'), B: listIds('B') };
+}

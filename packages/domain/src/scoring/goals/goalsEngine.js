@@ -2,6 +2,7 @@ import { buildScoreOutcome } from '../timed/teamScores.js';
 import { PAUSE_EVENT_TYPES, PERIOD_EVENT_TYPES } from '../timed/timedState.js';
 import { getGoalsFigures } from './goalsFigures.js';
 import { applyGoalsEvent, createGoalsState } from './goalsState.js';
+import { describeGoalsEntry } from './goalsText.js';
 import { findGoalsViolation } from './goalsViolations.js';
 import { isShootoutDecided } from './shootout.js';
 
@@ -45,4 +46,5 @@ export const goalsEngine = {
   getOutcomeByScore,
   getScores,
   getPlayerFigures: getGoalsFigures,
+  describeEntry: describeGoalsEntry,
 };

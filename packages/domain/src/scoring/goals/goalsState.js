@@ -2,8 +2,8 @@ import { addScores, buildTeamScore } from '../timed/teamScores.js';
 import {
   applyTimedEvent,
   buildEntry,
-  findInsertionIndex,
   INITIAL_TIMED_STATE,
+  insertEntry,
 } from '../timed/timedState.js';
 import { getCreditedTeam } from './kinds.js';
 import { addKick, createShootout } from './shootout.js';
@@ -13,8 +13,7 @@ export function createGoalsState() {
 }
 
 function addEntry(state, entry) {
-  const entries = [...state.entries];
-  entries.splice(findInsertionIndex(entries, entry), 0, entry);
+  const entries = insertEntry(state.entries, entry);
   return { ...state, entries, score: addScores(state.score, entry.scoreChange) };
 }
 

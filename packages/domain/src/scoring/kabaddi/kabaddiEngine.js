@@ -2,6 +2,7 @@ import { buildScoreOutcome } from '../timed/teamScores.js';
 import { INITIAL_TIMED_STATE, PAUSE_EVENT_TYPES, PERIOD_EVENT_TYPES } from '../timed/timedState.js';
 import { getKabaddiFigures } from './kabaddiFigures.js';
 import { applyKabaddiEvent } from './kabaddiState.js';
+import { describeKabaddiEntry } from './kabaddiText.js';
 import { findKabaddiViolation } from './kabaddiViolations.js';
 
 /** @type {import('../sportTable.js').Engine} */
@@ -21,4 +22,5 @@ export const kabaddiEngine = {
     B: { text: String(score.B), detail: null },
   }),
   getPlayerFigures: getKabaddiFigures,
+  describeEntry: describeKabaddiEntry,
 };

@@ -1,6 +1,11 @@
 import { getOpponent } from '../sides.js';
-import { addScores, sumScoreChanges } from '../timed/teamScores.js';
-import { applyTimedEvent, buildEntry, findInsertionIndex } from '../timed/timedState.js';
+import { addScores, subtractScores, sumScoreChanges } from '../timed/teamScores.js';
+import {
+  applyTimedEvent,
+  buildEntry,
+  findInsertionIndex,
+  insertEntry,
+} from '../timed/timedState.js';
 import { resolveRaid, resolveTechnicalPoint } from './raid.js';
 
 /** A team with no listed players is taken to be at full strength. */
@@ -50,20 +55,39 @@ function resolveEntry(entry, previousEntry) {
   return { ...entry, ...result, scoreChange: { A: sumPointSources(A), B: sumPointSources(B) } };
 }
 
-/** An entry for an earlier minute changes the mat, so the entries after it are resolved again. */
-function addEntry(state, event) {
-  const newEntry = buildEntry(state.rules, event);
-  const index = findInsertionIndex(state.entries, newEntry);
-  const entries = state.entries.slice(0, index);
-  const laterEntries = state.entries.slice(index);
-  const laterScore = sumScoreChanges(laterEntries);
-  const earlierScore = { A: state.score.A - laterScore.A, B: state.score.B - laterScore.B };
-
-  for (const entry of [{ ...newEntry, sideSizes: getSideSizes(state, index) }, ...laterEntries]) {
-    entries.push(resolveEntry(entry, entries.at(-1)));
+/** Returns `entries` with those from `startIndex` resolved again, since each depends on the last. */
+function resolveEntriesFrom(entries, startIndex) {
+  const resolvedEntries = entries.slice(0, startIndex);
+  for (const entry of entries.slice(startIndex)) {
+    resolvedEntries.push(resolveEntry(entry, resolvedEntries.at(-1)));
   }
-  const score = addScores(earlierScore, sumScoreChanges(entries.slice(index)));
-  return { ...state, entries, score };
+  return resolvedEntries;
+}
+
+function addEntry(state, event) {
+  const entry = buildEntry(state.rules, event);
+  const index = findInsertionIndex(state.entries, entry);
+  const sizedEntry = { ...entry, sideSizes: getSideSizes(state, index) };
+  const entries = resolveEntriesFrom(insertEntry(state.entries, sizedEntry), index);
+  const earlierScore = subtractScores(state.score, sumScoreChanges(state.entries.slice(index)));
+  return {
+    ...state,
+    entries,
+    score: addScores(earlierScore, sumScoreChanges(entries.slice(index))),
+  };
+}
+
+/** Returns the mat that `event` starts on. An `event` with an entry's id replaces that entry. */
+export function getMatBeforeEvent(state, event) {
+  const oldIndex = state.entries.findIndex((entry) => entry.id === event.id);
+  const newEntry = buildEntry(state.rules, event);
+  if (oldIndex === -1) return getMat(state, findInsertionIndex(state.entries, newEntry));
+  if (state.entries[oldIndex].clock === newEntry.clock) return getMat(state, oldIndex);
+  const otherEntries = state.entries.filter((entry) => entry.id !== event.id);
+  return getMatBeforeEvent(
+    { ...state, entries: resolveEntriesFrom(otherEntries, oldIndex) },
+    event,
+  );
 }
 
 export function applyKabaddiEvent(state, event) {

@@ -10,6 +10,10 @@ export function addScores(first, second) {
   return { A: first.A + second.A, B: first.B + second.B };
 }
 
+export function subtractScores(first, second) {
+  return { A: first.A - second.A, B: first.B - second.B };
+}
+
 /** Returns the sum of each entry's `scoreChange`. */
 export function sumScoreChanges(entries) {
   return entries.reduce((score, entry) => addScores(score, entry.scoreChange), ZERO_SCORE);

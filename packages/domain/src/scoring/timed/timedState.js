@@ -19,6 +19,16 @@ import { addScores, buildTeamScore, ZERO_SCORE } from './teamScores.js';
  * @property {{ A: number, B: number }} scoreChange
  */
 
+/**
+ * The result of a timed engine's `describeEntry(entry, getPlayerName)`.
+ *
+ * @typedef {object} EntryText
+ * @property {'A' | 'B'} team The side of the timeline that shows the entry.
+ * @property {string} entryName For example "Own goal" or "Super tackle".
+ * @property {string | null} playerName
+ * @property {string} caption The line under `playerName`, or under `entryName` without a player.
+ */
+
 export const PERIOD_EVENT_TYPES = ['period_started', 'period_ended'];
 export const PAUSE_EVENT_TYPES = ['clock_paused', 'clock_resumed'];
 
@@ -47,6 +57,12 @@ export function findInsertionIndex(entries, { sortKey }) {
   const isLatest = sortKey === null || sortKey >= (entries.at(-1)?.sortKey ?? Infinity);
   const laterIndex = isLatest ? -1 : entries.findIndex((entry) => entry.sortKey > sortKey);
   return laterIndex === -1 ? entries.length : laterIndex;
+}
+
+export function insertEntry(entries, entry) {
+  const nextEntries = [...entries];
+  nextEntries.splice(findInsertionIndex(entries, entry), 0, entry);
+  return nextEntries;
 }
 
 /** Applies the event types that every sport with a match clock shares. */
