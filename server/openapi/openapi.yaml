@@ -44,6 +44,8 @@ paths:
     $ref: './groups.yaml#/paths/~1groups'
   /groups/{groupId}:
     $ref: './groups.yaml#/paths/~1groups~1{groupId}'
+  /home:
+    $ref: './home.yaml#/paths/~1home'
   /invites/join:
     $ref: './invites.yaml#/paths/~1invites~1join'
   /groups/{groupId}/guests:

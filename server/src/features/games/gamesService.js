@@ -1,6 +1,8 @@
 import { normalizeText, parseUpiId } from '@toli/domain';
 import { parseField } from '../../parseField.js';
 import { lockGroup, requireCaptain } from '../groups/groupAccess.js';
+import { requireCollectorChangeable } from '../payments/collector.js';
+import { storeShares } from '../payments/shareStore.js';
 import { lockGameAsCaptain, requireNotCancelled } from './gameAccess.js';
 import { addGame } from './gameCreation.js';
 import { notifyGameCancelled, notifyGameChanged } from './gameNotifications.js';
@@ -32,12 +34,16 @@ export async function updateGame(context, gameId, { sponsors, ...changes }) {
   const previousGame = await lockGameAsCaptain(context, gameId);
   requireNotCancelled(previousGame);
   const game = parseGameFields({ ...previousGame, ...changes });
+  if (game.collectorId !== previousGame.collectorId) {
+    await requireCollectorChangeable(context, gameId);
+  }
 
   await queries.updateGame(database, game);
   if (sponsors) {
     await queries.deleteSponsors(database, gameId);
     await queries.insertSponsors(database, game, sponsors);
   }
+  await storeShares(context, gameId);
   await notifyGameChanged(context, previousGame, game);
   if (game.playerCap !== previousGame.playerCap) {
     await notifyPromotedPlayers(context, previousGame, ({ rsvps }) => ({ ...game, rsvps }));
@@ -49,6 +55,7 @@ export async function cancelGame(context, gameId) {
   const game = await lockGameAsCaptain(context, gameId);
   if (game.status === 'cancelled') return;
   await queries.updateGameStatus(context.database, gameId, 'cancelled');
+  await storeShares(context, gameId);
   await notifyGameCancelled(context, game);
   if (game.seriesId) await continueSeries(context, game.seriesId);
 }
@@ -56,4 +63,5 @@ export async function cancelGame(context, gameId) {
 export async function finishGame(context, gameId) {
   requireNotCancelled(await lockGameAsCaptain(context, gameId));
   await queries.updateGameStatus(context.database, gameId, 'completed');
+  await storeShares(context, gameId);
 }

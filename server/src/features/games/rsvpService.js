@@ -1,6 +1,7 @@
 import { applyRsvp, isRsvpOpen } from '@toli/domain';
 import { ApiError, createNotFoundError } from '../../apiError.js';
 import { requireCaptain } from '../groups/groupAccess.js';
+import { storeShares } from '../payments/shareStore.js';
 import {
   lockGame,
   lockGameAsCaptain,
@@ -33,12 +34,14 @@ export async function setRsvp(context, gameId, { membershipId, response }) {
   if (response === 'not_going') await notifyReplacement(context, game, membershipId);
   const isStored = await queries.upsertRsvp(database, game, { membershipId, response, now });
   if (!isStored) throw createNotFoundError('membershipId', membershipId);
+  if (game.totalCostPaise !== null) await storeShares(context, gameId);
 }
 
 export async function saveAttendance(context, gameId, attendeeIds) {
   const game = await lockGameAsCaptain(context, gameId);
   requireNotCancelled(game);
   await queries.updateAttendance(context.database, game, { attendeeIds, now: context.now });
+  await storeShares(context, gameId);
 }
 
 /** Removes a departing player's replies and sponsorships from the games that have not started. */
@@ -47,5 +50,6 @@ export async function withdrawFutureRsvps(context, groupId, membershipId) {
   for (const gameId of await queries.listFutureGameIds(database, { groupId, membershipId, now })) {
     await notifyReplacement(context, await lockGameUnchecked(context, gameId), membershipId);
     await queries.deleteRsvpAndSponsor(database, gameId, membershipId);
+    await storeShares(context, gameId);
   }
 }
