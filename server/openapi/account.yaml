@@ -21,8 +21,22 @@ paths:
               minProperties: 1
               properties:
                 displayName: { $ref: './common.yaml#/components/schemas/Name' }
+                upiId:
+                  description: |
+                    Also replaces the previous UPI ID in the unsettled games that the user collects
+                    for. Null removes it from the profile only.
+                  type: [string, 'null']
+                  maxLength: 150
+                isEmailEnabled: { type: boolean }
       responses:
         '200': { $ref: '#/components/responses/UserResponse' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
+    delete:
+      operationId: deleteUser
+      summary: Delete the account and anonymize its memberships
+      description: Refused with `owned_groups_remain` while the user owns a group.
+      responses:
+        '204': { $ref: './common.yaml#/components/responses/NoContent' }
         default: { $ref: './common.yaml#/components/responses/Error' }
 
 components:

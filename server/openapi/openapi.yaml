@@ -50,6 +50,12 @@ paths:
     $ref: './invites.yaml#/paths/~1invites~1join'
   /groups/{groupId}/guests:
     $ref: './members.yaml#/paths/~1groups~1{groupId}~1guests'
+  /notifications:
+    $ref: './notifications.yaml#/paths/~1notifications'
+  /notifications/read:
+    $ref: './notifications.yaml#/paths/~1notifications~1read'
+  /me/push-token:
+    $ref: './notifications.yaml#/paths/~1me~1push-token'
   /payments:
     $ref: './payments.yaml#/paths/~1payments'
   /games/{gameId}/settlements:

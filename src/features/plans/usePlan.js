@@ -1,10 +1,14 @@
 import { getEffectivePlan, PLAN_LIMITS } from '@toli/domain';
 import { useSelector } from 'react-redux';
-import { useNow } from '../../utils/useNow';
 import { selectUser } from '../auth/authSlice';
 
-/** Returns the user's `plan`, which is `free` once a paid one expires, and its `limits`. */
+/** Returns the plan that applies now, which is `free` once a paid plan has expired. */
+export function selectPlan(state) {
+  return getEffectivePlan(selectUser(state), new Date());
+}
+
+/** Returns the user's effective `plan` and its `limits`, an entry of PLAN_LIMITS. */
 export function usePlan() {
-  const plan = getEffectivePlan(useSelector(selectUser), useNow());
+  const plan = useSelector(selectPlan);
   return { plan, limits: PLAN_LIMITS[plan] };
 }

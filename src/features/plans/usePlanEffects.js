@@ -1,1 +1,50 @@
-export function usePlanEffects() {}
+import { isHigherPlan } from '@toli/domain';
+import { useEffect, useRef } from 'react';
+import { useDispatch, useStore } from 'react-redux';
+import { useSheet } from '../../components';
+import { selectGroupsById } from '../../sync/documentSelectors';
+import { useWriteRefusal } from '../../sync/useWriteRefusal';
+import { selectUser } from '../auth/authSlice';
+import { LimitSheet } from './components/LimitSheet';
+import { OwnerLimitSheet } from './components/OwnerLimitSheet';
+import { isLimitError, resendAsBonusGame, retryLimitedWrites } from './refusedWrites';
+import { usePlan } from './usePlan';
+
+function useLimitSheetOnRefusal() {
+  const { dispatch, getState } = useStore();
+  const { openSheet } = useSheet();
+
+  useWriteRefusal(({ error, writes: [write] }) => {
+    if (!isLimitError(error)) return;
+    const { groupId, gameId } = write.payload;
+    const violation = error.details;
+    const group = selectGroupsById(getState())[groupId];
+
+    function handleAllowed({ isBonus }) {
+      if (isBonus) dispatch(resendAsBonusGame(gameId));
+    }
+
+    if (violation.isOwnPlan) {
+      openSheet(<LimitSheet violation={violation} group={group} onAllowed={handleAllowed} />);
+    } else if (group && group.ownerId !== selectUser(getState()).id) {
+      openSheet(<OwnerLimitSheet violation={violation} group={group} />);
+    }
+  });
+}
+
+function useRetryOnUpgrade() {
+  const dispatch = useDispatch();
+  const { plan } = usePlan();
+  const previousPlanRef = useRef(plan);
+
+  useEffect(() => {
+    if (isHigherPlan(plan, previousPlanRef.current)) dispatch(retryLimitedWrites());
+    previousPlanRef.current = plan;
+  }, [plan, dispatch]);
+}
+
+/** Opens a limit sheet when a plan refuses a queued write, and retries such writes after an upgrade. */
+export function usePlanEffects() {
+  useLimitSheetOnRefusal();
+  useRetryOnUpgrade();
+}

@@ -1,31 +1,27 @@
-import {
-  findGameLimitViolation,
-  findLimitViolation,
-  getEffectivePlan,
-  listActiveMemberships,
-} from '@toli/domain';
+import { findGameLimitViolation, findLimitViolation, listActiveMemberships } from '@toli/domain';
 import { useStore } from 'react-redux';
 import { useSheet } from '../../components';
 import { selectUser } from '../auth/authSlice';
 import { LimitSheet } from './components/LimitSheet';
 import { selectOwnedGroups, selectUsage } from './usageSelectors';
-
-function getPlan(state) {
-  return getEffectivePlan(selectUser(state), new Date());
-}
+import { selectPlan } from './usePlan';
 
 function findGroupViolation(state) {
-  return findLimitViolation(getPlan(state), 'groupCount', selectOwnedGroups(state).length + 1);
+  return findLimitViolation(selectPlan(state), 'groupCount', selectOwnedGroups(state).length + 1);
 }
 
 function findMemberViolation(state, group) {
   if (group.ownerId !== selectUser(state).id) return null;
-  return findLimitViolation(getPlan(state), 'memberCount', listActiveMemberships(group).length + 1);
+  return findLimitViolation(
+    selectPlan(state),
+    'memberCount',
+    listActiveMemberships(group).length + 1,
+  );
 }
 
 function findGameViolation(state, group) {
   if (group.ownerId !== selectUser(state).id) return null;
-  return findGameLimitViolation(getPlan(state), {
+  return findGameLimitViolation(selectPlan(state), {
     ...selectUsage(state, new Date()),
     groupRank: selectOwnedGroups(state).findIndex(({ id }) => id === group.id) + 1,
     memberCount: listActiveMemberships(group).length,

@@ -1,1 +1,5 @@
-export const PROFILE_SCREENS = [];
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+
+export const PROFILE_SCREENS = [
+  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'profile/delete' },
+];

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { handleRequest, handleWrite } from '../../http/handlers.js';
-import { getUser, updateUser } from './accountService.js';
+import { deleteUser, getUser, updateUser } from './accountService.js';
 
 export const accountRouter = Router();
 
@@ -16,3 +16,5 @@ accountRouter.patch(
     async (context) => ({ user: await getUser(context) }),
   ),
 );
+
+accountRouter.delete('/me', handleWrite(deleteUser));

@@ -28,3 +28,27 @@ export async function countUnreadNotifications(database, userId) {
   );
   return row.count;
 }
+
+export function listNotifications(database, { userId, beforeId, maxCount }) {
+  return database.queryRows(
+    `SELECT page.id, type, title, body, page.group_id AS "groupId", groups.name AS "groupName",
+       coalesce(games.sport, groups.sport) AS sport, games.starts_at AS "startsAt", subject,
+       page.created_at AS "createdAt", read_at IS NOT NULL AS "isRead"
+     FROM (
+       SELECT * FROM notifications WHERE user_id = $1 AND id < $2 ORDER BY id DESC LIMIT $3
+     ) page
+     JOIN groups ON groups.id = page.group_id
+     LEFT JOIN games ON games.id = (subject ->> 'gameId')::uuid
+     ORDER BY page.id DESC`,
+    [userId, beforeId, maxCount],
+  );
+}
+
+/** Returns the number of notifications that were unread. */
+export function markNotificationsRead(database, { userId, firstId, lastId, readAt }) {
+  return database.executeStatement(
+    `UPDATE notifications SET read_at = $4
+     WHERE user_id = $1 AND id BETWEEN $2 AND $3 AND read_at IS NULL`,
+    [userId, firstId, lastId, readAt],
+  );
+}

@@ -37,3 +37,15 @@ export async function upsertPurchase(database, { transactionId, userId, productI
   );
   return rowCount === 1;
 }
+
+/** Gives `plan` to the user with `email` for one `planPeriod`. Returns undefined if there is none. */
+export function grantPlan(database, { email, plan, planPeriod }, now) {
+  return database.queryRow(
+    `UPDATE users SET plan = $2, plan_period = $3,
+       plan_expires_at = $4::timestamptz
+         + CASE $3 WHEN 'monthly' THEN interval '1 month' WHEN 'yearly' THEN interval '1 year' END
+     WHERE email = $1
+     RETURNING plan_expires_at AS "planExpiresAt"`,
+    [email, plan, planPeriod, now],
+  );
+}

@@ -1,0 +1,90 @@
+import { PLAN_LIMITS, PLAN_NAMES } from '@toli/domain';
+import moment from 'moment';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, Row, Text } from '../../../components';
+import { radius, spacing, ThemeProvider } from '../../../theme';
+import { formatMonthName, formatResetDate, formatStatsWindow } from '../planText';
+import { QuotaBar } from './QuotaBar';
+
+function Figure({ value, caption }) {
+  return (
+    <Column style={styles.shrinkable}>
+      <Text variant="title">{value}</Text>
+      <Text variant="caption" color="textSubtle">
+        {caption}
+      </Text>
+    </Column>
+  );
+}
+
+function GameCount({ usage: { gamesCreated, month }, maxCount }) {
+  const isUnlimited = maxCount === Infinity;
+  return (
+    <Row align="baseline">
+      <Text variant="display">
+        {isUnlimited ? gamesCreated : `${Math.min(gamesCreated, maxCount)} of ${maxCount}`}
+      </Text>
+      <Text color="textSubtle" style={styles.shrinkable}>
+        {isUnlimited ? 'scheduled' : 'games used'} in {formatMonthName(month)}
+      </Text>
+    </Row>
+  );
+}
+
+/** Says when a paid plan ends or ended. `plan` is the effective plan. */
+function PlanTerm({ user, plan }) {
+  if (user.plan === 'free') return null;
+  const name = PLAN_NAMES[user.plan];
+  const dateText = moment(user.planExpiresAt).format('D MMM YYYY');
+  if (plan === 'free') {
+    return (
+      <Text variant="caption" color="warning">
+        Your {name} plan ended on {dateText}.
+      </Text>
+    );
+  }
+  return (
+    <Text variant="caption" color="textSubtle">
+      {user.planExpiresAt ? `${name} is paid up to ${dateText}.` : `${name} is yours for life.`}
+    </Text>
+  );
+}
+
+export function PlanUsageCard({ user, plan, usage, groupCount, onOpenPlans }) {
+  const limits = PLAN_LIMITS[plan];
+  const hasQuota = limits.monthlyGameCount !== Infinity;
+  return (
+    <ThemeProvider scheme="dark">
+      <Card gap="md" style={styles.card}>
+        <Column gap="sm">
+          <Row justify="space-between">
+            <Text variant="overline" color="primary">
+              {PLAN_NAMES[plan]} plan
+            </Text>
+            <Text variant="caption" color="textSubtle">
+              {hasQuota ? `Resets ${formatResetDate(usage.month)}` : 'No game limit'}
+            </Text>
+          </Row>
+          <GameCount usage={usage} maxCount={limits.monthlyGameCount} />
+          {hasQuota && <QuotaBar usage={usage} limits={limits} />}
+        </Column>
+        <Row align="flex-start" justify="space-between">
+          <Figure value={`${groupCount} of ${limits.groupCount}`} caption="groups you run" />
+          {limits.hasBonusGame ? (
+            <Figure value={usage.bonusUsed ? 'Used' : '1 left'} caption="bonus game" />
+          ) : (
+            <Figure value={limits.memberCount} caption="players a group" />
+          )}
+          <Figure value={formatStatsWindow(limits.statsWindowDays)} caption="of stats" />
+        </Row>
+        <PlanTerm user={user} plan={plan} />
+        <Button label="See plans" onPress={onOpenPlans} />
+      </Card>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.lg, borderRadius: radius.xl },
+  shrinkable: { flexShrink: 1 },
+});
