@@ -48,6 +48,20 @@ paths:
     $ref: './home.yaml#/paths/~1home'
   /invites/join:
     $ref: './invites.yaml#/paths/~1invites~1join'
+  /games/{gameId}/matches:
+    $ref: './matches.yaml#/paths/~1games~1{gameId}~1matches'
+  /games/{gameId}/matches/{matchId}:
+    $ref: './matches.yaml#/paths/~1games~1{gameId}~1matches~1{matchId}'
+  /groups/{groupId}/match-defaults:
+    $ref: './matches.yaml#/paths/~1groups~1{groupId}~1match-defaults'
+  /matches/{matchId}/events:
+    $ref: './matches.yaml#/paths/~1matches~1{matchId}~1events'
+  /matches/{matchId}/handover:
+    $ref: './matches.yaml#/paths/~1matches~1{matchId}~1handover'
+  /matches/{matchId}/takeover:
+    $ref: './matches.yaml#/paths/~1matches~1{matchId}~1takeover'
+  /matches/{matchId}/live-link:
+    $ref: './matches.yaml#/paths/~1matches~1{matchId}~1live-link'
   /groups/{groupId}/guests:
     $ref: './members.yaml#/paths/~1groups~1{groupId}~1guests'
   /notifications:

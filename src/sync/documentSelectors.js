@@ -2,6 +2,11 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { selectPendingWrites } from './queueSlice';
 import { WRITE_TYPES } from './writeTypes';
 
+/** A payload names one document in `idField`, or several in its plural. */
+function listTargetIds(payload, idField) {
+  return payload[idField] ? [payload[idField]] : (payload[`${idField}s`] ?? []);
+}
+
 /** Returns a selector of the documents of one `kind` by id, with the pending writes applied. */
 function createOverlaySelector({ kind, idField, buildMethod, applyMethod }) {
   // Memoized, so that a document keeps its identity until its own inputs change.
@@ -16,9 +21,10 @@ function createOverlaySelector({ kind, idField, buildMethod, applyMethod }) {
     (storedById, writes) => {
       const documentsById = { ...storedById };
       for (const write of writes) {
-        const id = write.payload[idField];
-        const updated = id && applyWrite(write, documentsById[id]);
-        if (updated) documentsById[id] = updated;
+        for (const id of listTargetIds(write.payload, idField)) {
+          const updated = applyWrite(write, documentsById[id]);
+          if (updated) documentsById[id] = updated;
+        }
       }
       return documentsById;
     },

@@ -18,6 +18,7 @@ const MERGE_BY_KIND = {
   group: (stored, received) => keepNewest(stored ?? received, received),
   game: (stored, received) => keepNewest(stored ?? received, received),
   matchLog: (stored, received) => appendEvents(stored ?? { ...received, events: [] }, received),
+  dueList: copyWithStructuralSharing,
 };
 
 /** Returns `[{ kind, received }]` for the keys `group`, `groups`, `game`, `games` and so on. */
@@ -36,10 +37,10 @@ function storeDocuments(state, response) {
   }
 }
 
-/** The server's last known groups, games and match logs by id, without pending writes. */
+/** The server's last known groups, games, match logs and dues by id, without pending writes. */
 export const documentsSlice = createSlice({
   name: 'documents',
-  initialState: { group: {}, game: {}, matchLog: {} },
+  initialState: { group: {}, game: {}, matchLog: {}, dueList: {} },
   reducers: {
     documentsReceived: (state, { payload: response }) => storeDocuments(state, response),
     documentsRemoved(state, { payload: { kind, ids } }) {

@@ -7,6 +7,7 @@ import {
   writesRefused,
   writesRetried,
 } from './queueSlice';
+import { removeGroups } from './removeDocuments';
 import { retryScheduled, syncRequested } from './syncStatusSlice';
 import { buildBatchRequest, buildResendRequest, groupIntoBatches } from './writeBatches';
 
@@ -54,6 +55,8 @@ export function startQueueRunner({ dispatch, getState }, getRetryDelayMs = compu
   function settleBatch(batch, { data, error }) {
     const ids = batch.map((write) => write.id);
     failureStatuses = [];
+    // After leaving a group, the user may no longer read its document.
+    if (data?.removedGroupId) dispatch(removeGroups([data.removedGroupId]));
     dispatch(error ? writesRefused({ ids, error }) : writesAcknowledged({ ids, response: data }));
     sendNextBatch();
   }

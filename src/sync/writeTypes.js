@@ -3,6 +3,7 @@ import { GAME_WRITES } from '../features/games/gamesWrites';
 import { GROUP_WRITES } from '../features/groups/groupsWrites';
 import { MATCH_WRITES } from '../features/matches/matchesWrites';
 import { MEMBER_WRITES } from '../features/members/membersWrites';
+import { NOTIFICATION_WRITES } from '../features/notifications/notificationsWrites';
 import { PAYMENT_WRITES } from '../features/payments/paymentsWrites';
 import { POLL_WRITES } from '../features/polls/pollsWrites';
 import { PROFILE_WRITES } from '../features/profile/profileWrites';
@@ -22,7 +23,8 @@ import { PROFILE_WRITES } from '../features/profile/profileWrites';
  * @property {(payload: object) => object} [buildGame] The game `payload.gameId` that it creates.
  * @property {(group: object, payload: object) => object} [applyToGroup] Must be idempotent: after
  *   a lost response, it runs on a document that already has the change.
- * @property {(game: object, payload: object) => object} [applyToGame] Must be idempotent.
+ * @property {(game: object, payload: object) => object} [applyToGame] Must be idempotent. It runs
+ *   on `payload.gameId`, or on each of `payload.gameIds`.
  */
 
 /** @type {Record<string, WriteType>} */
@@ -32,6 +34,7 @@ export const WRITE_TYPES = {
   ...GROUP_WRITES,
   ...MATCH_WRITES,
   ...MEMBER_WRITES,
+  ...NOTIFICATION_WRITES,
   ...PAYMENT_WRITES,
   ...POLL_WRITES,
   ...PROFILE_WRITES,

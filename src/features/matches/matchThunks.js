@@ -1,22 +1,15 @@
 import {
   advanceSnapshot,
-  buildScoringLock,
   canWriteEvents,
   createSnapshot,
   EVENT_VERSION,
   findMatchViolation,
   MAX_EVENT_COUNT,
-  summarizeMatch,
+  summarizeWrite,
 } from '@toli/domain';
 import { getErrorMessage } from '../../api/errorMessages';
 import { enqueueWrite } from '../../sync/enqueueWrite';
 import { selectPendingWrites } from '../../sync/queueSlice';
-
-/** Returns the fields of the match's summary that the server will store for `snapshot`. */
-function buildSummary(match, { state, log }, writer) {
-  const summary = summarizeMatch(match, state);
-  return { ...summary, ...buildScoringLock(summary.status, writer), lastSeq: log.length };
-}
 
 /** Returns `{ steps }`, with an event and the summary after it for each entry, or `{ violation }`. */
 function planEvents({ match, snapshot: initialSnapshot, writer }, entries, generateId) {
@@ -42,7 +35,7 @@ function planEvents({ match, snapshot: initialSnapshot, writer }, entries, gener
     if (violation) return { violation };
     const previousEventId = snapshot.log.at(-1)?.id;
     snapshot = advanceSnapshot(snapshot, [event]);
-    steps.push({ event, previousEventId, changes: buildSummary(match, snapshot, writer) });
+    steps.push({ event, previousEventId, changes: summarizeWrite(match, snapshot, writer) });
   }
   return { steps };
 }
@@ -86,7 +79,7 @@ export function enqueueMatch({ gameId, fields, writer }, entries) {
     const snapshot = createSnapshot(fields);
     const match = {
       ...fields,
-      ...buildSummary(fields, snapshot, writer),
+      ...summarizeWrite(fields, snapshot, writer),
       playerOfMatchId: null,
       hasLiveLink: false,
       createdAt: new Date().toISOString(),

@@ -1,10 +1,10 @@
-import { formatFixture, getStatusForMatchCount } from '@toli/domain';
+import { formatFixture, getStatusForMatches } from '@toli/domain';
 import { sportIcons } from '../../theme';
 import { appendIfAbsent, updateById } from '../../utils/collections';
 import { EVENT_WRITES } from './eventWrites';
 
 function replaceMatches(game, matches) {
-  return { ...game, matches, status: getStatusForMatchCount(game.status, matches.length) };
+  return { ...game, matches, status: getStatusForMatches(game.status, matches.length > 0) };
 }
 
 export const MATCH_WRITES = {

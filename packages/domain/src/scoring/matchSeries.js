@@ -20,8 +20,8 @@ export function formatSeriesHeadline({ matches, status }) {
   return `${first.name} ${status === 'completed' ? 'won' : 'lead'} ${tally}`;
 }
 
-/** Returns a game's status once it has `matchCount` matches. An open game is live while it has any. */
-export function getStatusForMatchCount(status, matchCount) {
+/** Returns a game's status after its matches change. An open game is live while it has any. */
+export function getStatusForMatches(status, hasMatches) {
   if (status === 'completed' || status === 'cancelled') return status;
-  return matchCount > 0 ? 'live' : 'scheduled';
+  return hasMatches ? 'live' : 'scheduled';
 }

@@ -1,3 +1,5 @@
+import { summarizeMatch } from './matchSummary.js';
+
 /**
  * A live match is locked to `scorerId`, a membership, on the phone `scorerInstallationId`. After a
  * handover the installation is null, and the first of that member's phones to write takes the lock.
@@ -12,10 +14,13 @@ export function canWriteEvents(match, writer) {
   return isScorer && [null, writer.installationId].includes(match.scorerInstallationId);
 }
 
-/** Returns the lock fields of a match that has `status` after a write by `writer`. */
-export function buildScoringLock(status, writer) {
+/** Returns the summary and the lock of `match` once `writer` has extended its log to `snapshot`. */
+export function summarizeWrite(match, snapshot, writer) {
+  const summary = summarizeMatch(match, snapshot.state);
   return {
+    ...summary,
+    lastSeq: snapshot.log.length,
     scorerId: writer.membershipId,
-    scorerInstallationId: status === 'live' ? writer.installationId : null,
+    scorerInstallationId: summary.status === 'live' ? writer.installationId : null,
   };
 }

@@ -17,6 +17,7 @@ import { RALLY_SPORTS } from './rallies/index.js';
  * @property {string} key Selects the engine's screens in the app.
  * @property {string} drawText The result text for equal scores.
  * @property {string[]} scoringEventTypes Undo voids the last event of these types and all after it.
+ * @property {string[]} [undoExemptEventTypes] Undo keeps events of these types.
  * @property {(setup: { rules: object, players: object }) => object} createState
  * @property {(state: object, event: object) => object} applyEvent Never throws. Receives every
  *   event type but `amend` and `void`, and returns `state` for a type that it does not use.

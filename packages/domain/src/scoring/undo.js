@@ -7,11 +7,13 @@ const ENDING_EVENT_TYPES = ['match_ended', 'result_entered'];
  * match, and all after it. A late arrival stays in the match.
  */
 export function listUndoEventIds(sport, events) {
-  const undoableTypes = [...getEngine(sport).scoringEventTypes, ...ENDING_EVENT_TYPES];
+  const { scoringEventTypes, undoExemptEventTypes = [] } = getEngine(sport);
+  const undoableTypes = [...scoringEventTypes, ...ENDING_EVENT_TYPES];
+  const exemptTypes = [...undoExemptEventTypes, 'player_added'];
   const startIndex = events.findLastIndex((event) => undoableTypes.includes(event.type));
   if (startIndex === -1) return [];
   return events
     .slice(startIndex)
-    .filter((event) => event.type !== 'player_added')
+    .filter((event) => !exemptTypes.includes(event.type))
     .map((event) => event.id);
 }

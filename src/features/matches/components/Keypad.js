@@ -3,9 +3,9 @@ import { ScreenFooter } from '../../../components';
 import { spacing } from '../../../theme';
 
 /** A scorer's bottom panel. It never scrolls. */
-export function Keypad({ children }) {
+export function Keypad({ style, children }) {
   return (
-    <ScreenFooter isPanel style={styles.keypad}>
+    <ScreenFooter isPanel style={[styles.keypad, style]}>
       {children}
     </ScreenFooter>
   );

@@ -1,0 +1,31 @@
+import { createNotFoundError } from '../../apiError.js';
+import { GAME_COLUMNS } from '../games/gameDocument.js';
+import { buildReaderCondition } from '../groups/groupsQueries.js';
+import { SELECT_EVENTS } from './eventsQueries.js';
+
+/**
+ * Returns `{ game, matchLog }` with the events after `afterSeq`, or with none if it is null. One
+ * statement reads both, so they agree. Throws status 404 unless the user may read the group.
+ */
+export async function getMatchLog({ database, user }, matchId, afterSeq) {
+  const row = await database.queryRow(
+    `SELECT ${GAME_COLUMNS}, (${SELECT_EVENTS}) FROM games
+     WHERE id = (SELECT game_id FROM matches WHERE id = $1)
+       AND ${buildReaderCondition('games.group_id', '$3')}`,
+    [matchId, afterSeq, user.id],
+  );
+  if (!row) throw createNotFoundError('matchId', matchId);
+  const { events, ...game } = row;
+  return { game, matchLog: { id: matchId, gameId: game.id, events } };
+}
+
+/** The `read` argument of handleRequest or handleWrite for a route with `matchId` and `afterSeq`. */
+export function readMatchLog(context, { params, query }) {
+  return getMatchLog(context, params.matchId, query.afterSeq ?? 0);
+}
+
+/** The `read` argument of handleWrite for a route with `matchId` that responds with the game. */
+export async function readMatchGame(context, { params }) {
+  const { game } = await getMatchLog(context, params.matchId, null);
+  return { game };
+}

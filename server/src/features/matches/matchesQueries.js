@@ -1,0 +1,113 @@
+import { buildReaderCondition } from '../groups/groupsQueries.js';
+import { MATCH_COLUMNS } from './gameMatchColumns.js';
+
+const RECORD_MATCH_COUNT = 30;
+
+export function lockMatchRow(database, matchId) {
+  return database.queryRow(
+    `SELECT ${MATCH_COLUMNS}, ordinal, group_id AS "groupId", game_id AS "gameId",
+       log_byte_count AS "logByteCount"
+     FROM matches WHERE id = $1 FOR NO KEY UPDATE`,
+    [matchId],
+  );
+}
+
+/** Returns false, and inserts nothing, if the game already has `maxMatchCount` matches. */
+export async function insertMatch(database, match, maxMatchCount) {
+  const rowCount = await database.executeStatement(
+    `INSERT INTO matches (id, group_id, game_id, sport, team_a, team_b, rules_json, players,
+       entered_live, status, result_text, scores, scorer_id, scorer_installation_id, created_at)
+     SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, 'live', '', $10, $11, $12, $13
+     WHERE (SELECT count(*) FROM matches WHERE game_id = $3) < $14`,
+    [
+      match.id,
+      match.groupId,
+      match.gameId,
+      match.sport,
+      match.teamA,
+      match.teamB,
+      match.rulesJson,
+      JSON.stringify(match.players),
+      match.enteredLive,
+      match.scores,
+      match.scorerId,
+      match.scorerInstallationId,
+      match.createdAt,
+      maxMatchCount,
+    ],
+  );
+  return rowCount === 1;
+}
+
+export function deleteMatch(database, gameId, matchId) {
+  return database.executeStatement('DELETE FROM matches WHERE id = $1 AND game_id = $2', [
+    matchId,
+    gameId,
+  ]);
+}
+
+export async function countMatches(database, gameId) {
+  const row = await database.queryRow('SELECT count(*) FROM matches WHERE game_id = $1', [gameId]);
+  return row.count;
+}
+
+/** `players` are rows from summarizePlayers. */
+export function upsertPlayers(database, match, players) {
+  return database.executeStatement(
+    `INSERT INTO match_players (group_id, match_id, membership_id, team, result, figures)
+     SELECT $1, $2, "membershipId", team, result, figures
+     FROM json_to_recordset($3) AS player ("membershipId" uuid, team text, result text, figures jsonb)
+     ON CONFLICT (match_id, membership_id) DO UPDATE
+     SET team = excluded.team, result = excluded.result, figures = excluded.figures`,
+    [match.groupId, match.id, JSON.stringify(players)],
+  );
+}
+
+export function deletePlayers(database, matchId, membershipIds) {
+  return database.executeStatement(
+    'DELETE FROM match_players WHERE match_id = $1 AND membership_id = ANY ($2)',
+    [matchId, membershipIds],
+  );
+}
+
+export function updateScorer(database, matchId, { scorerId, scorerInstallationId }) {
+  return database.executeStatement(
+    'UPDATE matches SET scorer_id = $2, scorer_installation_id = $3 WHERE id = $1',
+    [matchId, scorerId, scorerInstallationId],
+  );
+}
+
+export function findPlayer(database, groupId, membershipId) {
+  return database.queryRow(
+    `SELECT user_id AS "userId", coalesce(display_name, guest_name) AS name,
+       is_archived AS "isArchived"
+     FROM memberships LEFT JOIN users ON users.id = user_id
+     WHERE group_id = $1 AND memberships.id = $2`,
+    [groupId, membershipId],
+  );
+}
+
+/** Returns `{ lastMatch, recordsById }`, or undefined if the user may not read the group. */
+export function findMatchDefaults(database, { groupId, sport, userId }) {
+  return database.queryRow(
+    `WITH recent AS (
+       SELECT id, ordinal FROM matches WHERE group_id = $1 AND sport = $2
+       ORDER BY ordinal DESC LIMIT ${RECORD_MATCH_COUNT}
+     ), last_match AS (
+       SELECT ${MATCH_COLUMNS} FROM matches
+       WHERE id = (SELECT id FROM recent ORDER BY ordinal DESC LIMIT 1)
+     ), records AS (
+       SELECT membership_id, json_build_object(
+         'winCount', count(*) FILTER (WHERE result = 'won'),
+         'lossCount', count(*) FILTER (WHERE result = 'lost')
+       ) AS record
+       FROM match_players
+       WHERE match_id = ANY (ARRAY(SELECT id FROM recent)) AND result IN ('won', 'lost')
+       GROUP BY membership_id
+     )
+     SELECT (SELECT to_json(last_match) FROM last_match) AS "lastMatch",
+       (SELECT coalesce(json_object_agg(membership_id, record), '{}') FROM records) AS "recordsById"
+     WHERE ${buildReaderCondition('$1', '$3')}`,
+    [groupId, sport, userId],
+  );
+}

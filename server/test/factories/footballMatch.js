@@ -1,0 +1,22 @@
+import { buildPlayers, createMatch, createMatchDay } from './matches.js';
+
+export const END_BY_SCORE = { type: 'match_ended', payload: { ending: 'by_score' } };
+
+export function buildGoal(team, scorerId) {
+  return { type: 'score', payload: { team, kind: 'goal', points: 1, scorerId } };
+}
+
+/**
+ * Creates the match of the tests that apply to every sport: the captain (A) against Vikram (B), with
+ * Imran sitting out. Returns createMatchDay's result with `match`, `vikramId` and `imranId`.
+ */
+export async function createFootballMatch(server, overrides) {
+  const day = await createMatchDay(server, {
+    sport: 'football',
+    names: ['Vikram Rathore', 'Imran Shaikh'],
+  });
+  const [captainId, vikramId, imranId] = day.playerIds;
+  const players = buildPlayers({ A: [captainId], B: [vikramId] });
+  const match = await createMatch(day.captain, day.game, { players, ...overrides });
+  return { ...day, match, vikramId, imranId };
+}

@@ -1,0 +1,25 @@
+import { getErrorMessage } from '../../../api/errorMessages';
+import { PendingScreen } from '../../../components';
+import { UnavailableScreen } from '../components/UnavailableScreen';
+import { getEngineViews } from '../engineViews';
+import { useMatchQuery } from '../useMatchQuery';
+
+/** The screen of the Scorer and Scorecard routes. The match's engine supplies both views. */
+export function MatchScreen({ route }) {
+  const query = useMatchQuery(route.params.gameId, route.params.matchId);
+  const { session, error } = query;
+
+  if (error?.code === 'not_found') {
+    return (
+      <UnavailableScreen
+        icon="scoreboard-outline"
+        title="This match is gone"
+        message={getErrorMessage(error)}
+      />
+    );
+  }
+  if (!session) return <PendingScreen errorTitle="Couldn’t load this match" query={query} />;
+
+  const { Scorer, Scorecard } = getEngineViews(session.match.sport);
+  return route.name === 'Scorer' ? <Scorer session={session} /> : <Scorecard session={session} />;
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { useToast } from '../../components';
+import { useServices } from '../../services/ServicesContext';
+import { selectMatch } from './matchSelectors';
+import { enqueueMatch } from './matchThunks';
+import { useWriter } from './useWriter';
+
+/**
+ * Returns `createMatch({ rulesJson, events })` and `isCreated`. The new match's scorer then replaces
+ * the screen, or its scorecard if `isLive` is false.
+ */
+export function useMatchCreation({ game, roster, lineup, isLive }) {
+  const gameId = game.id;
+  const navigation = useNavigation();
+  const store = useStore();
+  const showToast = useToast();
+  const writer = useWriter(roster);
+  const [matchId] = useState(useServices().generateId);
+  const selectIsCreated = (state) => Boolean(selectMatch(state, gameId, matchId));
+  const isCreated = useSelector(selectIsCreated);
+
+  // In an effect, so that the form's discard guard is already off.
+  useEffect(() => {
+    if (isCreated) navigation.replace(isLive ? 'Scorer' : 'Scorecard', { gameId, matchId });
+  }, [gameId, isCreated, isLive, matchId, navigation]);
+
+  function createMatch({ rulesJson = {}, events = [] }) {
+    // A double tap calls this twice before the next render.
+    if (selectIsCreated(store.getState())) return;
+    const fields = { ...lineup, id: matchId, sport: game.sport, rulesJson, enteredLive: isLive };
+    const { violation } = store.dispatch(enqueueMatch({ gameId, fields, writer }, events));
+    if (violation) showToast({ message: violation, icon: 'alert-circle-outline' });
+  }
+
+  return { createMatch, isCreated };
+}
