@@ -10,11 +10,20 @@ function getPaletteColor(name) {
   return avatarPalette[hash % avatarPalette.length];
 }
 
+function getAvatarColors(player, isInverse, colors) {
+  if (player.isGuest) return { fill: colors.transparent, content: 'textSubtle' };
+  if (isInverse) return { fill: colors.inverse, content: 'onInverse' };
+  return {
+    fill: player.isCurrentUser ? colors.primary : getPaletteColor(player.name),
+    content: 'onAvatar',
+  };
+}
+
 /** `player` is `{ name, isGuest, isCurrentUser }`, as useRoster returns it. */
-export function Avatar({ player, size = 36, initialCount = 2, style }) {
+export function Avatar({ player, size = 36, initialCount = 2, isInverse, style }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const backgroundColor = player.isCurrentUser ? colors.primary : getPaletteColor(player.name);
+  const { fill, content } = getAvatarColors(player, isInverse, colors);
   const fontSize = Math.max(Math.round(size * 0.36), 11);
 
   return (
@@ -24,13 +33,13 @@ export function Avatar({ player, size = 36, initialCount = 2, style }) {
       justify="center"
       style={[
         styles.circle,
-        { width: size, height: size },
-        player.isGuest ? styles.guest : { backgroundColor },
+        { width: size, height: size, backgroundColor: fill },
+        player.isGuest && styles.guest,
         style,
       ]}
     >
       <Text
-        color={player.isGuest ? 'textSubtle' : 'onAvatar'}
+        color={content}
         weight={600}
         allowFontScaling={false}
         style={{ fontSize, lineHeight: fontSize * 1.4 }}
@@ -42,7 +51,13 @@ export function Avatar({ player, size = 36, initialCount = 2, style }) {
 }
 
 /** The first `maxCount` of `players`, overlapped. `ringColor` is the token of the surface behind. */
-export function AvatarStack({ players, maxCount = 4, size = 30, ringColor = 'surface' }) {
+export function AvatarStack({
+  players,
+  maxCount = 4,
+  size = 30,
+  ringColor = 'surface',
+  isInverse,
+}) {
   const { colors } = useTheme();
   return (
     <Row gap="none">
@@ -52,6 +67,7 @@ export function AvatarStack({ players, maxCount = 4, size = 30, ringColor = 'sur
           player={{ ...player, isGuest: false }}
           size={size}
           initialCount={1}
+          isInverse={isInverse}
           style={{
             borderWidth: 2,
             borderColor: colors[ringColor],

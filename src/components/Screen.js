@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, radius, spacing, useTheme } from '../theme';
+import { createStyles, radius, sizes, spacing, useTheme } from '../theme';
 import { useToastClearance } from './Toast';
 
 /** The element that every Screen shows under its header, unless it has its own `banner`. */

@@ -10,6 +10,10 @@ const sharedColors = {
   deliverySix: '#FFCC00',
   deliveryExtra: '#FF9A2E',
   deliveryWicket: '#D92D20',
+  field: '#0F2B1B',
+  fieldStripe: '#153622',
+  fieldHighlight: '#1F5C36',
+  pitch: '#D9C48F',
   onAvatar: '#111111',
 };
 
