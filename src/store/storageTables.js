@@ -38,6 +38,7 @@ export const STORAGE_TABLES = [
   createDocumentTable('group', 200),
   createDocumentTable('game', 300),
   createDocumentTable('matchLog', 40),
+  createDocumentTable('dueList', 1),
   {
     name: 'query',
     maxRowCount: 300,
