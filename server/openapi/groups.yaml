@@ -35,7 +35,7 @@ paths:
                 name: { $ref: './common.yaml#/components/schemas/Name' }
                 sport: { $ref: './common.yaml#/components/schemas/Sport' }
                 upiId: { $ref: './common.yaml#/components/schemas/UpiId' }
-                upiQrPayload: { type: [string, 'null'], maxLength: 2000 }
+                upiQrPayload: { $ref: '#/components/schemas/UpiQrPayload' }
       responses:
         '200': { $ref: '#/components/responses/GroupResponse' }
         default: { $ref: './common.yaml#/components/responses/Error' }
@@ -45,13 +45,84 @@ paths:
       - $ref: './common.yaml#/components/parameters/GroupId'
     get:
       operationId: getGroup
-      summary: Get a group with its roster
+      summary: Get a group with its roster and polls
+      responses:
+        '200': { $ref: '#/components/responses/GroupResponse' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
+    patch:
+      operationId: updateGroup
+      summary: Change the name or sport (captain), or the UPI ID (owner)
+      description: A new `upiId` also replaces the old one in the owner's unsettled games.
+      parameters:
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              minProperties: 1
+              dependentRequired: { upiQrPayload: [upiId] }
+              properties:
+                name: { $ref: './common.yaml#/components/schemas/Name' }
+                sport: { $ref: './common.yaml#/components/schemas/Sport' }
+                upiId: { $ref: './common.yaml#/components/schemas/UpiId' }
+                upiQrPayload: { $ref: '#/components/schemas/UpiQrPayload' }
+      responses:
+        '200': { $ref: '#/components/responses/GroupResponse' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
+    delete:
+      operationId: deleteGroup
+      summary: Delete a group and everything in it (owner)
+      responses:
+        '204': { $ref: './common.yaml#/components/responses/NoContent' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
+
+  /groups/{groupId}/invite-code:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/GroupId'
+    post:
+      operationId: regenerateInviteCode
+      summary: Replace the invite code, which invalidates the old one (captain)
+      parameters:
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+      responses:
+        '200': { $ref: '#/components/responses/GroupResponse' }
+        default: { $ref: './common.yaml#/components/responses/Error' }
+
+  /groups/{groupId}/transfer:
+    parameters:
+      - $ref: './common.yaml#/components/parameters/GroupId'
+    post:
+      operationId: transferGroup
+      summary: Make another member the owner (owner)
+      description: Refused with `new_owner_limit_reached` at that member's group limit.
+      parameters:
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [membershipId, upiId]
+              properties:
+                membershipId: { $ref: './common.yaml#/components/schemas/Id' }
+                upiId: { $ref: './common.yaml#/components/schemas/UpiId' }
+                upiQrPayload: { $ref: '#/components/schemas/UpiQrPayload' }
       responses:
         '200': { $ref: '#/components/responses/GroupResponse' }
         default: { $ref: './common.yaml#/components/responses/Error' }
 
 components:
   schemas:
+    UpiQrPayload:
+      description: The text of the QR code that `upiId` was read from.
+      type: [string, 'null']
+      # The capacity of the largest QR code.
+      maxLength: 7089
     Group:
       type: object
       additionalProperties: false
@@ -68,6 +139,7 @@ components:
           isExample,
           createdAt,
           memberships,
+          polls,
         ]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Id' }
@@ -84,6 +156,10 @@ components:
           description: Includes archived rows, whose names appear in scorecards and dues.
           type: array
           items: { $ref: './members.yaml#/components/schemas/Membership' }
+        polls:
+          description: Every open poll and the most recently closed, 15 in all, oldest first.
+          type: array
+          items: { $ref: './polls.yaml#/components/schemas/Poll' }
 
   responses:
     GroupResponse:

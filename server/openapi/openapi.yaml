@@ -44,8 +44,16 @@ paths:
     $ref: './groups.yaml#/paths/~1groups'
   /groups/{groupId}:
     $ref: './groups.yaml#/paths/~1groups~1{groupId}'
+  /groups/{groupId}/invite-code:
+    $ref: './groups.yaml#/paths/~1groups~1{groupId}~1invite-code'
+  /groups/{groupId}/transfer:
+    $ref: './groups.yaml#/paths/~1groups~1{groupId}~1transfer'
   /home:
     $ref: './home.yaml#/paths/~1home'
+  /groups/{groupId}/invites:
+    $ref: './invites.yaml#/paths/~1groups~1{groupId}~1invites'
+  /invites/preview:
+    $ref: './invites.yaml#/paths/~1invites~1preview'
   /invites/join:
     $ref: './invites.yaml#/paths/~1invites~1join'
   /games/{gameId}/matches:
@@ -64,6 +72,16 @@ paths:
     $ref: './matches.yaml#/paths/~1matches~1{matchId}~1live-link'
   /groups/{groupId}/guests:
     $ref: './members.yaml#/paths/~1groups~1{groupId}~1guests'
+  /groups/{groupId}/guests/{membershipId}:
+    $ref: './members.yaml#/paths/~1groups~1{groupId}~1guests~1{membershipId}'
+  /groups/{groupId}/members/{membershipId}:
+    $ref: './members.yaml#/paths/~1groups~1{groupId}~1members~1{membershipId}'
+  /groups/{groupId}/members/{membershipId}/claim:
+    $ref: './members.yaml#/paths/~1groups~1{groupId}~1members~1{membershipId}~1claim'
+  /groups/{groupId}/leave:
+    $ref: './members.yaml#/paths/~1groups~1{groupId}~1leave'
+  /groups/{groupId}/game-counts:
+    $ref: './members.yaml#/paths/~1groups~1{groupId}~1game-counts'
   /notifications:
     $ref: './notifications.yaml#/paths/~1notifications'
   /notifications/read:
@@ -84,3 +102,11 @@ paths:
     $ref: './plans.yaml#/paths/~1usage~1games'
   /purchases:
     $ref: './plans.yaml#/paths/~1purchases'
+  /groups/{groupId}/polls:
+    $ref: './polls.yaml#/paths/~1groups~1{groupId}~1polls'
+  /groups/{groupId}/polls/{pollId}:
+    $ref: './polls.yaml#/paths/~1groups~1{groupId}~1polls~1{pollId}'
+  /groups/{groupId}/polls/{pollId}/vote:
+    $ref: './polls.yaml#/paths/~1groups~1{groupId}~1polls~1{pollId}~1vote'
+  /groups/{groupId}/polls/{pollId}/close:
+    $ref: './polls.yaml#/paths/~1groups~1{groupId}~1polls~1{pollId}~1close'

@@ -32,6 +32,22 @@ export function buildGroup(overrides) {
       buildMembership('Imran Shaikh'),
       buildMembership('Omkar Jadhav', 'guest'),
     ],
+    polls: [],
+    ...overrides,
+  };
+}
+
+/** An open poll by Rohan, with no votes and no closing time. */
+export function buildPoll(overrides) {
+  return {
+    id: 'poll-1',
+    authorId: 'rohan',
+    question: 'Tennis ball or leather?',
+    options: ['Tennis ball', 'Leather'],
+    closesAt: null,
+    isClosedEarly: false,
+    createdAt: '2027-04-01T00:00:00.000Z',
+    votes: [],
     ...overrides,
   };
 }

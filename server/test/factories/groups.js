@@ -22,9 +22,9 @@ export async function createGroup(server, { owner: ownerFields, ...overrides } =
   return { group, captain: { ...owner, membershipId: fields.membershipId } };
 }
 
-/** Joins `group` as `account`. Returns the account with its `membershipId`. */
-export async function joinGroup(account, { inviteCode }) {
-  const { group } = await readBody(account.post('/invites/join', { inviteCode }));
+/** Joins as `account`, claiming the optional `guestId`. Returns the account with `membershipId`. */
+export async function joinGroup(account, { inviteCode }, guestId) {
+  const { group } = await readBody(account.post('/invites/join', { inviteCode, guestId }));
   return { ...account, membershipId: findUserMembership(group, account.user.id).id };
 }
 
@@ -37,4 +37,36 @@ export async function createGuest(captain, group, guestName = 'Omkar Jadhav') {
   const id = randomUUID();
   await readBody(captain.post(`/groups/${group.id}/guests`, { id, guestName }));
   return id;
+}
+
+/** Returns the membership ids of `guestCount` new guests. */
+export function createGuests(captain, group, guestCount) {
+  return Promise.all(
+    Array.from({ length: guestCount }, (_, index) =>
+      createGuest(captain, group, `Guest ${index + 1}`),
+    ),
+  );
+}
+
+export async function getGroup(account, group) {
+  return (await readBody(account.get(`/groups/${group.id}`))).group;
+}
+
+export function buildMemberPath(group, membershipId) {
+  return `/groups/${group.id}/members/${membershipId}`;
+}
+
+/** Creates a captain who does not own `group`. */
+export async function createCoCaptain(server, owner, group) {
+  const member = await createMember(server, group, { displayName: 'Vikram Rathore' });
+  await readBody(owner.patch(buildMemberPath(group, member.membershipId), { role: 'captain' }));
+  return member;
+}
+
+export function removeMember(captain, group, membershipId) {
+  return readBody(captain.delete(buildMemberPath(group, membershipId)));
+}
+
+export function leaveGroup(member, group) {
+  return readBody(member.post(`/groups/${group.id}/leave`));
 }

@@ -25,7 +25,7 @@ function getShortName(membership, memberships) {
   return isShared ? membership.name : firstName;
 }
 
-const buildRoster = weakMapMemoize(({ memberships, ownerId }, userId) => {
+export const buildRoster = weakMapMemoize(({ memberships, ownerId }, userId) => {
   const allPlayers = memberships.map((membership) => ({
     ...membership,
     shortName: getShortName(membership, memberships),

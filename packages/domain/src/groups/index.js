@@ -1,1 +1,4 @@
+export * from './invites.js';
+export * from './memberActions.js';
+export * from './polls.js';
 export * from './roster.js';

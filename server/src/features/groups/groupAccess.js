@@ -35,3 +35,9 @@ export function requireCaptain(actor) {
     throw new ApiError(403, 'captain_required', `membership ${actor.id} has role ${actor.role}`);
   }
 }
+
+export function requireOwner(group, user) {
+  if (group.ownerId !== user.id) {
+    throw new ApiError(403, 'owner_required', `user ${user.id} does not own group ${group.id}`);
+  }
+}

@@ -1,4 +1,5 @@
 import { createNotFoundError } from '../../apiError.js';
+import { POLLS_JSON } from '../polls/pollsQueries.js';
 
 const MEMBERSHIPS_JSON = `
   SELECT json_agg(json_build_object(
@@ -14,7 +15,7 @@ const SELECT_GROUPS = `
   SELECT groups.id, version, name, sport, upi_id AS "upiId", upi_qr_payload AS "upiQrPayload",
     CASE WHEN viewer.role = 'captain' THEN invite_code END AS "inviteCode",
     owner_id AS "ownerId", is_example AS "isExample", created_at AS "createdAt",
-    (${MEMBERSHIPS_JSON}) AS memberships
+    (${MEMBERSHIPS_JSON}) AS memberships, (${POLLS_JSON}) AS polls
   FROM groups
   LEFT JOIN memberships viewer
     ON viewer.group_id = groups.id AND viewer.user_id = $1 AND NOT viewer.is_archived`;

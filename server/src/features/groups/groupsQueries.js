@@ -38,12 +38,36 @@ export async function insertGroup(database, group) {
   return rowCount === 1;
 }
 
+/** Overwrites every editable column. The caller read the row while holding its lock. */
+export function updateGroup(database, { id, name, sport, upiId, upiQrPayload, ownerId }) {
+  return database.executeStatement(
+    `UPDATE groups SET name = $2, sport = $3, upi_id = $4, upi_qr_payload = $5, owner_id = $6
+     WHERE id = $1`,
+    [id, name, sport, upiId, upiQrPayload, ownerId],
+  );
+}
+
+/** Returns false, and changes nothing, if any group has `inviteCode`. */
+export async function updateInviteCode(database, groupId, inviteCode) {
+  const rowCount = await database.executeStatement(
+    `UPDATE groups SET invite_code = $2
+     WHERE id = $1 AND NOT EXISTS (SELECT FROM groups WHERE invite_code = $2)`,
+    [groupId, inviteCode],
+  );
+  return rowCount === 1;
+}
+
+export function deleteGroup(database, groupId) {
+  return database.executeStatement('DELETE FROM groups WHERE id = $1', [groupId]);
+}
+
 export function incrementGroupVersion(database, groupId, userId) {
   return database.queryRow(
     `UPDATE groups SET version = version + 1
      FROM memberships actor
      WHERE groups.id = $1 AND actor.group_id = $1 AND actor.user_id = $2 AND NOT actor.is_archived
-     RETURNING groups.id, version, name, sport, upi_id AS "upiId", owner_id AS "ownerId",
+     RETURNING groups.id, version, name, sport, upi_id AS "upiId",
+       upi_qr_payload AS "upiQrPayload", owner_id AS "ownerId",
        json_build_object('id', actor.id, 'role', actor.role) AS actor`,
     [groupId, userId],
   );

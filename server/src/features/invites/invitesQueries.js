@@ -1,3 +1,18 @@
+const PLAYERS_JSON = `
+  SELECT json_agg(json_build_object(
+    'id', memberships.id, 'name', coalesce(users.display_name, guest_name), 'role', role
+  ) ORDER BY joined_at, memberships.id)
+  FROM memberships LEFT JOIN users ON users.id = user_id
+  WHERE group_id = groups.id AND NOT is_archived`;
+
+// $2 is the current time. A game that was moved from its weekly slot does not count as weekly.
+const NEXT_GAME_JSON = `
+  SELECT json_build_object('startsAt', format_iso(starts_at), 'isWeekly', series.id IS NOT NULL)
+  FROM games LEFT JOIN series ON series.id = series_id AND is_active
+    AND occurrence_date + time_of_day = starts_at AT TIME ZONE 'Asia/Kolkata'
+  WHERE games.group_id = groups.id AND status = 'scheduled' AND starts_at > $2
+  ORDER BY starts_at LIMIT 1`;
+
 export function incrementGroupVersionByCode(database, inviteCode) {
   return database.queryRow(
     `UPDATE groups SET version = version + 1 WHERE invite_code = $1
@@ -6,9 +21,18 @@ export function incrementGroupVersionByCode(database, inviteCode) {
   );
 }
 
-export function findUserMembership(database, groupId, userId) {
-  return database.queryRow('SELECT id FROM memberships WHERE group_id = $1 AND user_id = $2', [
-    groupId,
-    userId,
-  ]);
+/** Returns the group that has `inviteCode`, with its owner's plan, active players and next game. */
+export function findGroupByCode(database, inviteCode, now) {
+  return database.queryRow(
+    `SELECT groups.id, name, sport, owners.display_name AS "ownerName", owners.plan,
+       owners.plan_expires_at AS "planExpiresAt",
+       (${PLAYERS_JSON}) AS players, (${NEXT_GAME_JSON}) AS "nextGame"
+     FROM groups JOIN users owners ON owners.id = owner_id
+     WHERE invite_code = $1`,
+    [inviteCode, now],
+  );
+}
+
+export function findUserByEmail(database, email) {
+  return database.queryRow('SELECT id FROM users WHERE email = $1', [email]);
 }

@@ -1,33 +1,104 @@
 import { randomUUID } from 'node:crypto';
-import { parseInviteCode } from '@toli/domain';
+import { getEffectivePlan, getFirstName, PLAN_LIMITS } from '@toli/domain';
 import { ApiError } from '../../apiError.js';
-import { announceToGroup, subscribeUserToGroup } from '../../live/announcements.js';
-import { parseField } from '../../parseField.js';
+import { subscribeUserToGroup } from '../../live/announcements.js';
 import { requireDisplayName } from '../account/displayName.js';
+import { announceGroupChange } from '../groups/groupAccess.js';
 import { getGroup } from '../groups/groupDocument.js';
-import { insertMembership } from '../members/membersQueries.js';
+import * as memberQueries from '../members/membersQueries.js';
+import { notifyUsers } from '../notifications/notify.js';
 import { requireMemberCapacity } from '../plans/planLimits.js';
 import * as queries from './invitesQueries.js';
 
-/** Adds the user to the group that has `fields.inviteCode`, and returns its document. */
-export async function joinGroup(context, fields) {
-  const { database, user, now } = context;
-  requireDisplayName(user);
-  const inviteCode = parseField(fields, 'inviteCode', parseInviteCode);
-  const group = await queries.incrementGroupVersionByCode(database, inviteCode);
-  if (!group) throw new ApiError(404, 'invite_code_not_found', 'no group has inviteCode');
+const PREVIEW_NAME_COUNT = 4;
 
-  if (!(await queries.findUserMembership(database, group.id, user.id))) {
-    await requireMemberCapacity(context, group);
-    await insertMembership(database, {
-      id: randomUUID(),
-      groupId: group.id,
-      userId: user.id,
-      role: 'member',
-      joinedAt: now,
-    });
+function createUnknownCodeError() {
+  return new ApiError(404, 'invite_code_not_found', 'no group has inviteCode');
+}
+
+async function listClaimableGuests({ database, now }, group) {
+  const guests = group.players.filter((player) => player.role === 'guest');
+  if (guests.length === 0) return [];
+  const { gameCountsById } = await memberQueries.countPlayedGames(database, group.id, now);
+  return guests.map(({ id, name }) => ({ id, name, gameCount: gameCountsById[id] ?? 0 }));
+}
+
+export async function previewInvite(context, inviteCode) {
+  const { database, user, now } = context;
+  const group = await queries.findGroupByCode(database, inviteCode, now);
+  if (!group) throw createUnknownCodeError();
+  const membership = await memberQueries.findMembershipByUser(database, group.id, user.id);
+  return {
+    groupId: group.id,
+    name: group.name,
+    sport: group.sport,
+    ownerName: getFirstName(group.ownerName),
+    playerCount: group.players.length,
+    playerNames: group.players.slice(0, PREVIEW_NAME_COUNT).map(({ name }) => getFirstName(name)),
+    nextGame: group.nextGame,
+    isFull: group.players.length >= PLAN_LIMITS[getEffectivePlan(group, now)].memberCount,
+    membershipStatus: membership ? (membership.archiveReason ?? 'active') : 'none',
+    guests: membership ? [] : await listClaimableGuests(context, group),
+  };
+}
+
+async function addMember(context, group) {
+  await requireMemberCapacity(context, group);
+  await memberQueries.insertMembership(context.database, {
+    id: randomUUID(),
+    groupId: group.id,
+    userId: context.user.id,
+    role: 'member',
+    joinedAt: context.now,
+  });
+}
+
+/** The row keeps its id, and so its history and dues. The player count does not change. */
+async function claimGuest(context, group, guestId) {
+  const { database, user } = context;
+  const guest = await memberQueries.findMembership(database, group.id, guestId);
+  if (guest?.role !== 'guest' || guest.isArchived) {
+    throw new ApiError(409, 'guest_unavailable', `guestId ${guestId} is not an active guest`);
   }
+  await memberQueries.updateMembership(database, { ...guest, userId: user.id, role: 'member' });
+  await notifyUsers(context, await memberQueries.listCaptainUserIds(database, group.id), {
+    type: 'guest_claimed',
+    groupId: group.id,
+    title: `${user.displayName} joined as your guest ${guest.guestName}`,
+    body: group.name,
+  });
+}
+
+async function restoreMembership(context, group, membership, guestId) {
+  if (membership.archiveReason === 'removed') {
+    throw new ApiError(403, 'member_removed', `membership ${membership.id} needs an email invite`);
+  }
+  // A retry of a successful claim has the id of the user's own row as guestId.
+  if (guestId && guestId !== membership.id) {
+    const message = `guestId ${guestId} cannot be claimed by the user of membership ${membership.id}`;
+    throw new ApiError(409, 'claim_not_allowed', message);
+  }
+  if (!membership.isArchived) return;
+  await requireMemberCapacity(context, group);
+  await memberQueries.updateMembership(context.database, { ...membership, archiveReason: null });
+}
+
+/**
+ * Adds the user to the group that has `inviteCode`, in the row of the optional `guestId`.
+ * Returns the group document.
+ */
+export async function joinGroup(context, inviteCode, guestId) {
+  const { database, user } = context;
+  requireDisplayName(user);
+  const group = await queries.incrementGroupVersionByCode(database, inviteCode);
+  if (!group) throw createUnknownCodeError();
+
+  const membership = await memberQueries.findMembershipByUser(database, group.id, user.id);
+  if (membership) await restoreMembership(context, group, membership, guestId);
+  else if (guestId) await claimGuest(context, group, guestId);
+  else await addMember(context, group);
+
   subscribeUserToGroup(context, user.id, group.id);
-  announceToGroup(context, group.id, { entity: 'group', id: group.id, seq: group.version });
+  announceGroupChange(context, group);
   return getGroup(context, group.id);
 }

@@ -1,8 +1,30 @@
+const SELECT_MEMBERSHIP = `
+  SELECT id, group_id AS "groupId", user_id AS "userId", guest_name AS "guestName", role,
+    archive_reason AS "archiveReason", is_archived AS "isArchived"
+  FROM memberships WHERE group_id = $1`;
+
+export function findMembership(database, groupId, membershipId) {
+  return database.queryRow(`${SELECT_MEMBERSHIP} AND id = $2`, [groupId, membershipId]);
+}
+
+export function findMembershipByUser(database, groupId, userId) {
+  return database.queryRow(`${SELECT_MEMBERSHIP} AND user_id = $2`, [groupId, userId]);
+}
+
 export function insertMembership(database, { id, groupId, userId, guestName, role, joinedAt }) {
   return database.executeStatement(
     `INSERT INTO memberships (id, group_id, user_id, guest_name, role, joined_at)
      VALUES ($1, $2, $3, $4, $5, $6)`,
     [id, groupId, userId, guestName, role, joinedAt],
+  );
+}
+
+/** Overwrites every mutable column. The caller read the row while holding the group's lock. */
+export function updateMembership(database, { id, userId, guestName, role, archiveReason }) {
+  return database.executeStatement(
+    `UPDATE memberships SET user_id = $2, guest_name = $3, role = $4, archive_reason = $5
+     WHERE id = $1`,
+    [id, userId, guestName, role, archiveReason],
   );
 }
 
@@ -15,5 +37,40 @@ export function anonymizeMemberships(database, userId, guestName) {
      WHERE user_id = $1
      RETURNING id, group_id AS "groupId"`,
     [userId, guestName],
+  );
+}
+
+export async function listCaptainUserIds(database, groupId) {
+  const rows = await database.queryRows(
+    `SELECT user_id AS "userId" FROM memberships
+     WHERE group_id = $1 AND role = 'captain' AND NOT is_archived`,
+    [groupId],
+  );
+  return rows.map((row) => row.userId);
+}
+
+/**
+ * Returns `{ gameCount, gameCountsById }`: the number of games that the group has played by `now`,
+ * and the number for each membership that attended one. Attendees are those of listAttendeeIds.
+ */
+export function countPlayedGames(database, groupId, now) {
+  return database.queryRow(
+    `WITH played_games AS (
+       SELECT id, is_attendance_saved, player_cap FROM games
+       WHERE group_id = $1 AND status <> 'cancelled' AND (status <> 'scheduled' OR starts_at <= $2)
+     ), attendees AS (
+       SELECT membership_id FROM played_games JOIN rsvps ON game_id = played_games.id
+       WHERE is_attendance_saved AND attended
+       UNION ALL
+       SELECT membership_id FROM played_games, LATERAL (
+         SELECT membership_id FROM rsvps WHERE game_id = played_games.id AND response = 'going'
+         ORDER BY response_version, membership_id LIMIT player_cap
+       ) going
+       WHERE NOT is_attendance_saved
+     )
+     SELECT (SELECT count(*) FROM played_games) AS "gameCount",
+       coalesce(json_object_agg(membership_id, game_count), '{}') AS "gameCountsById"
+     FROM (SELECT membership_id, count(*) AS game_count FROM attendees GROUP BY 1) counts`,
+    [groupId, now],
   );
 }

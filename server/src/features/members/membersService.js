@@ -1,8 +1,17 @@
 import { normalizeText } from '@toli/domain';
 import { parseField } from '../../parseField.js';
-import { lockGroup, requireCaptain } from '../groups/groupAccess.js';
+import { lockGroup, requireCaptain, requireGroupReader } from '../groups/groupAccess.js';
 import { requireMemberCapacity } from '../plans/planLimits.js';
+import { getActionTarget } from './memberAccess.js';
+import { archiveMembership, detachUser } from './memberArchive.js';
 import * as queries from './membersQueries.js';
+
+/** Starts a captain's `action`: locks the group and returns the membership that it applies to. */
+async function lockMembership(context, { groupId, membershipId }, action) {
+  const group = await lockGroup(context, groupId);
+  requireCaptain(group.actor);
+  return getActionTarget(context, group, action, membershipId);
+}
 
 export async function addGuest(context, groupId, fields) {
   const group = await lockGroup(context, groupId);
@@ -15,4 +24,38 @@ export async function addGuest(context, groupId, fields) {
     role: 'guest',
     joinedAt: context.now,
   });
+}
+
+export async function renameGuest(context, ids, fields) {
+  const guest = await lockMembership(context, ids, 'renameGuest');
+  const guestName = parseField(fields, 'guestName', normalizeText);
+  await queries.updateMembership(context.database, { ...guest, guestName });
+}
+
+export async function changeRole(context, ids, role) {
+  const membership = await lockMembership(context, ids, 'changeRole');
+  await queries.updateMembership(context.database, { ...membership, role });
+}
+
+/** Makes a claimed row a guest again. Its user is then outside the group, and can join by code. */
+export async function reverseClaim(context, ids) {
+  const membership = await lockMembership(context, ids, 'reverseClaim');
+  await queries.updateMembership(context.database, { ...membership, userId: null, role: 'guest' });
+  await detachUser(context, membership);
+}
+
+export async function removeMember(context, ids) {
+  const membership = await lockMembership(context, ids, 'removeMember');
+  await archiveMembership(context, membership, 'removed');
+}
+
+export async function leaveGroup(context, groupId) {
+  const group = await lockGroup(context, groupId);
+  const membership = await getActionTarget(context, group, 'leaveGroup', group.actor.id);
+  await archiveMembership(context, membership, 'left');
+}
+
+export async function getGameCounts(context, groupId) {
+  await requireGroupReader(context, groupId);
+  return queries.countPlayedGames(context.database, groupId, context.now);
 }

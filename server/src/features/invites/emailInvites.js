@@ -1,0 +1,52 @@
+import { buildInviteUrl, findUserMembership, getFirstName } from '@toli/domain';
+import { createNotFoundError } from '../../apiError.js';
+import { runInTransaction } from '../../context.js';
+import { lockGroup, requireCaptain } from '../groups/groupAccess.js';
+import { getGroup } from '../groups/groupDocument.js';
+import { findMembershipByUser, updateMembership } from '../members/membersQueries.js';
+import { notifyUsers } from '../notifications/notify.js';
+import * as queries from './invitesQueries.js';
+
+function buildInviteMail({ user, publicUrl }, { name, inviteCode }) {
+  return {
+    subject: `${user.displayName} invited you to ${name} on Toli`,
+    text: [
+      `${user.displayName} invited you to ${name}. Toli is where the group replies to games, keeps score and splits the cost.`,
+      `Open this link on your phone to sign up and join:\n${buildInviteUrl(publicUrl, inviteCode)}`,
+      `Already have Toli? Tap Join and enter ${inviteCode}.`,
+      'If you weren’t expecting this, you can ignore this email.',
+    ].join('\n\n'),
+  };
+}
+
+/** If `email` has an account outside the group, lifts any removal and adds an inbox row. */
+async function inviteExistingUser(context, group, email) {
+  const { database, user } = context;
+  // Locked for every address: otherwise the group's version would reveal that an account exists.
+  await lockGroup(context, group.id);
+  const invitee = await queries.findUserByEmail(database, email);
+  if (!invitee) return;
+  const membership = await findMembershipByUser(database, group.id, invitee.id);
+  if (membership && !membership.isArchived) return;
+
+  if (membership) await updateMembership(database, { ...membership, archiveReason: 'left' });
+  await notifyUsers(context, [invitee.id], {
+    type: 'group_invite',
+    groupId: group.id,
+    title: `${getFirstName(user.displayName)} invited you to ${group.name}`,
+    body: 'See the group and join',
+    subject: { inviteCode: group.inviteCode },
+  });
+}
+
+/** Mails the invite first, so that no lock is held during SMTP and a failure stores nothing. */
+export async function sendInvite(context, groupId, email) {
+  const group = await getGroup(context, groupId);
+  const actor = findUserMembership(group, context.user.id);
+  if (!actor) throw createNotFoundError('groupId', groupId);
+  requireCaptain(actor);
+  await context.mailer.sendMail({ to: email, ...buildInviteMail(context, group) });
+  await runInTransaction(context, (transactionContext) =>
+    inviteExistingUser(transactionContext, group, email),
+  );
+}
