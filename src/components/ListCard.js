@@ -20,11 +20,11 @@ export function ListCard({ style, children }) {
 }
 
 /** One row's slice of a ListCard, for the items of a virtualized list. */
-export function ListCardItem({ isFirst, isLast, children }) {
+export function ListCardItem({ isFirst, isLast, hasDivider = !isFirst, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>
-      {!isFirst && <Divider />}
+      {hasDivider && <Divider />}
       {children}
     </View>
   );
