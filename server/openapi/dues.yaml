@@ -97,8 +97,9 @@ components:
     DuePerson:
       type: object
       additionalProperties: false
-      required: [id, userId, name]
+      required: [id, userId, name, isArchived]
       properties:
         id: { $ref: './common.yaml#/components/schemas/Id' }
         userId: { type: [string, 'null'] }
         name: { type: string }
+        isArchived: { type: boolean }

@@ -9,6 +9,7 @@ import { computeGameSplit } from './split.js';
  * @property {number} amountPaise `splitPaise`, or the amount that a payer with a payment keeps.
  * @property {number} splitPaise This person's part of the current split; 0 for a non-payer.
  * @property {number} paidPaise Confirmed payments less refunds.
+ * @property {number} refundedPaise
  * @property {number} claimedPaise
  * @property {number} waivedPaise
  * @property {number} balancePaise What is owed now. Negative when a refund is due.
@@ -37,17 +38,20 @@ export function computeShare({ membershipId, splitPaise, isDifferenceSettled, pa
   const waivedPaise = Math.min(sumByStatus(payments, 'waived'), unpaidPaise);
   const coveredPaise = paidPaise + claimedPaise + waivedPaise;
   const amountPaise = coveredPaise > 0 && !isDifferenceSettled ? coveredPaise : splitPaise;
+  const activePayments = listActivePayments(payments);
+  const refunds = activePayments.filter((payment) => payment.amountPaise < 0);
   const share = {
     membershipId,
     amountPaise,
     splitPaise,
     paidPaise,
+    refundedPaise: Math.abs(sumPaise(refunds, 'amountPaise')),
     claimedPaise,
     waivedPaise,
     balancePaise: amountPaise - coveredPaise,
     differencePaise: splitPaise - amountPaise,
     isDifferenceSettled,
-    payments: listActivePayments(payments),
+    payments: activePayments,
   };
   return { ...share, status: getShareStatus(share) };
 }

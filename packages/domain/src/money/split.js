@@ -50,6 +50,11 @@ export function estimateSplit({ totalCostPaise, playerCount, sponsors }) {
   return computeSplit({ totalCostPaise, attendeeIds, sponsors });
 }
 
+/** Returns true if part of the cost remains and nobody is there to pay it. */
+export function isMissingPayers(split) {
+  return split.remainingPaise > 0 && split.payerCount === 0;
+}
+
 /** Before a game starts, a share can be paid but does not count as owed. */
 export function isSplitEstimated(game, now) {
   return game.status === 'scheduled' && new Date(game.startsAt) > now;

@@ -3,7 +3,8 @@ import { PAYMENTS_JSON } from './gamePaymentColumns.js';
 function buildPersonJson(membershipIdSql) {
   return `(
     SELECT json_build_object(
-      'id', person.id, 'userId', user_id, 'name', coalesce(display_name, guest_name)
+      'id', person.id, 'userId', user_id, 'name', coalesce(display_name, guest_name),
+      'isArchived', is_archived
     )
     FROM memberships person LEFT JOIN users ON users.id = user_id
     WHERE person.id = ${membershipIdSql}

@@ -1,4 +1,4 @@
-import { formatIndiaDay, formatRupees, getFirstName, sumPaise } from '@toli/domain';
+import { formatIndiaDay, formatRupees, getFirstName, partitionByKey, sumPaise } from '@toli/domain';
 import { addDuration, HOUR_MS } from '../../clock.js';
 import { runInTransaction } from '../../context.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -11,13 +11,6 @@ const FIRST_REMINDER_DELAY_MS = 24 * HOUR_MS;
 const REMINDER_INTERVAL_MS = 48 * HOUR_MS;
 const MAX_REMINDER_COUNT = 3;
 const REMINDER_BATCH_SIZE = 1000;
-
-/** Returns the lists of `items` that have the same `getKey(item)`. */
-function partitionByKey(items, getKey) {
-  const itemsByKey = new Map(items.map((item) => [getKey(item), []]));
-  items.forEach((item) => itemsByKey.get(getKey(item)).push(item));
-  return [...itemsByKey.values()];
-}
 
 /** Notifies the payers of `shares`, with one statement for each game and amount. */
 async function notifyPayers(context, shares, type, formatTitle) {

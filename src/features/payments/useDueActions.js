@@ -1,0 +1,92 @@
+import { formatRupees } from '@toli/domain';
+import { getErrorMessage } from '../../api/errorMessages';
+import { useSheet, useToast } from '../../components';
+import { PaySheet } from './components/PaySheet';
+import { RequestSheet } from './components/RequestSheet';
+import { getDueState } from './dueLists';
+import { useRevokePayLinkMutation } from './paymentsApi';
+import { useRequestDues } from './useCollectionActions';
+import { usePaymentActions } from './usePaymentActions';
+
+function formatUndoTitle({ status, amountPaise, wasClaimed }) {
+  const amount = formatRupees(Math.abs(amountPaise));
+  if (status === 'waived') return `Undo waiving ${amount}`;
+  if (amountPaise < 0) return `Undo the ${amount} refund`;
+  return wasClaimed ? `Undo confirming ${amount}` : `Undo marking ${amount} paid`;
+}
+
+function useRevokePayLinks() {
+  const showToast = useToast();
+  const [revokePayLink] = useRevokePayLinkMutation();
+  return async function revokePayLinks(dues) {
+    const results = await Promise.all(dues.map((due) => revokePayLink(due)));
+    const error = results.find((result) => result.error)?.error;
+    showToast(
+      error
+        ? { message: getErrorMessage(error), icon: 'alert-circle-outline' }
+        : { message: 'That pay link no longer works' },
+    );
+  };
+}
+
+/**
+ * Returns what the user can do with `dues`, which have one payer and one state, as ListRow props.
+ * The first is the usual next step.
+ */
+export function useDueActions(dues) {
+  const { openSheet } = useSheet();
+  const actions = usePaymentActions();
+  const requestDues = useRequestDues();
+  const revokePayLinks = useRevokePayLinks();
+  const [due] = dues;
+  const { payer, isManaged } = due;
+  const lastMark = due.payments.filter((payment) => payment.status !== 'claimed').at(-1);
+  const linkedDues = dues.filter(({ hasPayLink }) => hasPayLink);
+
+  function openRequest() {
+    requestDues(dues);
+    openSheet(<RequestSheet dues={dues} />);
+  }
+
+  const pay = {
+    icon: 'wallet-outline',
+    title: 'Pay',
+    onPress: () => openSheet(<PaySheet gameIds={dues.map(({ gameId }) => gameId)} />),
+  };
+  const reject = {
+    icon: 'close',
+    title: payer.isCurrentUser ? 'I haven’t paid yet' : 'The money hasn’t arrived',
+    onPress: () => actions.rejectClaims(dues),
+  };
+  if (!isManaged) {
+    const payerActions = { owed: [pay], claimed: [reject] };
+    return (payer.isCurrentUser && payerActions[getDueState(due)]) || [];
+  }
+
+  const request = { icon: 'qrcode', title: 'Request', onPress: openRequest };
+  const markPaid = { icon: 'check', title: 'Mark paid', onPress: () => actions.markPaid(dues) };
+  const waive = { icon: 'gift-outline', title: 'Waive', onPress: () => actions.waiveDues(dues) };
+  const collect = payer.isCurrentUser ? pay : request;
+  const managerActions = {
+    owed: payer.isGuest ? [markPaid, request, waive] : [collect, markPaid, waive],
+    claimed: [
+      { icon: 'check', title: 'Confirm', onPress: () => actions.confirmClaims(dues) },
+      reject,
+    ],
+    refund: [{ icon: 'check', title: 'Mark refunded', onPress: () => actions.markRefunded(dues) }],
+  };
+  return [
+    ...(managerActions[getDueState(due)] ?? []),
+    dues.length === 1 &&
+      lastMark && {
+        icon: 'undo',
+        title: formatUndoTitle(lastMark),
+        onPress: () => actions.undoPayment(due, lastMark),
+      },
+    linkedDues.length > 0 && {
+      icon: 'link-off',
+      title: 'Turn off the pay link',
+      onPress: () => revokePayLinks(linkedDues),
+    },
+  ].filter(Boolean);
+}
