@@ -50,11 +50,22 @@ export function listDues(database, userId, now, maxCount) {
   );
 }
 
-export function findDueByPayToken(database, token) {
-  return database.queryRow(
-    `SELECT ${DUE_COLUMNS}, games.venue FROM shares JOIN games ON games.id = game_id
-     WHERE pay_token = $1`,
-    [token],
+/** Returns the share with `token`, and its payer's other owed shares that go to the same UPI ID. */
+export function listPayPageDues(database, token, now, maxCount) {
+  return database.queryRows(
+    `SELECT ${DUE_COLUMNS}, games.venue
+     FROM shares linked
+     JOIN games linked_game ON linked_game.id = linked.game_id
+     JOIN shares USING (membership_id)
+     JOIN games ON games.id = shares.game_id AND games.collector_id = linked.collector_id
+       AND games.collector_upi_id = linked_game.collector_upi_id
+     WHERE linked.pay_token = $1 AND (
+       games.id = linked.game_id
+       OR (shares.status = 'owed' AND NOT ${buildEstimateCondition('$2')})
+     )
+     ORDER BY games.starts_at
+     LIMIT $3`,
+    [token, now, maxCount],
   );
 }
 
