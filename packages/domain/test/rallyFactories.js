@@ -4,9 +4,13 @@ import { buildEvents, buildMatch } from './matchFactories.js';
 export const SINGLES = { A: ['a1'], B: ['b1'] };
 const DOUBLES = { A: ['a1', 'a2'], B: ['b1', 'b2'] };
 
-/** Returns a `rally` entry for each letter of `winners`, for example "AAB". */
-export function buildRallies(winners) {
-  return [...winners].map((team) => ({ type: 'rally', payload: { team } }));
+/** Each of `steps` is an event entry, or a string with a letter for each rally's winner. */
+export function buildRallyEntries(steps) {
+  return steps.flatMap((step) =>
+    typeof step === 'string'
+      ? [...step].map((team) => ({ type: 'rally', payload: { team } }))
+      : step,
+  );
 }
 
 /** Returns rally winners that alternate for as long as possible and reach `pointsA`–`pointsB`. */
@@ -22,8 +26,8 @@ export function buildLoveGames(gameWinners) {
   return [...gameWinners].map((team) => team.repeat(4)).join('');
 }
 
-/** Each of `steps` is a string of rally winners or an event entry. The default match is doubles. */
+/** Returns the state after `steps` (see buildRallyEntries). The default match is doubles. */
 export function reduceRallies(matchFields, ...steps) {
-  const entries = steps.flatMap((step) => (typeof step === 'string' ? buildRallies(step) : step));
-  return reduceMatch(buildMatch({ players: DOUBLES, ...matchFields }), buildEvents(entries));
+  const match = buildMatch({ players: DOUBLES, ...matchFields });
+  return reduceMatch(match, buildEvents(buildRallyEntries(steps)));
 }

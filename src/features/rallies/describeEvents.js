@@ -1,5 +1,23 @@
-import { formatCount } from '@toli/domain';
+import { formatCount, formatSetScore } from '@toli/domain';
+import { PointChips } from './components/PointChips';
 
+function listRunningCounts(teams) {
+  const counts = { A: 0, B: 0 };
+  return teams.map((team) => {
+    counts[team] += 1;
+    return { team, label: formatSetScore(counts) };
+  });
+}
+
+/** Describes unsent `events` in enough detail to score them again on another phone. */
 export function describeEvents(events) {
-  return { title: formatCount(events.length, 'score change') };
+  const teams = events.filter((event) => event.type === 'rally').map((event) => event.payload.team);
+  const setScores = events.findLast((event) => event.payload.sets)?.payload.sets;
+  const caption = setScores?.map((score) => formatSetScore(score)).join(', ');
+  if (teams.length === 0) return { title: formatCount(events.length, 'score change'), caption };
+  return {
+    title: formatCount(teams.length, 'rally', 'rallies'),
+    caption,
+    detail: <PointChips points={listRunningCounts(teams)} />,
+  };
 }

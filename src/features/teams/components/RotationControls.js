@@ -1,14 +1,11 @@
-import { DOUBLES_SIDE_SIZE } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Button, Row, SegmentedControl, useToast } from '../../../components';
-
-const SINGLES = { value: 1, label: 'Singles', rotateLabel: 'Rotate' };
-const DOUBLES = { value: DOUBLES_SIDE_SIZE, label: 'Doubles', rotateLabel: 'Rotate pairs' };
+import { getRacketFormat, RACKET_FORMATS } from '../racketFormats';
 
 /** Both controls call `onRotate(sideSize)`, which selects the players who are due to play. */
 export function RotationControls({ playingCount, availableCount, onRotate }) {
   const showToast = useToast();
-  const format = playingCount > 2 ? DOUBLES : SINGLES;
+  const format = getRacketFormat(playingCount);
 
   function handleRotate(sideSize) {
     const requiredCount = 2 * sideSize;
@@ -24,7 +21,7 @@ export function RotationControls({ playingCount, availableCount, onRotate }) {
     <Row>
       <SegmentedControl
         label="Format"
-        options={[SINGLES, DOUBLES]}
+        options={RACKET_FORMATS}
         value={format.value}
         style={styles.format}
         onChange={(sideSize) => sideSize !== format.value && handleRotate(sideSize)}

@@ -16,9 +16,22 @@ export const RALLY_SPORTS = {
 
 export { getPlayDurationMs } from './playClock.js';
 export { getPointStake, isDeuce } from './pointStatus.js';
-export { computeRallyTeamStats } from './rallyFigures.js';
-export { RALLY_PRESETS } from './rallyPresets.js';
+export { computeRallyTeamStats, listPointTotals } from './rallyFigures.js';
+export * from './rallyPresets.js';
 export { formatSetScore, listPlayedSets } from './rallyResult.js';
-export { findSetScoresViolation, listSetScores, parseSetScore } from './setScores.js';
-export { findWinnerBySets, getMaxSetCount, getSetLimits, getSetName, getSetNoun } from './sets.js';
-export { formatTennisPoints, isTiebreakInPlay, listTennisGames } from './tennis.js';
+export { getServePlayerIds } from './serve.js';
+export { formatScoreCall } from './serveRotation.js';
+export {
+  findWinnerBySets,
+  getMaxSetCount,
+  getSetName,
+  getSetNoun,
+  isMatchTiebreak,
+} from './sets.js';
+export { findRallyResultViolation, listSetScores, parseSetScore } from './setScores.js';
+export {
+  formatCurrentGame,
+  formatTennisPoints,
+  isTiebreakInPlay,
+  listTennisGames,
+} from './tennis.js';

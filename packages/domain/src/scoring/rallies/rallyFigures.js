@@ -1,5 +1,5 @@
 import { getOpponent, TEAMS } from '../sides.js';
-import { countSetsWon } from './sets.js';
+import { countSetsWon, incrementScore, ZERO_SCORE } from './sets.js';
 
 function countWhere(rallies, isCounted) {
   return rallies.filter(isCounted).length;
@@ -41,6 +41,15 @@ export function computeRallyTeamStats(state, team) {
     longestRun: computeLongestRun(rallies, team),
     largestLead: Math.max(0, ...rallies.map(({ score }) => score[team] - score[getOpponent(team)])),
   };
+}
+
+/** Returns both sides' point totals in `set` after each point that was scored live. */
+export function listPointTotals(sport, set) {
+  const rallies = set.rallies.filter((rally) => !rally.isScoreless);
+  if (sport !== 'tennis') return rallies.map((rally) => rally.score);
+  const totals = [];
+  for (const { team } of rallies) totals.push(incrementScore(totals.at(-1) ?? ZERO_SCORE, team));
+  return totals;
 }
 
 function computeTeamFigures(state, team) {

@@ -51,3 +51,11 @@ export function getServeAfterSet({ sport, sets, serve, openingServe }) {
   if (sport === 'badminton') return { ...serve, team: sets.at(-1).winner, court: 'right' };
   return { ...openingServe, team: getOpponent(openingServe.team) };
 }
+
+/** Returns the server's call in side-out doubles, for example "4–2–1", and otherwise null. */
+export function formatScoreCall(state) {
+  const { team, serverNumber } = state.serve;
+  if (!isSideOutScoring(state) || state.players[team].length < 2) return null;
+  const { score } = state.sets.at(-1);
+  return [score[team], score[getOpponent(team)], serverNumber].join('–');
+}

@@ -1,0 +1,65 @@
+import { convertPlayersToSides, getTeamName } from '@toli/domain';
+import { useState } from 'react';
+import { LinkButton, SectionHeader, useToast } from '../../../components';
+import { SetupFrame } from '../../matches/components/SetupFrame';
+import { RotationCard } from '../../teams/components/RotationCard';
+import { formatSideSizes } from '../rallyText';
+import { RallyRuleFields } from './RallyRuleFields';
+import { ServeFields } from './ServeFields';
+
+export function RallySetupForm({ setup }) {
+  const { game, sport, lineup, roster, initialRules, hasLastRules, changeLineup, createMatch } =
+    setup;
+  const showToast = useToast();
+  const [rules, setRules] = useState(initialRules);
+  const [serve, setServe] = useState({ team: 'A' });
+  const sides = convertPlayersToSides(lineup.players);
+
+  function flipCoin() {
+    const team = Math.random() < 0.5 ? 'A' : 'B';
+    setServe({ team });
+    showToast({
+      icon: 'circle-multiple-outline',
+      message: `${getTeamName(lineup, team)} won the toss`,
+    });
+  }
+
+  function startMatch() {
+    createMatch({ rulesJson: rules, events: [{ type: 'serve_changed', payload: serve }] });
+  }
+
+  return (
+    <SetupFrame
+      setup={setup}
+      submitLabel={`Start ${formatSideSizes({ sport, players: sides }).toLowerCase()} match`}
+      onSubmit={startMatch}
+    >
+      <RotationCard
+        game={game}
+        sport={sport}
+        roster={roster}
+        lineup={lineup}
+        onChange={changeLineup}
+      />
+      <SectionHeader
+        title="First serve"
+        action={
+          <LinkButton label="Flip a coin" icon="circle-multiple-outline" onPress={flipCoin} />
+        }
+      />
+      <ServeFields
+        sport={sport}
+        lineup={lineup}
+        sides={sides}
+        roster={roster}
+        value={serve}
+        onChange={setServe}
+      />
+      <SectionHeader
+        title="Rules"
+        note={hasLastRules && rules === initialRules ? 'Same as last match' : null}
+      />
+      <RallyRuleFields sport={sport} rules={rules} onChange={setRules} />
+    </SetupFrame>
+  );
+}
