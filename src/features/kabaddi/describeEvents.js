@@ -1,5 +1,9 @@
-import { formatCount } from '@toli/domain';
+import { getEngine } from '@toli/domain';
+import { describeTimedEvents } from '../timed/describeTimedEvents';
 
 export function describeEvents(events) {
-  return { title: formatCount(events.length, 'score change') };
+  return describeTimedEvents(events, {
+    engine: getEngine('kabaddi'),
+    entryTypes: ['raid', 'technical_point'],
+  });
 }

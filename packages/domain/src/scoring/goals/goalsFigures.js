@@ -1,5 +1,5 @@
 import { sumPlayerFigures } from '../timed/timedState.js';
-import { ENTRY_KINDS, KINDS_BY_SPORT } from './kinds.js';
+import { ENTRY_KINDS, getCreditedTeam, KINDS_BY_SPORT } from './kinds.js';
 
 function buildZeroFigures(sport) {
   const { score, card } = KINDS_BY_SPORT[sport];
@@ -22,4 +22,11 @@ export function getGoalsFigures(state) {
     pointsFigureName: 'points' in zeroFigures ? 'points' : 'goalCount',
     increments: state.entries.flatMap(listIncrements),
   });
+}
+
+/** Returns how many entries of `kind` are credited to each team. */
+export function countEntriesByKind({ entries }, kind) {
+  const countEntries = (team) =>
+    entries.filter((entry) => entry.kind === kind && getCreditedTeam(entry) === team).length;
+  return { A: countEntries('A'), B: countEntries('B') };
 }

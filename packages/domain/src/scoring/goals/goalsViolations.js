@@ -25,13 +25,16 @@ function findShootoutStartViolation({ sport, rules, score, shootout, timer }) {
   return isFullTime && score.A === score.B ? null : 'A shoot-out needs a level score at full-time.';
 }
 
-function findKickViolation({ rules, shootout }, { team }) {
+function findKickViolation({ rules, shootout }, { id, payload: { team } }) {
   if (!shootout) return 'Start the shoot-out first.';
+  const isCorrection = shootout.kicks.some((kick) => kick.id === id);
+  if (isCorrection) return null;
   if (isShootoutDecided(shootout, rules)) return 'The shoot-out is already won.';
   return team === getKickingTeam(shootout) ? null : 'It’s the other side’s turn.';
 }
 
-function findPayloadViolation(state, { type, payload }) {
+function findPayloadViolation(state, event) {
+  const { type, payload } = event;
   switch (type) {
     case 'score':
       return findKindViolation(state, type, payload.kind) ?? findScoreViolation(payload);
@@ -40,7 +43,7 @@ function findPayloadViolation(state, { type, payload }) {
     case 'shootout_started':
       return findShootoutStartViolation(state);
     case 'shootout_kick':
-      return findKickViolation(state, payload);
+      return findKickViolation(state, event);
     case 'result_entered':
       return findShootoutScoreViolation(payload.shootoutScore);
     default:

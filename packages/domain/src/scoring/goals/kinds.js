@@ -31,6 +31,11 @@ export function getCreditedTeam({ team, kind }) {
   return kind === 'own_goal' ? getOpponent(team) : team;
 }
 
+/** The inverse of getCreditedTeam. */
+export function getScorerTeam(creditedTeam, kind) {
+  return getCreditedTeam({ team: creditedTeam, kind });
+}
+
 export function canHaveAssist(kind) {
   return ['goal', 'field_goal', 'three_pointer'].includes(kind);
 }

@@ -1,8 +1,8 @@
 import { formatCount } from '../../input/index.js';
 
-export const MAX_ENTERED_POINTS = 300;
+const MAX_ENTERED_POINTS = 300;
 
-function sumPoints(totals) {
+export function sumPoints(totals) {
   return totals.reduce((sum, total) => sum + total.points, 0);
 }
 

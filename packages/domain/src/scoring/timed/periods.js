@@ -26,7 +26,7 @@ export function isFinalPeriod(rules, period) {
   return period >= rules.periodCount && (period - rules.periodCount) % rules.extraPeriodCount === 0;
 }
 
-export function getExtraTimeName(rules) {
+function getExtraTimeName(rules) {
   return rules.extraPeriodCount === 1 ? 'Overtime' : 'Extra time';
 }
 

@@ -1,5 +1,4 @@
-import { getLeader } from '../sides.js';
-import { getBreakName } from './periods.js';
+import { getBreakName, isFinalPeriod } from './periods.js';
 import { addScores, sumScoreChanges, ZERO_SCORE } from './teamScores.js';
 
 function listPeriods(periodCount) {
@@ -18,12 +17,17 @@ function isOrderKnown({ entries, totals }) {
   return totals.length === 0 && entries.every((entry) => entry.clock);
 }
 
+function getTimelineBreakName({ ending, rules, timer }, period) {
+  const isEarlyEnd = ending && period === timer.period && !isFinalPeriod(rules, period);
+  return isEarlyEnd ? 'Ended early' : getBreakName(rules, period);
+}
+
 /**
  * Returns the entries and the breaks between periods in match order, as `{ key, entry, score }`
  * and `{ key, breakName, score }`. The running `score` is null unless every point has a `clock`.
  */
 export function listTimelineRows(state) {
-  const { entries, rules, timer } = state;
+  const { entries, timer } = state;
   const endedPeriods = listPeriods(timer.status === 'break' ? timer.period : timer.period - 1);
   const rows = [];
   let score = isOrderKnown(state) ? ZERO_SCORE : null;
@@ -31,7 +35,7 @@ export function listTimelineRows(state) {
   function appendBreaksBefore(nextPeriod) {
     while (endedPeriods[0] < nextPeriod) {
       const period = endedPeriods.shift();
-      rows.push({ key: `break-${period}`, breakName: getBreakName(rules, period), score });
+      rows.push({ key: `break-${period}`, breakName: getTimelineBreakName(state, period), score });
     }
   }
 
@@ -42,10 +46,4 @@ export function listTimelineRows(state) {
   }
   appendBreaksBefore(Infinity);
   return rows;
-}
-
-/** Returns how often the lead passed from one team to the other in the running `scores`. */
-export function countLeadChanges(scores) {
-  const leaders = scores.map(getLeader).filter((leader) => leader !== 'draw');
-  return leaders.filter((leader, index) => index > 0 && leader !== leaders[index - 1]).length;
 }

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { IconButton, Row, Text } from '../../../components';
+import { typography } from '../../../theme';
+import { ScoreTile } from '../../timed/components/ScoreTile';
+
+const MAX_GOAL_COUNT = 40;
+
+export function GoalCountTile({ team, teamName, goalCount, onAdd, onRemove }) {
+  return (
+    <ScoreTile team={team} teamName={teamName}>
+      <Row gap="none" justify="space-between" style={styles.counter}>
+        <IconButton
+          icon="minus"
+          label={`Decrease ${teamName} goals`}
+          variant="filled"
+          isDisabled={goalCount === 0}
+          onPress={onRemove}
+        />
+        <Text variant={goalCount < 10 ? 'scoreLg' : 'display'} isTabular aria-live="polite">
+          {goalCount}
+        </Text>
+        <IconButton
+          icon="plus"
+          label={`Increase ${teamName} goals`}
+          variant="filled"
+          isDisabled={goalCount === MAX_GOAL_COUNT}
+          onPress={onAdd}
+        />
+      </Row>
+    </ScoreTile>
+  );
+}
+
+const styles = StyleSheet.create({ counter: { height: typography.scoreLg.lineHeight } });

@@ -1,0 +1,30 @@
+import { countEntriesByKind, ENTRY_KINDS } from '@toli/domain';
+import { TimedScorecard } from '../../timed/components/TimedScorecard';
+import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
+import { isBasketSport, PLAYER_COLUMNS } from '../goalsLabels';
+import { ShootoutCard } from './ShootoutCard';
+
+function listComparisonRows(state) {
+  return Object.entries(ENTRY_KINDS)
+    .map(([kind, { name }]) => ({
+      label: kind === 'goal' ? 'Open play' : name,
+      score: countEntriesByKind(state, kind),
+    }))
+    .filter(({ score }) => score.A + score.B > 0);
+}
+
+export function GoalsScorecard({ session }) {
+  const { state } = session;
+  return (
+    <TimedScorecard
+      session={session}
+      sheetsByType={SHEETS_BY_TYPE}
+      playerColumns={PLAYER_COLUMNS}
+      comparisonRows={listComparisonRows(state)}
+      correctionItems={useCorrectionItems(session)}
+      timelineTabLabel={isBasketSport(state.sport) ? 'Play by play' : undefined}
+    >
+      {state.shootout && <ShootoutCard session={session} />}
+    </TimedScorecard>
+  );
+}

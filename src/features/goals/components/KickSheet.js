@@ -1,0 +1,39 @@
+import { getTeamName } from '@toli/domain';
+import { SegmentedControl } from '../../../components';
+import { OptionalPlayerField } from '../../timed/components/EntryFields';
+import { EntrySheet } from '../../timed/components/EntrySheet';
+import { listTeamPlayers } from '../../timed/timedSession';
+import { useFields } from '../../timed/useFields';
+
+const KIND_OPTIONS = [
+  { value: 'shootout_goal', label: 'Scored' },
+  { value: 'shootout_miss', label: 'Missed' },
+];
+
+export function KickSheet({ session, kick }) {
+  const [{ team, kind, scorerId }, changeFields] = useFields(kick);
+  return (
+    <EntrySheet
+      session={session}
+      entry={kick}
+      type="shootout_kick"
+      payload={{ team, kind, scorerId }}
+      noun="penalty"
+      caption={getTeamName(session.match, team)}
+      hasClock={false}
+    >
+      <OptionalPlayerField
+        label="Taken by"
+        players={listTeamPlayers(session, team)}
+        value={scorerId}
+        onChange={(value) => changeFields({ scorerId: value })}
+      />
+      <SegmentedControl
+        label="Result"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={(value) => changeFields({ kind: value })}
+      />
+    </EntrySheet>
+  );
+}

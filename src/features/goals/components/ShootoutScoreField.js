@@ -1,0 +1,41 @@
+import { getTeamName, TEAMS } from '@toli/domain';
+import { ListCard, ListRow, Switch, TeamBadge } from '../../../components';
+import { StepperRow } from '../../timed/components/StepperRow';
+
+const MAX_SHOOTOUT_GOAL_COUNT = 50;
+
+/** `value` is the shoot-out's `{ A, B }`, or null without one. `teams` is a match or a lineup. */
+export function ShootoutScoreField({ teams, value, onChange }) {
+  function renderTeamRow(team) {
+    const teamName = getTeamName(teams, team);
+    return (
+      <StepperRow
+        key={team}
+        leading={<TeamBadge team={team} name={teamName} />}
+        title={teamName}
+        label={`${teamName} penalties`}
+        value={value[team]}
+        min={0}
+        max={MAX_SHOOTOUT_GOAL_COUNT}
+        onChange={(goalCount) => onChange({ ...value, [team]: goalCount })}
+      />
+    );
+  }
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="bullseye"
+        title="Decided on penalties"
+        control={
+          <Switch
+            label="Decided on penalties"
+            value={value !== null}
+            onChange={(isEnabled) => onChange(isEnabled ? { A: 0, B: 0 } : null)}
+          />
+        }
+      />
+      {value && TEAMS.map(renderTeamRow)}
+    </ListCard>
+  );
+}

@@ -1,0 +1,16 @@
+import { TimedScorecard } from '../../timed/components/TimedScorecard';
+import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
+import { listPointSourceRows, PLAYER_COLUMNS } from '../kabaddiLabels';
+
+export function KabaddiScorecard({ session }) {
+  return (
+    <TimedScorecard
+      session={session}
+      sheetsByType={SHEETS_BY_TYPE}
+      playerColumns={PLAYER_COLUMNS}
+      comparisonRows={listPointSourceRows(session.state)}
+      correctionItems={useCorrectionItems(session)}
+      timelineTabLabel="Raid by raid"
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { getOpponent, getRaidingTeam } from '@toli/domain';
+import { ListCard, ListRow, Switch } from '../../../components';
+import { OptionalPlayerField, TeamField } from '../../timed/components/EntryFields';
+import { EntrySheet } from '../../timed/components/EntrySheet';
+import { StepperRow } from '../../timed/components/StepperRow';
+import { listTeamPlayers } from '../../timed/timedSession';
+import { useFields } from '../../timed/useFields';
+
+/** Adds a raid, or edits `entry`. */
+export function RaidSheet({ session, entry }) {
+  const { match, state } = session;
+  const [fields, changeFields] = useFields(entry ?? { team: getRaidingTeam(state), points: 1 });
+  const { team, points, scorerId, hasBonus = false, isRaiderOut = false } = fields;
+  const tacklerId = isRaiderOut ? fields.tacklerId : undefined;
+
+  return (
+    <EntrySheet
+      session={session}
+      entry={entry}
+      type="raid"
+      payload={{ team, kind: 'raid', points, scorerId, hasBonus, isRaiderOut, tacklerId }}
+      noun="raid"
+      caption="Later all-outs and super tackles follow"
+    >
+      <TeamField
+        label="Raiding side"
+        teams={match}
+        value={team}
+        onChange={(value) =>
+          changeFields({ team: value, scorerId: undefined, tacklerId: undefined })
+        }
+      />
+      <OptionalPlayerField
+        label="Raider"
+        players={listTeamPlayers(session, team)}
+        value={scorerId}
+        onChange={(value) => changeFields({ scorerId: value })}
+      />
+      <ListCard>
+        <StepperRow
+          title="Touches"
+          value={points}
+          min={0}
+          max={state.rules.playersPerSide}
+          onChange={(value) => changeFields({ points: value })}
+        />
+        <ListRow
+          title="Bonus +1"
+          minHeight={48}
+          control={
+            <Switch
+              label="Bonus"
+              value={hasBonus}
+              onChange={(value) => changeFields({ hasBonus: value })}
+            />
+          }
+        />
+        <ListRow
+          title="Raider tackled"
+          minHeight={48}
+          control={
+            <Switch
+              label="Raider tackled"
+              value={isRaiderOut}
+              onChange={(value) => changeFields({ isRaiderOut: value, points: value ? 0 : points })}
+            />
+          }
+        />
+      </ListCard>
+      {isRaiderOut && (
+        <OptionalPlayerField
+          label="Tackled by"
+          players={listTeamPlayers(session, getOpponent(team))}
+          value={tacklerId}
+          onChange={(value) => changeFields({ tacklerId: value })}
+        />
+      )}
+    </EntrySheet>
+  );
+}

@@ -1,0 +1,118 @@
+import { getEngine, getTeamName, TEAMS } from '@toli/domain';
+import { StyleSheet } from 'react-native';
+import { Card, Divider, Icon, Row, TeamBadge, Text } from '../../../components';
+import { listTeamPlayers } from '../timedSession';
+
+function PlayerRow({ player, figures, columns, isPlayerOfMatch }) {
+  const figureTexts = columns.map((column) => `${column.name} ${figures[column.figureName]}`);
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={[player.name, ...figureTexts].join(', ')}
+      gap="none"
+      style={styles.playerRow}
+    >
+      <Row isFlexible gap="xs">
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.playerName}>
+          {player.name}
+        </Text>
+        {isPlayerOfMatch && <Icon name="star-circle" size={16} color="accentText" />}
+      </Row>
+      {columns.map(({ figureName }, index) => (
+        <Text
+          key={figureName}
+          color={index === 0 ? 'textDefault' : 'textSubtle'}
+          weight={index === 0 ? 700 : 400}
+          align="right"
+          isTabular
+          style={styles.cell}
+        >
+          {figures[figureName]}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+function TeamTable({ session, team, columns, figuresById }) {
+  const teamName = getTeamName(session.match, team);
+  const players = listTeamPlayers(session, team);
+  const hasFigures = ({ id }) => columns.some(({ figureName }) => figuresById[id][figureName] > 0);
+  const getMainFigure = ({ id }) => figuresById[id][columns[0].figureName];
+  const rankedPlayers = players
+    .filter(hasFigures)
+    .sort((first, second) => getMainFigure(second) - getMainFigure(first));
+  const otherNames = players
+    .filter((player) => !hasFigures(player))
+    .map((player) => player.shortName);
+  const hasRows = rankedPlayers.length > 0;
+
+  return (
+    <Card gap="sm">
+      <Row gap="none">
+        <TeamBadge team={team} name={teamName} />
+        <Text role="heading" variant="subtitle" numberOfLines={1} style={styles.teamName}>
+          {teamName}
+        </Text>
+        {hasRows &&
+          columns.map(({ heading }) => (
+            <Text
+              key={heading}
+              aria-hidden
+              variant="label"
+              color="textSubtle"
+              align="right"
+              numberOfLines={1}
+              style={styles.cell}
+            >
+              {heading}
+            </Text>
+          ))}
+      </Row>
+      {hasRows && <Divider />}
+      {rankedPlayers.map((player) => (
+        <PlayerRow
+          key={player.id}
+          player={player}
+          figures={figuresById[player.id]}
+          columns={columns}
+          isPlayerOfMatch={player.id === session.match.playerOfMatchId}
+        />
+      ))}
+      {otherNames.length > 0 && (
+        <Text variant="caption" color="textSubtle">
+          {hasRows && 'Also played: '}
+          {otherNames.join(', ')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/**
+ * Each team's player totals. `columns` are `{ figureName, heading, name }`, the main one first. A
+ * column of zeros is left out, and a player without figures is only named.
+ */
+export function PlayerTables({ session, columns }) {
+  const figuresById = getEngine(session.match.sport).getPlayerFigures(session.state);
+  const usedColumns = columns.filter(({ figureName }) =>
+    Object.values(figuresById).some((figures) => figures[figureName] > 0),
+  );
+  return TEAMS.map((team) => (
+    <TeamTable
+      key={team}
+      session={session}
+      team={team}
+      columns={usedColumns}
+      figuresById={figuresById}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  teamName: { flex: 1, marginLeft: 8 },
+  playerRow: { minHeight: 28 },
+  playerName: { flexShrink: 1 },
+  cell: { width: 36 },
+});

@@ -1,0 +1,45 @@
+import { formatPeriodRules, SPORT_NAMES } from '@toli/domain';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../../components';
+import { spacing } from '../../../theme';
+import { ScorerFrame } from '../../matches/components/ScorerFrame';
+import { usePeriodEnd } from '../usePeriodEnd';
+import { MatchClock } from './MatchClock';
+import { PlayerTables } from './PlayerTables';
+import { Scoreline } from './Scoreline';
+
+/** The scorer of a sport with a match clock. `children` are a Timeline under the fixed score. */
+export function TimedScorer({ session, playerColumns, menuItems, keypad, isCelebrated, children }) {
+  const { match, state } = session;
+  const periodEnd = usePeriodEnd(session);
+  // The frame's menu already has End match.
+  const periodEndItem = state.timer.status !== 'break' &&
+    !periodEnd.isMatchEnd && {
+      icon: 'whistle-outline',
+      title: periodEnd.label,
+      onPress: periodEnd.onPress,
+    };
+
+  return (
+    <ScorerFrame
+      session={session}
+      subtitle={`${SPORT_NAMES[match.sport]} · ${formatPeriodRules(state.rules)}`}
+      menuItems={[...menuItems, periodEndItem]}
+      viewerTabs={[
+        { label: 'Players', content: <PlayerTables session={session} columns={playerColumns} /> },
+      ]}
+      keypad={keypad}
+      isScrollable={false}
+    >
+      <Column gap="xs" style={styles.scoreboard}>
+        <Scoreline match={match} score={state.score} isCelebrated={isCelebrated} />
+        <MatchClock session={session} />
+      </Column>
+      {children}
+    </ScorerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  scoreboard: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+});

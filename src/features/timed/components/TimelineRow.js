@@ -1,0 +1,84 @@
+import { formatClock, formatScoreline } from '@toli/domain';
+import { StyleSheet, View } from 'react-native';
+import { Column, Divider, Row, Text, Touchable } from '../../../components';
+import { sizes, spacing } from '../../../theme';
+import { describeEntry, formatEntry } from '../timedText';
+import { EntryMarker } from './EntryMarker';
+
+export function BreakRow({ row: { breakName, score } }) {
+  return (
+    <Row gap="md" style={styles.breakRow}>
+      <Divider style={styles.flexible} />
+      <Text variant="label" color="textSubtle">
+        {score ? `${breakName} ${formatScoreline(score)}` : breakName}
+      </Text>
+      <Divider style={styles.flexible} />
+    </Row>
+  );
+}
+
+/** An entry on its team's side of the minute. It is pressable if it has `onPress`. */
+export function EntryRow({ session, row: { entry, score }, onPress }) {
+  const { team, entryName, playerName, caption } = describeEntry(session, entry);
+  const hasScored = entry.scoreChange.A + entry.scoreChange.B > 0;
+  const isMirrored = team === 'A';
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container
+      accessible
+      aria-label={formatEntry(session, entry)}
+      style={[styles.entryRow, isMirrored && styles.mirrored]}
+      onPress={onPress}
+    >
+      <View style={styles.flexible} />
+      <Text variant="label" color="textSubtle" align="center" style={styles.minute}>
+        {entry.clock ? formatClock(entry.clock) : '–'}
+      </Text>
+      <Row isFlexible style={isMirrored && styles.mirrored}>
+        <EntryMarker
+          sport={session.match.sport}
+          kind={entry.kind}
+          team={team}
+          points={entry.scoreChange[team]}
+        />
+        <Column isFlexible>
+          <Row gap="xs" justify={isMirrored ? 'flex-end' : 'flex-start'}>
+            <Text
+              variant="bodyStrong"
+              align={isMirrored ? 'right' : 'left'}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {playerName ?? entryName}
+            </Text>
+            {score && hasScored && (
+              <Text variant="caption" color="textSubtle">
+                {formatScoreline(score)}
+              </Text>
+            )}
+          </Row>
+          {Boolean(caption) && (
+            <Text variant="caption" color="textSubtle" align={isMirrored ? 'right' : 'left'}>
+              {caption}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  breakRow: { minHeight: 28 },
+  entryRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+  },
+  mirrored: { flexDirection: 'row-reverse' },
+  flexible: { flex: 1 },
+  minute: { minWidth: 40 },
+  title: { flexShrink: 1 },
+});
