@@ -229,7 +229,6 @@ components:
       type: object
       additionalProperties: false
       minProperties: 1
-      dependentRequired: { collectorId: [collectorUpiId] }
       properties:
         sport: { $ref: './common.yaml#/components/schemas/Sport' }
         venue: { $ref: '#/components/schemas/Venue' }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readBody } from '../support/apiClient.js';
+import { createGroup, createMember } from './groups.js';
 
 /** The default start is Sunday 2 May 2027, 7:00 in Asia/Kolkata. */
 export function buildGameFields(overrides = {}) {
@@ -18,6 +19,13 @@ async function readGame(request) {
 
 export function createGame(captain, group, overrides) {
   return readGame(captain.post(`/groups/${group.id}/games`, buildGameFields(overrides)));
+}
+
+/** Creates a group and a game, then a member, who has no notification of it. */
+export async function createGameWithMember(server, overrides) {
+  const { group, captain } = await createGroup(server);
+  const game = await createGame(captain, group, overrides);
+  return { group, captain, game, member: await createMember(server, group) };
 }
 
 export function getGame(account, game) {

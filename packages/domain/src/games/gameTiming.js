@@ -6,12 +6,27 @@ export function isGameOpen({ status }) {
   return status === 'scheduled' || status === 'live';
 }
 
+export function hasGameStarted({ startsAt }, now) {
+  return now >= new Date(startsAt);
+}
+
 /** Members can reply until `startsAt`. */
 export function isRsvpOpen(game, now) {
-  return isGameOpen(game) && now < new Date(game.startsAt);
+  return isGameOpen(game) && !hasGameStarted(game, now);
 }
 
 /** Returns whether `game` is yet to start or is in progress. */
 export function isGameUpcoming(game, now) {
   return isGameOpen(game) && now - new Date(game.startsAt) < ASSUMED_DURATION_MS;
+}
+
+/** Sorts `games` by start and divides them. A cancelled game stays upcoming until its start. */
+export function partitionGames(games, now) {
+  const sortedGames = [...games].sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+  const isListedAsUpcoming = (game) =>
+    game.status === 'cancelled' ? !hasGameStarted(game, now) : isGameUpcoming(game, now);
+  return {
+    upcomingGames: sortedGames.filter(isListedAsUpcoming),
+    pastGames: sortedGames.filter((game) => !isListedAsUpcoming(game)).reverse(),
+  };
 }

@@ -19,6 +19,18 @@ export function getRsvpStatus(game, membershipId) {
   return findRsvp(game, membershipId)?.response ?? 'unanswered';
 }
 
+/** Returns the membership ids of each status. Only `rosterIds` can be `not_going` or `unanswered`. */
+export function groupIdsByRsvpStatus(game, rosterIds) {
+  const { goingIds, waitlistIds } = partitionGoingIds(game);
+  const responsesById = new Map(game.rsvps.map((rsvp) => [rsvp.membershipId, rsvp.response]));
+  return {
+    going: goingIds,
+    waitlisted: waitlistIds,
+    not_going: rosterIds.filter((id) => responsesById.get(id) === 'not_going'),
+    unanswered: rosterIds.filter((id) => !responsesById.get(id)),
+  };
+}
+
 /** Returns how many more players can go before the waitlist starts: Infinity without `playerCap`. */
 export function countOpenSpots(game) {
   return (game.playerCap ?? Infinity) - partitionGoingIds(game).goingIds.length;

@@ -49,12 +49,12 @@ export function notifyGameCancelled(context, game) {
 }
 
 export function notifyPromotion(context, userIds, game) {
-  const title = `A spot opened. You’re in for ${formatStart(game)}`;
+  const title = `A spot opened. You’re in on ${formatIndiaDay(game.startsAt)}`;
   return notifyUsers(context, userIds, buildNotification(game, 'waitlist_promoted', title));
 }
 
 export function notifyRsvpReminder(context, userIds, game) {
-  const title = `Are you in for ${formatStart(game)}?`;
+  const title = `${SPORT_NAMES[game.sport]} on ${formatStart(game)}. You in?`;
   return notifyUsers(context, userIds, buildNotification(game, 'rsvp_reminder', title));
 }
 

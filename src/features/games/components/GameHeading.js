@@ -1,0 +1,52 @@
+import { formatSeriesHeadline } from '@toli/domain';
+import { StyleSheet } from 'react-native';
+import { Column, CourtIllustration, Icon, Row, Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { formatDay, formatTime } from '../../../utils/dates';
+
+// A longer headline does not fit beside the court in the display size.
+const MAX_DISPLAY_LENGTH = 18;
+
+/** The start time or, once matches have been won, who leads. */
+export function GameHeading({ game }) {
+  const headline = formatSeriesHeadline(game);
+  const dayText = formatDay(game.startsAt);
+  const isCancelled = game.status === 'cancelled';
+
+  return (
+    <Column gap="xs">
+      <CourtIllustration
+        sport={game.sport}
+        width={132}
+        color="accentText"
+        rotationDeg={-20}
+        opacity={0.4}
+        strokeWidth={2}
+        style={styles.court}
+      />
+      <Column justify="flex-end" style={styles.title}>
+        <Text
+          role="heading"
+          variant={headline?.length > MAX_DISPLAY_LENGTH ? 'heading' : 'display'}
+          color={isCancelled ? 'textSubtle' : 'textDefault'}
+          style={isCancelled && styles.cancelled}
+        >
+          {headline ?? `${dayText}\n${formatTime(game.startsAt)}`}
+        </Text>
+      </Column>
+      <Row gap="xs" align="flex-start">
+        {!headline && <Icon name="map-marker-outline" size={18} color="textSubtle" />}
+        <Text color="textSubtle" style={styles.venue}>
+          {headline ? `${dayText} · ${game.venue}` : game.venue}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  court: { position: 'absolute', top: spacing.md, right: -spacing.sm },
+  title: { minHeight: 72, marginRight: 112 },
+  cancelled: { textDecorationLine: 'line-through' },
+  venue: { flex: 1, marginRight: 104 },
+});

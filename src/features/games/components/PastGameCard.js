@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount, formatSeriesHeadline, listAttendeeIds } from '@toli/domain';
+import moment from 'moment';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, Icon, Row, Text } from '../../../components';
+import { spacing, sportIcons } from '../../../theme';
+import { formatDay } from '../../../utils/dates';
+import { MatchScoreRows } from '../../matches/components/MatchScoreRows';
+import { CollectionBadge } from '../../payments/components/CollectionBadge';
+
+function formatOutcome(game) {
+  const { matches } = game;
+  if (matches.length === 0) return `${listAttendeeIds(game).length} played`;
+  if (matches.length === 1) return matches[0].resultText || 'Not finished';
+  return formatSeriesHeadline(game) ?? formatCount(matches.length, 'match', 'matches');
+}
+
+function formatPastDay(time) {
+  return moment().isSame(time, 'year') ? formatDay(time) : moment(time).format('D MMM YYYY');
+}
+
+/** A played or cancelled game, with the score of its last match. It opens the game. */
+export function PastGameCard({ game }) {
+  const navigation = useNavigation();
+  const isCancelled = game.status === 'cancelled';
+  const dayText = formatPastDay(game.startsAt);
+
+  return (
+    <Card
+      gap="xs"
+      style={styles.card}
+      onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
+    >
+      <Row style={styles.header}>
+        <Text variant="caption" color="textSubtle" numberOfLines={1} style={styles.flexible}>
+          {isCancelled ? dayText : `${dayText} · ${formatOutcome(game)}`}
+        </Text>
+        {isCancelled ? <Badge label="Cancelled" /> : <CollectionBadge game={game} />}
+      </Row>
+      {game.matches.length > 0 ? (
+        <MatchScoreRows match={game.matches.at(-1)} />
+      ) : (
+        <Row>
+          <Icon name={sportIcons[game.sport]} size={22} color="textSubtle" />
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.flexible}>
+            {game.venue}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.sm, paddingTop: spacing.md },
+  header: { minHeight: 24 },
+  flexible: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import { getRsvpStatus, isGameOpen } from '@toli/domain';
+import { FlatList } from 'react-native';
+import { Avatar, BottomSheet, Divider, IconButton, ListRow, Row } from '../../../components';
+import { createStyles, spacing } from '../../../theme';
+import { formatDayAndTime } from '../../../utils/dates';
+import { useRoster } from '../../groups/useRoster';
+import { formatRsvpStatus } from '../gameText';
+import { useGame } from '../useGame';
+import { useGameWrite } from '../useGameWrite';
+
+function ReplyToggles({ player, status, onReply }) {
+  const styles = useStyles();
+  const isGoing = status === 'going' || status === 'waitlisted';
+  const isNotGoing = status === 'not_going';
+  return (
+    <Row>
+      <IconButton
+        icon="check"
+        label={`${player.name} is going`}
+        aria-selected={isGoing}
+        variant="filled"
+        color={isGoing ? 'onInverse' : 'textSubtle'}
+        style={isGoing && styles.going}
+        onPress={() => onReply('going')}
+      />
+      <IconButton
+        icon="close"
+        label={`${player.name} can’t make it`}
+        aria-selected={isNotGoing}
+        variant="filled"
+        color={isNotGoing ? 'onInverse' : 'textSubtle'}
+        style={isNotGoing && styles.notGoing}
+        onPress={() => onReply('not_going')}
+      />
+    </Row>
+  );
+}
+
+/** Lists `membershipIds` with their current replies. A row stays in the list when its reply changes. */
+export function RepliesSheet({ initialGame, title, membershipIds }) {
+  const styles = useStyles();
+  const game = useGame(initialGame.id) ?? initialGame;
+  const { getPlayer, isCaptain } = useRoster(game.groupId);
+  const enqueueGameWrite = useGameWrite(game);
+  const canReply = isCaptain && isGameOpen(game) && !game.isAttendanceSaved;
+
+  function renderRow({ item: membershipId }) {
+    const player = getPlayer(membershipId);
+    const status = getRsvpStatus(game, membershipId);
+    const statusText = formatRsvpStatus(game, membershipId);
+    const setResponse = (response) =>
+      enqueueGameWrite('setRsvp', { membershipId, response, playerName: player.shortName });
+    return (
+      <ListRow
+        leading={<Avatar player={player} />}
+        title={player.name}
+        caption={player.isGuest ? `Guest · ${statusText}` : statusText}
+        control={canReply && <ReplyToggles player={player} status={status} onReply={setResponse} />}
+      />
+    );
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      caption={
+        canReply ? 'Reply for a guest, or for anyone who told you' : formatDayAndTime(game.startsAt)
+      }
+      isScrollable={false}
+    >
+      <FlatList
+        data={membershipIds}
+        keyExtractor={(membershipId) => membershipId}
+        contentContainerStyle={styles.list}
+        ItemSeparatorComponent={Divider}
+        renderItem={renderRow}
+      />
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  list: { paddingHorizontal: spacing.lg },
+  going: { backgroundColor: colors.success },
+  notGoing: { backgroundColor: colors.inverse },
+}));

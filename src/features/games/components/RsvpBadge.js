@@ -1,0 +1,11 @@
+import { Badge } from '../../../components';
+import { RSVP_LABELS } from '../gameText';
+
+const APPEARANCES = {
+  going: { icon: 'check', tone: 'success' },
+  waitlisted: { icon: 'timer-sand', tone: 'warning' },
+};
+
+export function RsvpBadge({ status }) {
+  return <Badge label={RSVP_LABELS[status]} {...APPEARANCES[status]} />;
+}

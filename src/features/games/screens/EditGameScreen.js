@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { PendingScreen } from '../../../components';
+import { pickChangedFields } from '../../../utils/changedFields';
+import { GameForm } from '../components/GameForm';
+import { buildGameValues, convertGameValues } from '../gameForm';
+import { useGameQuery } from '../useGame';
+import { useGameWrite } from '../useGameWrite';
+
+function EditGameForm({ game, group, onSaved }) {
+  const enqueueGameWrite = useGameWrite(game);
+  // Changes are measured against the game as it was opened, so that another captain's edit stays.
+  const [initialGame] = useState(game);
+
+  function handleSubmit(values) {
+    const changes = pickChangedFields(initialGame, convertGameValues(values));
+    const wasRepeating = Boolean(initialGame.series);
+    if (Object.keys(changes).length > 0) enqueueGameWrite('updateGame', { changes });
+    if (values.isRepeating && (!wasRepeating || values.shouldUpdateSeries)) {
+      enqueueGameWrite('repeatGame');
+    }
+    if (wasRepeating && !values.isRepeating) enqueueGameWrite('stopRepeating');
+    onSaved();
+  }
+
+  return (
+    <GameForm
+      group={group}
+      game={game}
+      defaultValues={buildGameValues(initialGame, group)}
+      onSubmit={handleSubmit}
+    />
+  );
+}
+
+export function EditGameScreen({ navigation, route }) {
+  const query = useGameQuery(route.params.gameId);
+  if (!query.game) {
+    return <PendingScreen title="Edit game" errorTitle="Couldn’t load this game" query={query} />;
+  }
+  return <EditGameForm game={query.game} group={query.group} onSaved={() => navigation.goBack()} />;
+}
