@@ -1,35 +1,18 @@
-import {
-  buildScore,
-  MATCH_ENDED,
-  PERIOD_ENDED,
-} from '../../packages/domain/test/timedFactories.js';
+import { buildScore, PERIOD_ENDED } from '../../packages/domain/test/timedFactories.js';
 import { createMember } from '../../server/test/factories/groups.js';
 import { getButton, getSheet, openTab, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
-import { openLiveView, openMatchSetup, openScorer } from '../support/matches.js';
+import { openLiveView, openScorer } from '../support/matches.js';
 import { captureScreen } from '../support/screenshots.js';
 import {
   buildPeriodStart,
-  createTimedMatch,
   listBasketballEvents,
   listFootballEvents,
-} from '../support/timedMatches.js';
-
-async function openForm({ openPhone, server }, sport, mode) {
-  const { captain, game } = await createTimedMatch(server, sport, () => [MATCH_ENDED]);
-  return openMatchSetup(openPhone, captain, game, mode);
-}
-
-async function openFinalScorecard(page) {
-  await pressButton(page, 'Match options');
-  await pressButton(getSheet(page), 'End match');
-  await pressButton(page, /^Leader wins/);
-  await pressButton(page, 'See scorecard');
-  await getButton(page, 'Share scorecard').waitFor();
-}
+} from '../support/timedEvents.js';
+import { createTimedMatch, finishMatch, openNextMatchForm } from '../support/timedMatches.js';
 
 test('football setup and first half', async ({ openPhone, server }) => {
-  const page = await openForm({ openPhone, server }, 'football', 'live');
+  const page = await openNextMatchForm({ openPhone, server }, 'football', 'live');
   await captureScreen(page, 'goals-setup');
   await pressButton(page, 'Start the clock');
   await captureScreen(page, 'goals-kick-off');
@@ -50,7 +33,7 @@ test('football scorer and scorecard', async ({ openPhone, server }) => {
   await captureScreen(page, 'goals-own-goal');
   await pressButton(page, 'Close');
 
-  await openFinalScorecard(page);
+  await finishMatch(page);
   await captureScreen(page, 'goals-scorecard');
   await pressButton(page, /^Goal by Yash/);
   await page.getByLabel('Minute', { exact: true }).fill('70');
@@ -97,7 +80,7 @@ test('football live view', async ({ openPhone, server }) => {
 });
 
 test('football result', async ({ openPhone, server }) => {
-  const page = await openForm({ openPhone, server }, 'football', 'result');
+  const page = await openNextMatchForm({ openPhone, server }, 'football', 'result');
   await captureScreen(page, 'goals-result-empty');
   for (const teamName of ['Wakad Utd', 'Wakad Utd', 'Pashan FC', 'Pashan FC']) {
     await pressButton(page, `Increase ${teamName} goals`);
@@ -140,7 +123,7 @@ test('basketball scorer and scorecard', async ({ openPhone, server }) => {
   const page = await openScorer(openPhone, captain, match);
   await pressButton(page, 'Pause the clock');
   await captureScreen(page, 'basketball-scorer');
-  await openFinalScorecard(page);
+  await finishMatch(page);
   await captureScreen(page, 'basketball-scorecard');
   await openTab(page, 'Charts');
   await captureScreen(page, 'basketball-charts');
@@ -149,7 +132,7 @@ test('basketball scorer and scorecard', async ({ openPhone, server }) => {
 });
 
 test('basketball result', async ({ openPhone, server }) => {
-  const page = await openForm({ openPhone, server }, 'basketball', 'result');
+  const page = await openNextMatchForm({ openPhone, server }, 'basketball', 'result');
   await page.getByLabel('Hawks score').fill('14');
   await page.getByLabel('Bisons score').fill('98');
   await page.getByLabel('Kabir Sethi’s points').fill('22');

@@ -1,13 +1,13 @@
 import { MATCH_ENDED } from '../../packages/domain/test/timedFactories.js';
 import { getButton, openTab, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
-import { openMatchSetup, openScorecard, openScorer } from '../support/matches.js';
+import { openScorecard, openScorer } from '../support/matches.js';
 import { captureScreen } from '../support/screenshots.js';
-import { createTimedMatch, listKabaddiEvents } from '../support/timedMatches.js';
+import { listKabaddiEvents } from '../support/timedEvents.js';
+import { createTimedMatch, openNextMatchForm } from '../support/timedMatches.js';
 
 test('kabaddi setup', async ({ openPhone, server }) => {
-  const { captain, game } = await createTimedMatch(server, 'kabaddi', () => [MATCH_ENDED]);
-  const page = await openMatchSetup(openPhone, captain, game);
+  const page = await openNextMatchForm({ openPhone, server }, 'kabaddi', 'live');
   await captureScreen(page, 'kabaddi-setup');
   await pressButton(page, 'Start the clock');
   await captureScreen(page, 'kabaddi-first-raid');

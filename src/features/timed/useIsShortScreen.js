@@ -1,8 +1,9 @@
-import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const MIN_FULL_KEYPAD_HEIGHT = 780;
+const MIN_TALL_SAFE_HEIGHT = 740;
 
 /** On a short screen the keys shrink, so that the score stays in view. */
 export function useIsShortScreen() {
-  return useWindowDimensions().height < MIN_FULL_KEYPAD_HEIGHT;
+  const { top, bottom } = useSafeAreaInsets();
+  return useSafeAreaFrame().height - top - bottom < MIN_TALL_SAFE_HEIGHT;
 }

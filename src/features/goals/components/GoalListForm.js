@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import {
   buildScorePayload,
+  convertPlayersToSides,
   findShootoutScoreViolation,
   getScorerTeam,
   getTeamName,
@@ -12,7 +13,6 @@ import { array, object } from 'yup';
 import { Row, SectionHeader, Text } from '../../../components';
 import { ResultFrame } from '../../matches/components/ResultFrame';
 import { OptionalHeader, TeamSection } from '../../timed/components/OptionalSection';
-import { getLineupPlayerIds } from '../../timed/lineupPlayers';
 import { clockField } from '../../timed/timedFields';
 import { formatSaveLabel } from '../../timed/timedText';
 import { GoalCountTile } from './GoalCountTile';
@@ -32,7 +32,7 @@ function buildGoalEvent(creditedTeam, { credit, clock }) {
 /** Enter result, with a row for each goal. Every goal is an event, so it can be edited later. */
 export function GoalListForm({ setup }) {
   const { lineup, roster } = setup;
-  const playerIds = getLineupPlayerIds(lineup);
+  const playerIds = convertPlayersToSides(lineup.players);
   const { control, formState, handleSubmit } = useForm({
     resolver,
     defaultValues: { A: [], B: [] },

@@ -6,108 +6,110 @@ import {
   listPeriodScores,
   TEAMS,
 } from '@toli/domain';
-import { StyleSheet, View } from 'react-native';
-import { Circle, G, Path } from 'react-native-svg';
-import { Card, Row, SectionHeader, Text } from '../../../components';
-import { radius, teamTones, useTheme } from '../../../theme';
+import { Circle, G, Line, Path } from 'react-native-svg';
+import {
+  buildChartAxes,
+  Card,
+  Chart,
+  LegendItem,
+  Row,
+  SectionHeader,
+  useChartWidth,
+} from '../../../components';
+import { spacing, teamTones, useTheme } from '../../../theme';
 import { ComparisonBars } from './ComparisonBars';
-import { MinuteChart } from './MinuteChart';
-
-const SCORE_TICK_COUNT = 3;
 
 function getLead(score, team) {
   return Math.max(score[team] - score[getOpponent(team)], 0);
 }
 
-/** Returns a stepped SVG path from 0 through `getValue(score)` of each step, to the last minute. */
-function buildStepPath({ steps, lastMinute }, { getX, getY }, getValue) {
-  const segments = steps.map(({ minute, score }) => `H${getX(minute)}V${getY(getValue(score))}`);
-  return `M${getX(0)} ${getY(0)}${segments.join('')}H${getX(lastMinute)}`;
+function useMinuteAxes({ lastMinute }, values) {
+  return buildChartAxes({
+    width: useChartWidth(),
+    maxX: lastMinute,
+    values,
+    rightInset: spacing.sm,
+  });
 }
 
-function Legend({ formatLabel }) {
+/** Returns a stepped SVG path from 0 through `getValue(score)` of each step, to the last minute. */
+function buildStepPath(steps, { getX, getY, maxX }, getValue) {
+  const segments = steps.map(({ minute, score }) => `H${getX(minute)}V${getY(getValue(score))}`);
+  return `M${getX(0)} ${getY(0)}${segments.join('')}H${getX(maxX)}`;
+}
+
+function BreakLines({ state, axes: { getX, getY, maxX, yTicks } }) {
   const { colors } = useTheme();
+  return listPeriodScores(state)
+    .map(({ period }) => getPeriodEndMinute(state.rules, period))
+    .filter((minute) => minute < maxX)
+    .map((minute) => (
+      <Line
+        key={minute}
+        x1={getX(minute)}
+        x2={getX(minute)}
+        y1={getY(yTicks[0])}
+        y2={getY(yTicks.at(-1))}
+        stroke={colors.borderStrong}
+        strokeDasharray="2 4"
+      />
+    ));
+}
+
+function ChartCard({ title, note, formatLegend, children }) {
   return (
-    <Row gap="lg">
-      {TEAMS.map((team) => (
-        <Row key={team} gap="xs" style={styles.shrinkable}>
-          <View style={[styles.dot, { backgroundColor: colors[teamTones[team].fill] }]} />
-          <Text variant="caption" color="textSubtle" numberOfLines={2} style={styles.shrinkable}>
-            {formatLabel(team)}
-          </Text>
-        </Row>
-      ))}
-    </Row>
+    <Card gap="sm">
+      <SectionHeader title={title} note={note} />
+      {children}
+      <Row justify="space-between" isWrapped>
+        {TEAMS.map((team) => (
+          <LegendItem key={team} color={teamTones[team].fill} label={formatLegend(team)} />
+        ))}
+      </Row>
+    </Card>
   );
 }
 
-function ScoreChart({ progress, score, ...chartProps }) {
+function ScoreChart({ match, state, progress }) {
   const { colors } = useTheme();
-  const tickStep = Math.ceil(Math.max(score.A, score.B) / SCORE_TICK_COUNT);
-  const valueTicks = Array.from({ length: SCORE_TICK_COUNT + 1 }, (_, index) => index * tickStep);
+  const axes = useMinuteAxes(progress, Object.values(state.score));
 
-  const renderSeries = (scales) =>
-    ['B', 'A'].map((team) => (
+  function renderTeamLine(team) {
+    const color = colors[teamTones[team].fill];
+    const path = buildStepPath(progress.steps, axes, (score) => score[team]);
+    return (
       <G key={team}>
-        <Path
-          d={buildStepPath(progress, scales, (stepScore) => stepScore[team])}
-          fill="none"
-          stroke={colors[teamTones[team].fill]}
-          strokeWidth={2.5}
-          strokeLinejoin="round"
-        />
-        <Circle
-          cx={scales.getX(progress.lastMinute)}
-          cy={scales.getY(score[team])}
-          r={4}
-          fill={colors[teamTones[team].fill]}
-        />
+        <Path d={path} fill="none" stroke={color} strokeWidth={2.5} strokeLinejoin="round" />
+        <Circle cx={axes.getX(axes.maxX)} cy={axes.getY(state.score[team])} r={4} fill={color} />
       </G>
-    ));
+    );
+  }
 
   return (
-    <MinuteChart
-      label="Each team’s score by minute"
-      height={150}
-      valueTicks={valueTicks}
-      renderSeries={renderSeries}
-      {...chartProps}
-    />
+    <ChartCard
+      title="Score by minute"
+      formatLegend={(team) => `${getTeamName(match, team)} ${state.score[team]}`}
+    >
+      <Chart axes={axes} label="Each team’s score by minute">
+        <BreakLines state={state} axes={axes} />
+        {renderTeamLine('B')}
+        {renderTeamLine('A')}
+      </Chart>
+    </ChartCard>
   );
 }
 
 /** Team A's lead is above the axis, and team B's is below it. */
-function LeadChart({ progress, maxLead, ...chartProps }) {
+function LeadChart({ match, state, progress }) {
   const { colors } = useTheme();
-
-  const renderSeries = (scales) =>
-    TEAMS.map((team) => {
-      const sign = team === 'A' ? 1 : -1;
-      const path = buildStepPath(progress, scales, (score) => sign * getLead(score, team));
-      return (
-        <Path key={team} d={`${path}V${scales.getY(0)}Z`} fill={colors[teamTones[team].fill]} />
-      );
-    });
-
-  return (
-    <MinuteChart
-      label="The lead by minute"
-      height={120}
-      valueTicks={[-maxLead, 0, maxLead]}
-      renderSeries={renderSeries}
-      {...chartProps}
-    />
-  );
-}
-
-/** The Charts tab. `progress` is from getScoreProgress, and `comparisonRows` go to ComparisonBars. */
-export function ScoreCharts({ match, state, progress, comparisonRows }) {
-  const { steps, lastMinute, leadChangeCount } = progress;
+  const { steps, leadChangeCount } = progress;
   const getMaxLead = (team) => Math.max(...steps.map((step) => getLead(step.score, team)));
-  const breakMinutes = listPeriodScores(state)
-    .map(({ period }) => getPeriodEndMinute(state.rules, period))
-    .filter((minute) => minute < lastMinute);
-  const chartProps = { progress, lastMinute, breakMinutes };
+  const axes = useMinuteAxes(progress, [getMaxLead('A'), -getMaxLead('B')]);
+
+  function renderLeadArea(team, sign) {
+    const path = buildStepPath(steps, axes, (score) => sign * getLead(score, team));
+    return <Path d={`${path}V${axes.getY(0)}Z`} fill={colors[teamTones[team].fill]} />;
+  }
 
   function formatLead(team) {
     const maxLead = getMaxLead(team);
@@ -115,29 +117,29 @@ export function ScoreCharts({ match, state, progress, comparisonRows }) {
   }
 
   return (
-    <>
-      <Card gap="sm">
-        <SectionHeader title="Score by minute" />
-        <ScoreChart score={state.score} {...chartProps} />
-        <Legend formatLabel={(team) => `${getTeamName(match, team)} ${state.score[team]}`} />
-      </Card>
-      <Card gap="sm">
-        <SectionHeader
-          title="Who led"
-          note={leadChangeCount > 0 && formatCount(leadChangeCount, 'lead change')}
-        />
-        <LeadChart maxLead={Math.max(1, ...TEAMS.map(getMaxLead))} {...chartProps} />
-        <Legend formatLabel={formatLead} />
-      </Card>
-      <Card gap="sm">
-        <SectionHeader title="Head to head" />
-        <ComparisonBars match={match} rows={comparisonRows} />
-      </Card>
-    </>
+    <ChartCard
+      title="Who led"
+      note={leadChangeCount > 0 && formatCount(leadChangeCount, 'lead change')}
+      formatLegend={formatLead}
+    >
+      <Chart axes={axes} label="The lead by minute" formatY={(lead) => String(Math.abs(lead))}>
+        <BreakLines state={state} axes={axes} />
+        {renderLeadArea('A', 1)}
+        {renderLeadArea('B', -1)}
+      </Chart>
+    </ChartCard>
   );
 }
 
-const styles = StyleSheet.create({
-  shrinkable: { flexShrink: 1 },
-  dot: { width: 9, height: 9, borderRadius: radius.pill },
-});
+/** The Charts tab. `progress` is from getScoreProgress, and `comparisonRows` go to ComparisonBars. */
+export function ScoreCharts({ match, state, progress, comparisonRows }) {
+  return (
+    <>
+      <ScoreChart match={match} state={state} progress={progress} />
+      <LeadChart match={match} state={state} progress={progress} />
+      <ChartCard title="Head to head" formatLegend={(team) => getTeamName(match, team)}>
+        <ComparisonBars match={match} rows={comparisonRows} />
+      </ChartCard>
+    </>
+  );
+}

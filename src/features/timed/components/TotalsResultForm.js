@@ -1,8 +1,7 @@
-import { parseEnteredPoints } from '@toli/domain';
+import { convertPlayersToSides, parseEnteredPoints } from '@toli/domain';
 import { useWatch } from 'react-hook-form';
 import { SectionHeader } from '../../../components';
 import { ResultFrame } from '../../matches/components/ResultFrame';
-import { getLineupPlayerIds } from '../lineupPlayers';
 import { formatSaveLabel } from '../timedText';
 import { useTotalsForm } from '../useTotalsForm';
 import { TotalsFields } from './TotalsFields';
@@ -10,7 +9,7 @@ import { TotalsFields } from './TotalsFields';
 /** Enter result, for a sport with too many points to list one by one. */
 export function TotalsResultForm({ setup }) {
   const { lineup, roster, initialRules } = setup;
-  const playerIds = getLineupPlayerIds(lineup);
+  const playerIds = convertPlayersToSides(lineup.players);
   const { control, error, isDirty, submitForm } = useTotalsForm({
     teams: lineup,
     playerIds,
