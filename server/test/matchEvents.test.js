@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { buildGoal, createFootballMatch, END_BY_SCORE } from './factories/footballMatch.js';
 import { createGroup } from './factories/groups.js';
 import { buildBatch, postEvents } from './factories/matches.js';
+import { buildGoal, createSampleMatch, END_BY_SCORE } from './factories/sampleMatch.js';
 import { createUser } from './factories/users.js';
 import { sendConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/useTestServer.js';
@@ -33,7 +33,7 @@ function buildArrival(team, membershipId) {
 
 describe('sequence', () => {
   test('a batch of six that is sent twice is stored once', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const batch = buildBatch(day.match, Array(6).fill(GOAL));
     await postBatch(day, batch);
 
@@ -43,7 +43,7 @@ describe('sequence', () => {
   });
 
   test('a batch that grew after a lost response stores its new events', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const batch = buildBatch(day.match, [GOAL, GOAL, GOAL]);
     await postBatch(day, { ...batch, events: batch.events.slice(0, 2) });
 
@@ -53,7 +53,7 @@ describe('sequence', () => {
   });
 
   test('a gap gets sequence_gap with expectedSeq', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const match = await postEvents(day.captain, day.match, [GOAL]);
 
     const response = await postBatch(day, buildBatch(match, [{ ...GOAL, seq: 4 }]));
@@ -65,7 +65,7 @@ describe('sequence', () => {
   });
 
   test('a batch that is not contiguous gets status 400', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
 
     const { status } = await postBatch(day, buildBatch(day.match, [GOAL, { ...GOAL, seq: 3 }]));
 
@@ -73,7 +73,7 @@ describe('sequence', () => {
   });
 
   test('of concurrent events with one seq, one is stored', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
 
     const responses = await sendConcurrently(4, () =>
       postBatch(day, buildBatch(day.match, [GOAL])),
@@ -83,7 +83,7 @@ describe('sequence', () => {
   });
 
   test('an event that another process stored counts in the next summary', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     await postEvents(day.captain, day.match, [GOAL]);
     await server.pool.query(
       `WITH updated AS (UPDATE matches SET last_seq = 2 WHERE id = $1)
@@ -99,7 +99,7 @@ describe('sequence', () => {
   });
 
   test('event 3001 gets event_limit_reached', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const match = await postEvents(
       day.captain,
       day.match,
@@ -131,7 +131,7 @@ describe('validation', () => {
       { type: 'amend', payload: { eventId: randomUUID(), replacement: {} } },
     ],
   ])('%s gets invalid_event', async (title, entry) => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
 
     const { body } = await postBatch(day, buildBatch(day.match, [GOAL, entry]));
 
@@ -139,7 +139,7 @@ describe('validation', () => {
   });
 
   test('a replacement is checked against the schema of the amended event', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const match = await postEvents(day.captain, day.match, [GOAL]);
     const payload = { eventId: match.events[0].id, replacement: { ...GOAL.payload, points: 9 } };
 
@@ -149,7 +149,7 @@ describe('validation', () => {
   });
 
   test('a late arrival from another group rolls back the whole batch', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const { captain: outsider } = await createGroup(server);
     const entries = [GOAL, buildArrival('A', outsider.membershipId)];
 
@@ -161,7 +161,7 @@ describe('validation', () => {
 
 describe('summary and figures', () => {
   test('the summary has the result of the log', async () => {
-    const { captain, match } = await createFootballMatch(server);
+    const { captain, match } = await createSampleMatch(server);
 
     const finishedMatch = await postEvents(captain, match, [GOAL, END_BY_SCORE]);
 
@@ -174,7 +174,7 @@ describe('summary and figures', () => {
   });
 
   test('a late arrival gets a result and figures', async () => {
-    const { captain, match, imranId } = await createFootballMatch(server);
+    const { captain, match, imranId } = await createSampleMatch(server);
 
     await postEvents(captain, match, [
       buildArrival('B', imranId),
@@ -190,7 +190,7 @@ describe('summary and figures', () => {
   });
 
   test('voiding an arrival deletes the player row', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const match = await postEvents(day.captain, day.match, [buildArrival('B', day.imranId)]);
 
     await postEvents(day.captain, match, [
@@ -201,7 +201,7 @@ describe('summary and figures', () => {
   });
 
   test('an amendment after the end changes the stored results', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const match = await postEvents(day.captain, day.match, [GOAL, END_BY_SCORE]);
     const payload = { eventId: match.events[0].id, replacement: buildGoal('B').payload };
 
@@ -213,14 +213,14 @@ describe('summary and figures', () => {
 
 describe('reading', () => {
   test('afterSeq returns only later events', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     await postEvents(day.captain, day.match, [GOAL, GOAL, GOAL]);
 
     expect(await listStoredSeqs(day, 2)).toEqual([3]);
   });
 
   test('a non-member gets status 404', async () => {
-    const { match } = await createFootballMatch(server);
+    const { match } = await createSampleMatch(server);
     const outsider = await createUser(server);
 
     const { status } = await outsider.get(`/matches/${match.id}/events`);

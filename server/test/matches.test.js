@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { buildGoal, createFootballMatch, END_BY_SCORE } from './factories/footballMatch.js';
 import { cancelGame, finishGame, getGame } from './factories/games.js';
 import { createGroup, createMember } from './factories/groups.js';
 import { buildMatchFields, buildPlayers, createMatch, postEvents } from './factories/matches.js';
+import { buildGoal, createSampleMatch, END_BY_SCORE } from './factories/sampleMatch.js';
 import { createUser } from './factories/users.js';
 import { sendConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/useTestServer.js';
@@ -17,7 +17,7 @@ function requestNextMatch(account, { game, match }, overrides) {
 
 describe('creating a match', () => {
   test('the first match makes the game live', async () => {
-    const { captain, game } = await createFootballMatch(server);
+    const { captain, game } = await createSampleMatch(server);
 
     expect(await getGame(captain, game)).toMatchObject({
       status: 'live',
@@ -26,7 +26,7 @@ describe('creating a match', () => {
   });
 
   test('a finished game stays completed', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     await finishGame(day.captain, day.game);
 
     const { body } = await requestNextMatch(day.captain, day);
@@ -35,7 +35,7 @@ describe('creating a match', () => {
   });
 
   test('matches are listed in creation order, with normalized team names', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
 
     const { body } = await requestNextMatch(day.captain, day, { teamA: '  Wakad   Utd ' });
 
@@ -43,7 +43,7 @@ describe('creating a match', () => {
   });
 
   test('a repeated Idempotency-Key creates one match', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const id = randomUUID();
     await requestNextMatch(day.captain, day, { id }).set('Idempotency-Key', id);
 
@@ -53,7 +53,7 @@ describe('creating a match', () => {
   });
 
   test('a member gets captain_required', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
 
     const { body } = await requestNextMatch(await createMember(server, day.group), day);
 
@@ -61,7 +61,7 @@ describe('creating a match', () => {
   });
 
   test('a cancelled game gets game_cancelled', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     await cancelGame(day.captain, day.game);
 
     const { body } = await requestNextMatch(day.captain, day);
@@ -74,7 +74,7 @@ describe('creating a match', () => {
     ['a rule out of range', { rulesJson: { periodMinutes: 0 } }, 'invalid_rules'],
     ['a blank team name', { teamB: '   ' }, 'invalid_field'],
   ])('%s is refused', async (title, overrides, expectedCode) => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
 
     const { body } = await requestNextMatch(day.captain, day, overrides);
 
@@ -82,7 +82,7 @@ describe('creating a match', () => {
   });
 
   test('a team without players is refused', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const players = buildPlayers({ A: day.playerIds, B: [] });
 
     const { body } = await requestNextMatch(day.captain, day, { players });
@@ -91,7 +91,7 @@ describe('creating a match', () => {
   });
 
   test('a player of another group is refused', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const { captain: outsider } = await createGroup(server);
     const players = buildPlayers({ A: [day.vikramId], B: [outsider.membershipId] });
 
@@ -101,7 +101,7 @@ describe('creating a match', () => {
   });
 
   test('match 101 of a game gets match_limit_reached', async () => {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     for (let index = 0; index < 11; index += 1) {
       await sendConcurrently(9, () => requestNextMatch(day.captain, day));
     }
@@ -114,7 +114,7 @@ describe('creating a match', () => {
 
 describe('deleting a match', () => {
   test('deleting the only match makes the game scheduled again', async () => {
-    const { captain, game, match } = await createFootballMatch(server);
+    const { captain, game, match } = await createSampleMatch(server);
     await postEvents(captain, match, [buildGoal('A')]);
 
     const { body } = await captain.delete(`/games/${game.id}/matches/${match.id}`);
@@ -123,7 +123,7 @@ describe('deleting a match', () => {
   });
 
   test('a member gets captain_required', async () => {
-    const { group, game, match } = await createFootballMatch(server);
+    const { group, game, match } = await createSampleMatch(server);
     const member = await createMember(server, group);
 
     const { body } = await member.delete(`/games/${game.id}/matches/${match.id}`);
@@ -132,8 +132,8 @@ describe('deleting a match', () => {
   });
 
   test('the match of another game is not deleted', async () => {
-    const { captain, game, match } = await createFootballMatch(server);
-    const otherDay = await createFootballMatch(server);
+    const { captain, game, match } = await createSampleMatch(server);
+    const otherDay = await createSampleMatch(server);
 
     await otherDay.captain.delete(`/games/${otherDay.game.id}/matches/${match.id}`);
 
@@ -143,7 +143,7 @@ describe('deleting a match', () => {
 
 describe('match defaults', () => {
   test('lastMatch is the newest match of the sport', async () => {
-    const { captain, group, game, match } = await createFootballMatch(server);
+    const { captain, group, game, match } = await createSampleMatch(server);
     await createMatch(captain, game, { players: match.players, rulesJson: { periodMinutes: 12 } });
     await createMatch(captain, game, { players: match.players, sport: 'badminton' });
 
@@ -153,7 +153,7 @@ describe('match defaults', () => {
   });
 
   test('recordsById counts wins and losses', async () => {
-    const { captain, group, match, vikramId } = await createFootballMatch(server);
+    const { captain, group, match, vikramId } = await createSampleMatch(server);
     await postEvents(captain, match, [buildGoal('A'), END_BY_SCORE]);
 
     const { body } = await captain.get(`/groups/${group.id}/match-defaults?sport=football`);

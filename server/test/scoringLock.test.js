@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { buildGoal, createFootballMatch, END_BY_SCORE } from './factories/footballMatch.js';
 import { createMember } from './factories/groups.js';
 import { buildBatch, handOverScoring, INSTALLATION_ID, postEvents } from './factories/matches.js';
+import { buildGoal, createSampleMatch, END_BY_SCORE } from './factories/sampleMatch.js';
 import { createUser } from './factories/users.js';
 import { useTestServer } from './support/useTestServer.js';
 
@@ -23,7 +23,7 @@ function requestTakeover(account, match) {
 
 describe('while the match is live', () => {
   test('a second phone of the scorer gets scoring_locked', async () => {
-    const { captain, match } = await createFootballMatch(server);
+    const { captain, match } = await createSampleMatch(server);
 
     const response = await postFromSecondPhone(captain, match);
 
@@ -34,7 +34,7 @@ describe('while the match is live', () => {
   });
 
   test('another user with the same installationId gets scoring_locked', async () => {
-    const { group, match } = await createFootballMatch(server);
+    const { group, match } = await createSampleMatch(server);
     const member = await createMember(server, group);
 
     const { body } = await postBatch(member, match, buildBatch(match, [GOAL]));
@@ -43,7 +43,7 @@ describe('while the match is live', () => {
   });
 
   test('a non-member gets status 404', async () => {
-    const { match } = await createFootballMatch(server);
+    const { match } = await createSampleMatch(server);
 
     const { status } = await postFromSecondPhone(await createUser(server), match);
 
@@ -53,7 +53,7 @@ describe('while the match is live', () => {
 
 describe('handover', () => {
   async function createHandedOverMatch() {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     const member = await createMember(server, day.group);
     await handOverScoring(day.captain, day.match, member.membershipId);
     return { ...day, member };
@@ -89,13 +89,13 @@ describe('handover', () => {
   });
 
   test('a guest gets scorer_unavailable', async () => {
-    const { captain, match, vikramId } = await createFootballMatch(server);
+    const { captain, match, vikramId } = await createSampleMatch(server);
 
     await expect(handOverScoring(captain, match, vikramId)).rejects.toThrow('scorer_unavailable');
   });
 
   test('a member without the lock cannot hand it over', async () => {
-    const { group, match } = await createFootballMatch(server);
+    const { group, match } = await createSampleMatch(server);
     const member = await createMember(server, group);
 
     await expect(handOverScoring(member, match, member.membershipId)).rejects.toThrow(
@@ -106,7 +106,7 @@ describe('handover', () => {
 
 describe('takeover', () => {
   test('a member gets captain_required', async () => {
-    const { group, match } = await createFootballMatch(server);
+    const { group, match } = await createSampleMatch(server);
 
     const { body } = await requestTakeover(await createMember(server, group), match);
 
@@ -114,7 +114,7 @@ describe('takeover', () => {
   });
 
   test('new events from the previous phone get scoring_locked', async () => {
-    const { captain, match } = await createFootballMatch(server);
+    const { captain, match } = await createSampleMatch(server);
     await requestTakeover(captain, match);
 
     const { body } = await postBatch(captain, match, buildBatch(match, [GOAL]));
@@ -123,7 +123,7 @@ describe('takeover', () => {
   });
 
   test('stored events from the previous phone succeed', async () => {
-    const { captain, match } = await createFootballMatch(server);
+    const { captain, match } = await createSampleMatch(server);
     const batch = buildBatch(match, [GOAL]);
     await postBatch(captain, match, batch);
     await requestTakeover(captain, match);
@@ -137,7 +137,7 @@ describe('takeover', () => {
     ['whose seq is taken', 1],
     ['whose seq is the next one', 2],
   ])('after the end, a refused event %s gets sequence_conflict', async (title, index) => {
-    const { captain, match } = await createFootballMatch(server);
+    const { captain, match } = await createSampleMatch(server);
     const { events } = buildBatch(match, [GOAL, GOAL, GOAL]);
     await requestTakeover(captain, match);
     await postFromSecondPhone(captain, match, [buildGoal('B'), END_BY_SCORE]);
@@ -154,7 +154,7 @@ describe('takeover', () => {
 
 describe('after the end', () => {
   async function createFinishedMatch() {
-    const day = await createFootballMatch(server);
+    const day = await createSampleMatch(server);
     return { ...day, match: await postEvents(day.captain, day.match, [GOAL, END_BY_SCORE]) };
   }
 

@@ -101,3 +101,9 @@ export function handOverScoring(account, match, membershipId) {
     }),
   );
 }
+
+/** Shares the match's live link, and returns its path. */
+export async function createLivePath(captain, match) {
+  const { url } = await readBody(captain.put(`/matches/${match.id}/live-link`));
+  return new URL(url).pathname;
+}

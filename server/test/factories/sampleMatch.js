@@ -7,10 +7,10 @@ export function buildGoal(team, scorerId) {
 }
 
 /**
- * Creates the match of the tests that apply to every sport: the captain (A) against Vikram (B), with
+ * Creates a match, by default of football, between the captain (A) and Vikram (B), with
  * Imran sitting out. Returns createMatchDay's result with `match`, `vikramId` and `imranId`.
  */
-export async function createFootballMatch(server, overrides) {
+export async function createSampleMatch(server, overrides) {
   const day = await createMatchDay(server, {
     sport: 'football',
     names: ['Vikram Rathore', 'Imran Shaikh'],
