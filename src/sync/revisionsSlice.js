@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { listResponseDocuments } from './documentsSlice';
-import { writesAcknowledged } from './queueSlice';
+import { writesAcknowledged, writesRefused } from './queueSlice';
 import { syncRequested } from './syncStatusSlice';
 
 const EVERY_TOPIC = '*';
@@ -19,6 +19,8 @@ export const revisionsSlice = createSlice({
   extraReducers(builder) {
     builder
       .addCase(syncRequested, (revisions) => incrementRevisions(revisions, [EVERY_TOPIC]))
+      // A refusal usually means that this phone's documents are stale, as after a takeover.
+      .addCase(writesRefused, (revisions) => incrementRevisions(revisions, [EVERY_TOPIC]))
       .addCase(writesAcknowledged, (revisions, { payload }) => {
         const kinds = listResponseDocuments(payload.response).map(({ kind }) => kind);
         incrementRevisions(revisions, kinds);

@@ -1,7 +1,17 @@
-/** Opens the scorer of a live match, or the scorecard of a finished one. */
+// The scorer and the scorecard link to each other, so each returns to an open one if there is one.
+const NAVIGATION_OPTIONS = { pop: true };
+
+export function openScorer(navigation, gameId, matchId) {
+  navigation.navigate('Scorer', { gameId, matchId }, NAVIGATION_OPTIONS);
+}
+
+export function openScorecard(navigation, gameId, matchId) {
+  navigation.navigate('Scorecard', { gameId, matchId }, NAVIGATION_OPTIONS);
+}
+
 export function openMatch(navigation, gameId, match) {
-  const routeName = match.status === 'live' ? 'Scorer' : 'Scorecard';
-  navigation.navigate(routeName, { gameId, matchId: match.id }, { pop: true });
+  if (match.status === 'live') openScorer(navigation, gameId, match.id);
+  else openScorecard(navigation, gameId, match.id);
 }
 
 /** Closes every open screen of the match. */

@@ -1,5 +1,4 @@
-import { getTeamName, SPORT_NAMES, TEAMS } from '@toli/domain';
-import { formatDay } from '../../utils/dates';
+import { getTeamName, TEAMS } from '@toli/domain';
 
 /** Returns `[{ A, B }]`: the score texts of each set, or of the match if it has no sets. */
 export function listScoreColumns({ scores }) {
@@ -7,25 +6,20 @@ export function listScoreColumns({ scores }) {
   return scores.A.text.split(' ').map((text, index) => ({ A: text, B: textsOfB[index] }));
 }
 
-/** For example "Chargers 53/2 · Kings 52/3", or "21–17, 18–21" for a match of several sets. */
-export function formatScoreLine(match) {
-  const columns = listScoreColumns(match);
-  if (columns.length > 1) return columns.map(({ A, B }) => `${A}–${B}`).join(', ');
-  return TEAMS.map((team) => `${getTeamName(match, team)} ${match.scores[team].text}`).join(' · ');
+/** A side that has not batted has a dash as its `text`, and the reason as its `detail`. */
+export function hasScore({ text }) {
+  return /\d/.test(text);
 }
 
 function formatTeamScore(match, team) {
-  const { text, detail } = match.scores[team];
-  return `${getTeamName(match, team)}: ${text}${detail ? ` (${detail})` : ''}`;
+  const score = match.scores[team];
+  return `${getTeamName(match, team)} ${hasScore(score) ? score.text : score.detail.toLowerCase()}`;
 }
 
-/** Returns the scorecard as a chat message. */
-export function formatScorecardMessage({ game, group, match }) {
-  return [
-    match.resultText || 'Live now',
-    ...TEAMS.map((team) => formatTeamScore(match, team)),
-    '',
-    `${group.name} · ${SPORT_NAMES[match.sport]} · ${formatDay(game.startsAt)}`,
-    'Scored on Toli',
-  ].join('\n');
+/** For example "Chargers 53/2 · Kings 52/3", or "21–17, 18–21" for a match of several sets. */
+export function formatScoreLine(match) {
+  const columns = listScoreColumns(match);
+  if (columns.length === 1) return TEAMS.map((team) => formatTeamScore(match, team)).join(' · ');
+  const [first, second] = match.winner === 'B' ? ['B', 'A'] : TEAMS;
+  return columns.map((column) => `${column[first]}–${column[second]}`).join(', ');
 }

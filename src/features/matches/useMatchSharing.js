@@ -3,7 +3,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { useSheet, useToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { useCreateLiveLinkMutation, useRevokeLiveLinkMutation } from './matchesApi';
-import { formatScorecardMessage } from './matchText';
+import { formatScorecardMessage } from './scorecardMessage';
 
 /** Returns the actions that send a match to people outside the app. */
 export function useMatchSharing(session) {

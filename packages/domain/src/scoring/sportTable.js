@@ -29,6 +29,8 @@ import { RALLY_SPORTS } from './rallies/index.js';
  *   For example `{ text: '86/5', detail: '8 ov' }`. Set scores are separated by spaces: "21 18 21".
  * @property {(state: object) => Record<string, Record<string, number>>} getPlayerFigures Counters by
  *   membership id. Career totals are their sums.
+ * @property {(entry: object, getName: Function) => object} [describeEntry] The text of a timeline
+ *   row, in an engine that has a clock.
  */
 
 /** @type {Record<string, { engine: Engine, defaultRules: object }>} */

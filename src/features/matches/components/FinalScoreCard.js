@@ -2,8 +2,8 @@ import { Badge, Card, Row, Text } from '../../../components';
 import { LiveBadge } from './LiveBadge';
 import { MatchScoreRows } from './MatchScoreRows';
 
-/** The score at the top of a scorecard. */
-export function FinalScoreCard({ session: { match } }) {
+/** The score at the top of a scorecard. Any `children` replace the two team rows. */
+export function FinalScoreCard({ session: { match }, children }) {
   const isLive = match.status === 'live';
   return (
     <Card gap="md">
@@ -14,7 +14,7 @@ export function FinalScoreCard({ session: { match } }) {
         {isLive && <LiveBadge />}
         {!isLive && !match.enteredLive && <Badge label="Entered after the game" />}
       </Row>
-      <MatchScoreRows match={match} isLarge />
+      {children ?? <MatchScoreRows match={match} isLarge />}
     </Card>
   );
 }

@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 import { BottomSheet, Button, SegmentedControl, useSheet, useToast } from '../../../components';
 import { spacing } from '../../../theme';
 import { AddGuestSheet } from '../../members/components/AddGuestSheet';
+import { usePlanGate } from '../../plans/usePlanGate';
 import { PlayerList } from './PlayerList';
 
 /** Adds a player from the roster, or a new guest, to one side of a live match. */
 export function LatePlayerSheet({ session: { group, match, state, roster, recordEvents } }) {
   const { pushSheet, closeAllSheets } = useSheet();
   const showToast = useToast();
+  const { guardMemberAddition } = usePlanGate();
   const [team, setTeam] = useState(state.players.B.length < state.players.A.length ? 'B' : 'A');
   const teamName = getTeamName(match, team);
 
@@ -34,12 +36,14 @@ export function LatePlayerSheet({ session: { group, match, state, roster, record
       caption="Pick the side, then the player"
       isScrollable={false}
       footer={
-        <Button
-          label="New guest"
-          icon="account-plus-outline"
-          variant="secondary"
-          onPress={openGuestSheet}
-        />
+        roster.isCaptain && (
+          <Button
+            label="New guest"
+            icon="account-plus-outline"
+            variant="secondary"
+            onPress={() => guardMemberAddition(group, openGuestSheet)}
+          />
+        )
       }
     >
       <SegmentedControl

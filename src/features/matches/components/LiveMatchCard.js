@@ -1,37 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatFixture } from '@toli/domain';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Row, Text } from '../../../components';
-import { sportIcons } from '../../../theme';
-import { openMatch } from '../matchNavigation';
-import { listScoreColumns } from '../matchText';
+import { Card, Column, Icon, Row, Text } from '../../../components';
+import { spacing, sportIcons } from '../../../theme';
+import { openScorer } from '../matchNavigation';
+import { formatScoreLine } from '../matchText';
 import { LiveBadge } from './LiveBadge';
+import { MatchScoreRows } from './MatchScoreRows';
 
-/** One line with a live match's current score. It opens the match. */
+// The characters of both names and both scores that fit on one line of a small phone.
+const MAX_ONE_LINE_LENGTH = 20;
+
+function OneLineScore({ match: { teamA, teamB, scores } }) {
+  return (
+    <Row justify="center">
+      <Text variant="bodyStrong" numberOfLines={1} style={styles.teamName}>
+        {teamA}
+      </Text>
+      <Text variant="title" isTabular>
+        {scores.A.text} – {scores.B.text}
+      </Text>
+      <Text variant="bodyStrong" numberOfLines={1} style={styles.teamName}>
+        {teamB}
+      </Text>
+    </Row>
+  );
+}
+
+function canUseOneLine({ teamA, teamB, scores: { A, B } }) {
+  const text = `${teamA}${A.text}${B.text}${teamB}`;
+  const isPlainScore = !A.detail && !A.text.includes(' ');
+  return isPlainScore && text.length <= MAX_ONE_LINE_LENGTH;
+}
+
+/** A live match's current score. It opens the match. */
 export function LiveMatchCard({ game, match }) {
   const navigation = useNavigation();
-  const score = listScoreColumns(match).at(-1);
-
   return (
     <Card
-      aria-label={`Live: ${formatFixture(match)}, ${score.A} to ${score.B}`}
-      onPress={() => openMatch(navigation, game.id, match)}
+      aria-label={`Live: ${formatFixture(match)}. ${formatScoreLine(match)}`}
+      style={styles.card}
+      onPress={() => openScorer(navigation, game.id, match.id)}
     >
       <Row>
         <LiveBadge icon={sportIcons[match.sport]} />
-        <Text variant="bodyStrong" align="right" numberOfLines={1} style={styles.teamName}>
-          {match.teamA}
-        </Text>
-        <Text variant="title" isTabular>
-          {score.A} – {score.B}
-        </Text>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.teamName}>
-          {match.teamB}
-        </Text>
+        <Column isFlexible>
+          {canUseOneLine(match) ? <OneLineScore match={match} /> : <MatchScoreRows match={match} />}
+        </Column>
         <Icon name="chevron-right" size={22} color="textSubtle" />
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ teamName: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { paddingRight: spacing.sm },
+  teamName: { flexShrink: 1 },
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button, Column, IconTile, Row, ScreenFooter, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { openMatch } from '../matchNavigation';
+import { openScorecard } from '../matchNavigation';
 import { MatchScoreRows } from './MatchScoreRows';
 import { UndoButton } from './UndoButton';
 
@@ -40,7 +40,7 @@ export function MatchOverPanel({ session }) {
         <Button
           label="See scorecard"
           isFlexible
-          onPress={() => openMatch(navigation, game.id, match)}
+          onPress={() => openScorecard(navigation, game.id, match.id)}
         />
       </Row>
     </ScreenFooter>

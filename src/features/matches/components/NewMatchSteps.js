@@ -36,12 +36,17 @@ export function NewMatchSteps({ game, group, roster, isLive }) {
     roster,
     initialRules: { ...SPORTS[sport].defaultRules, ...defaults.lastRules },
     hasLastRules: Boolean(defaults.lastRules),
+    changeLineup,
     ...useMatchCreation({ game, roster, lineup, isLive }),
   };
 
+  function changeLineup(nextLineup) {
+    setEditedLineup(nextLineup);
+    setLineup(nextLineup);
+  }
+
   function confirmLineup(navigation) {
-    setEditedLineup(draftLineup);
-    setLineup(draftLineup);
+    changeLineup(draftLineup);
     navigation.navigate('MatchForm', undefined, { pop: true });
   }
 

@@ -11,21 +11,28 @@ import {
   useSheet,
 } from '../../../components';
 import { formatDay } from '../../../utils/dates';
-import { openMatch } from '../matchNavigation';
+import { openScorer } from '../matchNavigation';
 import { useCaptainMenuItems } from '../useCaptainMenuItems';
 import { useMatchSharing } from '../useMatchSharing';
 import { TabbedBody } from './TabbedBody';
 
 function ScorecardActions({ session, sportItems }) {
+  const { game, match, outcome, canUndo } = session;
+  const navigation = useNavigation();
   const { openSheet } = useSheet();
   const { shareScorecard } = useMatchSharing(session);
-  const items = [...sportItems, ...useCaptainMenuItems(session)].filter(Boolean);
+  const reopenItem = outcome &&
+    canUndo && {
+      icon: 'undo-variant',
+      title: 'Open the scorer',
+      caption: 'Undo the finish, or start the next match',
+      onPress: () => openScorer(navigation, game.id, match.id),
+    };
+  const items = [...sportItems, reopenItem, ...useCaptainMenuItems(session)].filter(Boolean);
   const ShareButton = items.length > 0 ? IconButton : AppBarButton;
 
   function openMenu() {
-    openSheet(
-      <MenuSheet title="Match options" caption={formatFixture(session.match)} items={items} />,
-    );
+    openSheet(<MenuSheet title="Match options" caption={formatFixture(match)} items={items} />);
   }
 
   return (
@@ -66,7 +73,7 @@ export function ScorecardFrame({
         <ScreenFooter>
           <Button
             label={canScore ? 'Back to scoring' : 'Watch live'}
-            onPress={() => openMatch(navigation, game.id, match)}
+            onPress={() => openScorer(navigation, game.id, match.id)}
           />
         </ScreenFooter>
       )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatFixture } from '@toli/domain';
 import { AppBarButton, MenuSheet, useSheet } from '../../../components';
+import { openScorecard } from '../matchNavigation';
 import { useCaptainMenuItems } from '../useCaptainMenuItems';
 import { useMatchSharing } from '../useMatchSharing';
 import { EndMatchSheet } from './EndMatchSheet';
@@ -17,8 +18,7 @@ export function ScorerMenuButton({ session, sportItems }) {
   const scorecardItem = {
     icon: 'scoreboard-outline',
     title: 'Scorecard',
-    onPress: () =>
-      navigation.navigate('Scorecard', { gameId: game.id, matchId: match.id }, { pop: true }),
+    onPress: () => openScorecard(navigation, game.id, match.id),
   };
   const scorerItems = [
     ...sportItems,

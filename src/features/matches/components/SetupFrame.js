@@ -21,8 +21,14 @@ function LineupHeading({ setup: { lineup, roster }, team }) {
   const names = lineup.players
     .filter((player) => player.team === team)
     .map((player) => roster.getPlayer(player.membershipId).shortName);
+  const teamName = getTeamName(lineup, team);
+  const isNamedAfterPlayers = names.every((name) => teamName.includes(name));
   return (
-    <TeamHeading team={team} name={getTeamName(lineup, team)} caption={formatNameList(names)} />
+    <TeamHeading
+      team={team}
+      name={teamName}
+      caption={!isNamedAfterPlayers && formatNameList(names)}
+    />
   );
 }
 

@@ -21,5 +21,6 @@ export function MatchScreen({ route }) {
   if (!session) return <PendingScreen errorTitle="Couldn’t load this match" query={query} />;
 
   const { Scorer, Scorecard } = getEngineViews(session.match.sport);
-  return route.name === 'Scorer' ? <Scorer session={session} /> : <Scorecard session={session} />;
+  const MatchView = route.name === 'Scorer' ? Scorer : Scorecard;
+  return <MatchView key={session.match.id} session={session} />;
 }

@@ -1,0 +1,45 @@
+import { buildEvents, buildMatch, buildRallies } from '../../test/matchFactories.js';
+import { findMatchViolation, getMatchOutcome, reduceMatch } from './matchState.js';
+
+const MATCH = buildMatch({ sport: 'badminton', players: { A: ['a1'], B: ['b1'] } });
+const ARRIVAL = { type: 'player_added', payload: { team: 'B', membershipId: 'b2' } };
+const RALLIES_TO_14_11 = [...buildRallies('B', 11), ...buildRallies('A', 14)];
+
+function reduceEntries(entries) {
+  return reduceMatch(MATCH, buildEvents(entries));
+}
+
+test('rulesJson overrides only the rules that it names', () => {
+  const match = buildMatch({ sport: 'cricket', rulesJson: { overCount: 5 } });
+
+  expect(reduceMatch(match, []).rules).toMatchObject({ overCount: 5, isRebowlEnabled: true });
+});
+
+test('a late arrival joins the end of a side once', () => {
+  expect(reduceEntries([ARRIVAL, ARRIVAL]).players).toEqual({ A: ['a1'], B: ['b1', 'b2'] });
+});
+
+test('an unfinished match has no outcome', () => {
+  expect(getMatchOutcome(reduceEntries(RALLIES_TO_14_11))).toBeNull();
+});
+
+test.each([
+  ['by_score', { winner: 'A', marginText: '14–11' }],
+  ['no_result', { winner: null, marginText: null }],
+])('the outcome at 14–11 follows the ending %s', (ending, expectedOutcome) => {
+  const state = reduceEntries([...RALLIES_TO_14_11, { type: 'match_ended', payload: { ending } }]);
+
+  expect(getMatchOutcome(state)).toEqual(expectedOutcome);
+});
+
+test('the engine refuses a rally after the end', () => {
+  const [rally] = buildRallies('A', 1);
+
+  expect(findMatchViolation(reduceEntries(buildRallies('A', 21)), rally)).toMatch(/over/);
+});
+
+test('a correction is allowed after the end', () => {
+  const undo = { type: 'void', payload: { eventIds: ['event-21'] } };
+
+  expect(findMatchViolation(reduceEntries(buildRallies('A', 21)), undo)).toBeNull();
+});
