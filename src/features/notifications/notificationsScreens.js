@@ -1,1 +1,5 @@
-export const NOTIFICATION_SCREENS = [];
+import { NotificationsScreen } from './screens/NotificationsScreen';
+
+export const NOTIFICATION_SCREENS = [
+  { name: 'Notifications', component: NotificationsScreen, path: 'notifications' },
+];
