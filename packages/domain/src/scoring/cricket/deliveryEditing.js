@@ -13,8 +13,8 @@ export function getMinCompletedRuns({ extraType }) {
   return extraType === 'bye' || extraType === 'legbye' ? 1 : 0;
 }
 
-function buildRunFields({ extraType, byeType, isBoundary, angleDeg }, completedRuns) {
-  const hasNoBallByes = extraType === 'noball' && Boolean(byeType) && completedRuns > 0;
+function buildRunFields({ extraType, byeType = 'none', isBoundary, angleDeg }, completedRuns) {
+  const hasNoBallByes = extraType === 'noball' && byeType !== 'none' && completedRuns > 0;
   const isOffBat = extraType === 'none' || (extraType === 'noball' && !hasNoBallByes);
   const runs = isOffBat ? completedRuns : 0;
   return {
@@ -36,18 +36,24 @@ function buildWicketFields({ wicketType, dismissedId, fielderId, batterId, nonSt
   };
 }
 
+/** Returns `payload` with `changes`. Moving a batter to the other end swaps the two. */
+export function editBatters(payload, changes) {
+  const edited = { ...payload, ...changes };
+  if (edited.batterId !== edited.nonStrikerId) return edited;
+  return { ...edited, batterId: payload.nonStrikerId, nonStrikerId: payload.batterId };
+}
+
 /**
  * Returns `delivery` with `changes`, and without the fields that no longer apply.
- * `changes.completedRuns` is credited to the batter or to extras, as the extra type requires.
+ * `changes.completedRuns` is credited to the batter or to extras, as the extra type requires. On a
+ * no-ball, a `byeType` of `none` credits the batter.
  */
 export function editDelivery(delivery, changes) {
-  const merged = { ...delivery, ...changes };
-  const { completedRuns = getCompletedRuns(merged), ...fields } = merged;
-  const hasSwappedEnds = fields.batterId === fields.nonStrikerId;
-  const edited = hasSwappedEnds ? { ...fields, nonStrikerId: delivery.batterId } : fields;
+  const edited = editBatters(delivery, changes);
+  const { completedRuns = getCompletedRuns(edited), ...fields } = edited;
   return omitUndefined({
-    ...edited,
-    ...buildRunFields(edited, Math.max(completedRuns, getMinCompletedRuns(edited))),
-    ...buildWicketFields(edited),
+    ...fields,
+    ...buildRunFields(fields, Math.max(completedRuns, getMinCompletedRuns(fields))),
+    ...buildWicketFields(fields),
   });
 }

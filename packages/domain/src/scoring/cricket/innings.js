@@ -97,3 +97,7 @@ export function findPartnership(innings, batterIds) {
     batterIds.every((id) => partnership.batterIds.includes(id));
   return isSamePair ? partnership : undefined;
 }
+
+export function sumExtras(innings) {
+  return Object.values(innings.extras).reduce((sum, runs) => sum + runs, 0);
+}

@@ -5,11 +5,14 @@ import { countRemainingBalls, getRequiredRuns } from './progress.js';
 const NO_VALUE = '–';
 const EXTRA_SYMBOLS = { wide: 'Wd', noball: 'Nb', bye: 'B', legbye: 'Lb', penalty: 'Pen' };
 
+/** For example "7.4" for 46 balls, and "8.0" for 48. */
+export function formatOverPosition(ballCount) {
+  return `${Math.floor(ballCount / BALLS_PER_OVER)}.${ballCount % BALLS_PER_OVER}`;
+}
+
 /** For example "7.4" for 46 balls, and "8" for 48. */
 export function formatOvers(ballCount) {
-  const overCount = Math.floor(ballCount / BALLS_PER_OVER);
-  const remainder = ballCount % BALLS_PER_OVER;
-  return remainder === 0 ? String(overCount) : `${overCount}.${remainder}`;
+  return formatOverPosition(ballCount).replace('.0', '');
 }
 
 /** For example "1 over" or "7.4 overs". */

@@ -85,3 +85,16 @@ export function getCricketPhase(state) {
   if (isBatterNeeded(state)) return 'batter';
   return innings.bowlerId ? 'delivery' : 'bowler';
 }
+
+/** Returns the total at the current run rate, or null before the first over is complete. */
+export function getProjectedRuns(state) {
+  const { runs, elapsedBallCount } = getCurrentInnings(state);
+  if (elapsedBallCount < BALLS_PER_OVER) return null;
+  return Math.round((runs * state.rules.overCount * BALLS_PER_OVER) / elapsedBallCount);
+}
+
+/** Returns the lowest `overCount` that the match can be revised to. */
+export function getMinOverCount(state) {
+  if (getCricketPhase(state) === 'innings_break') return 1;
+  return Math.max(Math.ceil(getCurrentInnings(state).elapsedBallCount / BALLS_PER_OVER), 1);
+}

@@ -1,9 +1,9 @@
 import { listBowlerOptions } from './bowlerOptions.js';
-import { BALLS_PER_OVER, DISMISSAL_NAMES, listPossibleDismissals } from './delivery.js';
+import { DISMISSAL_NAMES, listPossibleDismissals } from './delivery.js';
 import { findCricketResultViolation } from './enteredResult.js';
 import { getBatterFigures, getCurrentInnings, listCreaseIds } from './innings.js';
 import { formatOverCount } from './notation.js';
-import { getCricketPhase, listAvailableBatterIds } from './progress.js';
+import { getCricketPhase, getMinOverCount, listAvailableBatterIds } from './progress.js';
 
 const INNINGS_PHASES = ['batter', 'bowler', 'delivery'];
 
@@ -52,11 +52,8 @@ function findRetirementViolation(state, { batterId }) {
 }
 
 function findRevisionViolation(state, { overCount }) {
-  const { elapsedBallCount } = getCurrentInnings(state);
-  const isTooShort = overCount * BALLS_PER_OVER < elapsedBallCount;
-  return isTooShort && getCricketPhase(state) !== 'innings_break'
-    ? `${formatOverCount(elapsedBallCount)} have already been bowled.`
-    : null;
+  if (overCount >= getMinOverCount(state)) return null;
+  return `${formatOverCount(getCurrentInnings(state).elapsedBallCount)} have already been bowled.`;
 }
 
 /** For each event type, the phases that allow it and the check of its payload. */
