@@ -6,13 +6,12 @@ export * from './delivery.js';
 export * from './deliveryEditing.js';
 export { findCricketResultViolation } from './enteredResult.js';
 export * from './innings.js';
+export * from './limits.js';
 export * from './notation.js';
 export * from './progress.js';
 export * from './proposals.js';
 export * from './shots.js';
-export { findDeliveryEditViolation } from './violations.js';
-
-export const MAX_OVER_COUNT = 50;
+export { findDeliveryEditViolation, isCricketEventAllowed } from './violations.js';
 
 export const CRICKET_SPORTS = {
   cricket: {

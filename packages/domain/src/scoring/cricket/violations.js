@@ -82,11 +82,14 @@ const EVENT_RULES = {
   },
 };
 
+export function isCricketEventAllowed(state, type) {
+  return EVENT_RULES[type].phases.includes(getCricketPhase(state));
+}
+
 export function findViolation(state, { type, payload }) {
   const rule = EVENT_RULES[type];
   if (!rule) return null;
-  const phase = getCricketPhase(state);
-  if (!rule.phases.includes(phase)) return PHASE_MESSAGES[phase];
+  if (!isCricketEventAllowed(state, type)) return PHASE_MESSAGES[getCricketPhase(state)];
   return rule.checkPayload?.(state, payload) ?? null;
 }
 

@@ -1,0 +1,161 @@
+import {
+  formatCount,
+  formatInningsScore,
+  formatOvers,
+  getTeamName,
+  isBoundaryShot,
+  listBatters,
+  listShots,
+  sumLegSideRuns,
+} from '@toli/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import {
+  Card,
+  Chip,
+  Column,
+  LegendItem,
+  OptionSheet,
+  Row,
+  Text,
+  useSheet,
+} from '../../../../components';
+import { useTheme } from '../../../../theme';
+import { getShortTeamName } from '../../matchText';
+import { BatterMark, FIELD_RADIUS, FieldMarkings, ShotLine } from '../FieldDiagram';
+
+const SHOT_GROUPS = [
+  {
+    color: 'deliverySix',
+    nouns: ['six', 'sixes'],
+    isMember: (shot) => isBoundaryShot(shot) && shot.runs === 6,
+  },
+  {
+    color: 'deliveryFour',
+    nouns: ['four'],
+    isMember: (shot) => isBoundaryShot(shot) && shot.runs === 4,
+  },
+  {
+    color: 'deliveryRuns',
+    nouns: ['for 2 or more', 'for 2 or more'],
+    isMember: (shot) => !isBoundaryShot(shot) && shot.runs > 1,
+  },
+  { color: 'borderStrong', nouns: ['single'], isMember: (shot) => shot.runs === 1 },
+];
+
+/** Returns the side and each of its batters, with their shots. */
+function listSubjects({ match, roster }, innings) {
+  const shots = listShots(innings);
+  const side = {
+    value: innings.team,
+    title: getTeamName(match, innings.team),
+    shortName: getShortTeamName(match, innings.team),
+    score: formatInningsScore(innings),
+    scoreDetail: formatOvers(innings.elapsedBallCount),
+    shots,
+  };
+  const batters = listBatters(innings).map(({ id, runs, ballCount, dismissal }) => ({
+    value: `${innings.team}-${id}`,
+    title: roster.getPlayer(id).name,
+    shortName: roster.getPlayer(id).shortName,
+    score: dismissal ? String(runs) : `${runs}*`,
+    scoreDetail: ballCount,
+    shots: shots.filter((shot) => shot.batterId === id),
+  }));
+  return [side, ...batters];
+}
+
+function ShotSummary({ subject: { score, scoreDetail, shots } }) {
+  const groups = SHOT_GROUPS.map((group) => ({
+    ...group,
+    count: shots.filter(group.isMember).length,
+  }));
+  return (
+    <>
+      <Column>
+        <Text variant="heading">
+          {score}{' '}
+          <Text variant="caption" color="textSubtle">
+            ({scoreDetail})
+          </Text>
+        </Text>
+        <Text variant="caption" color="textSubtle">
+          {sumLegSideRuns(shots)} on the leg side
+        </Text>
+      </Column>
+      <Column gap="xs">
+        {groups
+          .filter(({ count }) => count > 0)
+          .map(({ color, nouns, count }) => (
+            <LegendItem key={color} color={color} label={formatCount(count, ...nouns)} />
+          ))}
+      </Column>
+    </>
+  );
+}
+
+export function WagonWheelCard({ session, width }) {
+  const { colors } = useTheme();
+  const { openSheet } = useSheet();
+  const [selectedValue, setSelectedValue] = useState();
+  const subjects = [...session.state.innings]
+    .reverse()
+    .flatMap((innings) => listSubjects(session, innings))
+    .filter((candidate) => candidate.shots.length > 0);
+  const subject = subjects.find(({ value }) => value === selectedValue) ?? subjects[0];
+  const shots = subject?.shots ?? [];
+  const fieldSize = Math.min(width * 0.62, 260);
+
+  function openSubjectSheet() {
+    const options = subjects.map(({ value, title, score, scoreDetail }) => ({
+      value,
+      title,
+      caption: `${score} (${scoreDetail})`,
+    }));
+    openSheet(
+      <OptionSheet
+        title="Whose shots?"
+        options={options}
+        value={subject.value}
+        onSelect={setSelectedValue}
+      />,
+    );
+  }
+
+  return (
+    <Card>
+      <Row gap="xs" align="flex-start">
+        <Column isFlexible gap="sm" align="flex-start">
+          <Text role="heading" variant="subtitle">
+            Wagon wheel
+          </Text>
+          {subject ? (
+            <>
+              <Chip label={subject.shortName} hasMenu onPress={openSubjectSheet} />
+              <ShotSummary subject={subject} />
+            </>
+          ) : (
+            <Text variant="caption" color="textSubtle">
+              No shots are marked.{session.canCorrect ? ' Add them from Ball by ball.' : ''}
+            </Text>
+          )}
+        </Column>
+        <View
+          accessible
+          role="img"
+          aria-label={`Wagon wheel, ${formatCount(shots.length, 'shot')}`}
+        >
+          <Svg width={fieldSize} height={fieldSize} viewBox="-113 -113 226 226">
+            <Circle r={FIELD_RADIUS} fill={colors.field} stroke={colors.borderStrong} />
+            <FieldMarkings />
+            {shots.map((shot, index) => (
+              <ShotLine key={index} shot={shot} />
+            ))}
+            <BatterMark />
+          </Svg>
+        </View>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { getCricketPhase, getCurrentInnings, listCreaseIds } from '@toli/domain';
+import { Column, useSheet } from '../../../../components';
+import { useEntryEditor } from '../../useEntryEditor';
+import { useScorerLayout } from '../../useScorerLayout';
+import { BattersSheet } from '../sheets/BattersSheet';
+import { BowlerSheet } from '../sheets/BowlerSheet';
+import { BattersCard } from './BattersCard';
+import { BowlerCard } from './BowlerCard';
+import { ExtraRunsRow, findOpenExtra } from './ExtraRunsRow';
+import { RecentBalls } from './RecentBalls';
+import { ScoreHeader } from './ScoreHeader';
+
+export function Scoreboard({ session }) {
+  const { state, roster, canScore, canCorrect, outcome } = session;
+  const { openSheet } = useSheet();
+  const { isCompact, hasPartnership } = useScorerLayout();
+  const editEntry = useEntryEditor(session);
+  const innings = getCurrentInnings(state);
+  const openExtra = findOpenExtra(session);
+  const header = <ScoreHeader state={state} isCompact={isCompact} />;
+
+  function swapStrike() {
+    const [nonStrikerId, batterId] = listCreaseIds(innings);
+    session.recordEvents([{ type: 'batters_changed', payload: { batterId, nonStrikerId } }]);
+  }
+
+  // The panel that asks for the next player fills the rest of the screen.
+  if (canScore && getCricketPhase(state) !== 'delivery') return header;
+
+  return (
+    <>
+      {header}
+      <Column gap="sm">
+        <BattersCard
+          state={state}
+          getPlayer={roster.getPlayer}
+          hasPartnership={hasPartnership && !(canCorrect && openExtra)}
+          onPressStriker={
+            canScore ? () => openSheet(<BattersSheet session={session} />) : undefined
+          }
+          onPressNonStriker={canScore ? swapStrike : undefined}
+        />
+        <BowlerCard
+          innings={innings}
+          getPlayer={roster.getPlayer}
+          onPressBowler={canScore ? () => openSheet(<BowlerSheet session={session} />) : undefined}
+          onEdit={editEntry}
+        />
+        {outcome && canCorrect && openExtra && <ExtraRunsRow session={session} entry={openExtra} />}
+      </Column>
+      {!canScore && (
+        <RecentBalls innings={innings} getPlayer={roster.getPlayer} isLive={!outcome} />
+      )}
+    </>
+  );
+}
