@@ -29,7 +29,7 @@ export async function lockManagedGame(context, gameId) {
 
 /**
  * Like lockGame for each of `gameIds`, and admits archived members. Returns the game documents,
- * each with `actor`, `groupName` and `collectorUserId`.
+ * each with `actor` and `collectorUserId`.
  */
 export async function lockPaymentGames(context, gameIds) {
   const { database, user } = context;

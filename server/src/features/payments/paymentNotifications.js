@@ -72,7 +72,7 @@ export async function notifyCollectors(context, games, transferId) {
       type: 'payment_claimed',
       groupId: game.groupId,
       title: `${getFirstName(context.user.displayName)} says ${amount} is paid`,
-      body: `${game.groupName}, ${gameCount > 1 ? `${gameCount} games` : formatIndiaDay(game.startsAt)}`,
+      body: gameCount > 1 ? `For ${gameCount} games` : `For ${formatIndiaDay(game.startsAt)}`,
       subject: { gameId: game.id, membershipId },
     });
   }

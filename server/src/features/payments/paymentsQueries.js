@@ -18,7 +18,6 @@ export function incrementGameVersions(database, gameIds, userId) {
 export function listMemberGames(database, gameIds, userId) {
   return database.queryRows(
     `SELECT ${GAME_COLUMNS},
-       (SELECT name FROM groups WHERE id = games.group_id) AS "groupName",
        (SELECT user_id FROM memberships WHERE id = games.collector_id) AS "collectorUserId",
        json_build_object('id', actor.id, 'role', actor.role, 'isArchived', actor.is_archived) AS actor
      FROM games JOIN memberships actor ON actor.group_id = games.group_id AND actor.user_id = $2
