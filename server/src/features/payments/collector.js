@@ -11,8 +11,8 @@ export async function requireCollectorChangeable({ database }, gameId) {
 }
 
 /**
- * Replaces `oldUpiId` with `newUpiId` in the unsettled games that `userId` collects for, in
- * `groupId` if it is given and otherwise in every group.
+ * Replaces `oldUpiId` with `newUpiId` in the unsettled games of one collector: the membership
+ * `collectorId`, or `userId` in `groupId`, or `userId` in every group.
  */
 export async function replaceCollectorUpiId(context, correction) {
   if (correction.oldUpiId === correction.newUpiId) return;

@@ -53,11 +53,13 @@ export function upsertPayments(database, payments) {
 }
 
 /** A game is unsettled if it is upcoming, has no shares yet, or has an open or differing share. */
-export function updateCollectorUpiId(database, { userId, groupId, oldUpiId, newUpiId }, now) {
+export function updateCollectorUpiId(database, correction, now) {
+  const { userId, groupId, collectorId, oldUpiId, newUpiId } = correction;
   return database.queryRows(
     `UPDATE games SET collector_upi_id = $4, version = version + 1
      FROM memberships collector
-     WHERE collector.user_id = $1 AND ($2::uuid IS NULL OR collector.group_id = $2)
+     WHERE (collector.user_id = $1 OR collector.id = $6)
+       AND ($2::uuid IS NULL OR collector.group_id = $2)
        AND games.group_id = collector.group_id AND games.collector_id = collector.id
        AND collector_upi_id = $3
        AND (starts_at > $5 OR (
@@ -65,6 +67,6 @@ export function updateCollectorUpiId(database, { userId, groupId, oldUpiId, newU
          FROM shares WHERE game_id = games.id
        ))
      RETURNING games.id, games.group_id AS "groupId", games.version`,
-    [userId, groupId, oldUpiId, newUpiId, now],
+    [userId, groupId, oldUpiId, newUpiId, now, collectorId],
   );
 }

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatNameList } from '../../../utils/names';
+import { getPlayerLabel } from '../../games/gameText';
 import { filterByState, listTransferClaims } from '../dueLists';
 import { STATE_APPEARANCES } from '../dueText';
 import { ShareRow } from './ShareRow';
@@ -20,7 +21,7 @@ const MIN_COLLAPSED_COUNT = 4;
 
 function PaidSummaryRow({ dues, isExpanded, onPress }) {
   const players = dues.map((due) => due.payer);
-  const names = players.map((player) => (player.isCurrentUser ? 'You' : player.shortName));
+  const names = players.map(getPlayerLabel);
   return (
     <ListRow
       leading={<AvatarStack players={players} maxCount={3} />}

@@ -14,6 +14,7 @@ import {
   Text,
   useDiscardGuard,
 } from '../../../components';
+import { pickChangedFields } from '../../../utils/changedFields';
 import { formatDay } from '../../../utils/dates';
 import { useGameQuery } from '../../games/useGame';
 import { useGameWrite } from '../../games/useGameWrite';
@@ -25,12 +26,6 @@ import { buildCostDefaults, convertCostValues, costFieldSchemas } from '../costF
 const TITLE = 'Cost and sponsors';
 
 const resolver = yupResolver(object(costFieldSchemas));
-
-function pickChangedFields(initialFields, fields) {
-  const isChanged = ([name, value]) =>
-    JSON.stringify(value) !== JSON.stringify(initialFields[name]);
-  return Object.fromEntries(Object.entries(fields).filter(isChanged));
-}
 
 function CostForm({ game, group, playerCount, onSaved }) {
   const enqueueGameWrite = useGameWrite(game);
