@@ -35,7 +35,7 @@ describe('POST /invites/preview', () => {
     const guestId = await createGuest(captain, group);
     const pastGame = await createGame(captain, group, { startsAt: '2027-04-25T01:30:00.000Z' });
     await saveAttendance(captain, pastGame, [guestId]);
-    await createGame(captain, group, { repeatGame: true });
+    await createGame(captain, group, { isRepeating: true });
 
     const { body } = await requestPreview(newcomer, group);
 

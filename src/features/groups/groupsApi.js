@@ -1,18 +1,20 @@
 import { baseApi } from '../../api/baseApi';
-import { removeGroups, removeUnlistedGroups, removeWhenNotFound } from '../../sync/removeDocuments';
+import { removeGroups, removeWhenNotFound } from '../../sync/removeDocuments';
 
-// The base query stores the documents in a response, so these entries keep only ids.
-export const { useGetGroupQuery, useListGroupsQuery } = baseApi.injectEndpoints({
-  endpoints: (build) => ({
-    listGroups: build.query({
-      query: () => ({ url: '/groups' }),
-      transformResponse: ({ groups }) => ({ groupIds: groups.map((group) => group.id) }),
-      onQueryStarted: removeUnlistedGroups,
+export const { useDeleteGroupMutation, useGetGameCountsQuery, useGetGroupQuery } =
+  baseApi.injectEndpoints({
+    endpoints: (build) => ({
+      getGroup: build.query({
+        query: (groupId) => ({ url: `/groups/${groupId}` }),
+        // The base query stores the document, so this entry keeps nothing.
+        transformResponse: () => null,
+        onQueryStarted: removeWhenNotFound(removeGroups),
+      }),
+      getGameCounts: build.query({
+        query: (groupId) => ({ url: `/groups/${groupId}/game-counts` }),
+      }),
+      deleteGroup: build.mutation({
+        query: (groupId) => ({ method: 'DELETE', url: `/groups/${groupId}` }),
+      }),
     }),
-    getGroup: build.query({
-      query: (groupId) => ({ url: `/groups/${groupId}` }),
-      transformResponse: () => null,
-      onQueryStarted: removeWhenNotFound(removeGroups),
-    }),
-  }),
-});
+  });

@@ -1,4 +1,12 @@
-import { appendIfAbsent } from '../../utils/collections';
+import { appendIfAbsent, updateById } from '../../utils/collections';
+
+function buildMemberUrl({ groupId, membershipId }) {
+  return `/groups/${groupId}/members/${membershipId}`;
+}
+
+export function updateMembership(group, membershipId, changes) {
+  return { ...group, memberships: updateById(group.memberships, membershipId, changes) };
+}
 
 export const MEMBER_WRITES = {
   addGuest: {
@@ -23,5 +31,46 @@ export const MEMBER_WRITES = {
         isArchived: false,
       }),
     }),
+  },
+  renameGuest: {
+    buildRequest: ({ groupId, membershipId, guestName }) => ({
+      method: 'PATCH',
+      url: `/groups/${groupId}/guests/${membershipId}`,
+      data: { guestName },
+    }),
+    describeWrite: ({ playerName, guestName }) => ({
+      icon: 'pencil-outline',
+      title: `${playerName} renamed to ${guestName}`,
+    }),
+    applyToGroup: (group, { membershipId, guestName }) =>
+      updateMembership(group, membershipId, { guestName, name: guestName }),
+  },
+  changeRole: {
+    buildRequest: (payload) => ({
+      method: 'PATCH',
+      url: buildMemberUrl(payload),
+      data: { role: payload.role },
+    }),
+    describeWrite: ({ playerName, role }) => ({
+      icon: 'shield-star-outline',
+      title: `${playerName} made a ${role}`,
+    }),
+    applyToGroup: (group, { membershipId, role }) =>
+      updateMembership(group, membershipId, { role }),
+  },
+  reverseClaim: {
+    buildRequest: (payload) => ({ method: 'DELETE', url: `${buildMemberUrl(payload)}/claim` }),
+    describeWrite: ({ guestName }) => ({ icon: 'undo', title: `${guestName} is a guest again` }),
+    applyToGroup: (group, { membershipId, guestName }) =>
+      updateMembership(group, membershipId, { userId: null, role: 'guest', name: guestName }),
+  },
+  removeMember: {
+    buildRequest: (payload) => ({ method: 'DELETE', url: buildMemberUrl(payload) }),
+    describeWrite: ({ playerName }) => ({
+      icon: 'account-remove-outline',
+      title: `${playerName} removed`,
+    }),
+    applyToGroup: (group, { membershipId }) =>
+      updateMembership(group, membershipId, { isArchived: true }),
   },
 };

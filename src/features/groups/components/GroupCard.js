@@ -1,8 +1,16 @@
 import { formatCount, listActiveMemberships, SPORT_NAMES } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Card, CourtIllustration, Text } from '../../../components';
+import { formatRelativeDay, formatTime } from '../../../utils/dates';
 
-export function GroupCard({ group, onPress }) {
+function formatGameTime({ status, startsAt }, now) {
+  if (status === 'live') return 'Live now';
+  return `${formatRelativeDay(startsAt, now)}, ${formatTime(startsAt)}`;
+}
+
+export function GroupCard({ group, nextGame, now, onPress }) {
+  const playerText = formatCount(listActiveMemberships(group).length, 'player');
+  const gameText = nextGame ? formatGameTime(nextGame, now) : SPORT_NAMES[group.sport];
   return (
     <Card gap="xxs" style={styles.card} onPress={onPress}>
       <CourtIllustration
@@ -16,7 +24,7 @@ export function GroupCard({ group, onPress }) {
         {group.name}
       </Text>
       <Text variant="caption" color="textSubtle">
-        {formatCount(listActiveMemberships(group).length, 'player')} · {SPORT_NAMES[group.sport]}
+        {playerText} · {gameText}
       </Text>
     </Card>
   );

@@ -1,51 +1,50 @@
-import { formatCount } from '@toli/domain';
-import {
-  AppBar,
-  Avatar,
-  Button,
-  ListCardItem,
-  ListRow,
-  PendingScreen,
-  Screen,
-  ScreenFooter,
-  ScreenList,
-  useSheet,
-} from '../../../components';
-import { AddGuestSheet } from '../../members/components/AddGuestSheet';
+import { useWindowDimensions } from 'react-native';
+import { AppBar, Screen, Tabs } from '../../../components';
+import { AdBanner } from '../../ads/components/AdBanner';
+import { GroupGamesTab } from '../../games/components/GroupGamesTab';
+import { MembersTab } from '../../members/components/MembersTab';
+import { formatRosterSize } from '../../members/rosterItems';
+import { PollsTab } from '../../polls/components/PollsTab';
+import { GroupHero } from '../components/GroupHero';
+import { GroupPendingScreen } from '../components/GroupPendingScreen';
+import { GroupSettingsButton } from '../components/GroupSettingsButton';
 import { useGroupQuery } from '../useGroup';
 import { useRoster } from '../useRoster';
 
-export function GroupDetailScreen({ route }) {
+// On a shorter window, the hero would leave too little room for the list under it.
+const MIN_HERO_WINDOW_HEIGHT = 700;
+
+const TABS = [
+  { value: 'games', label: 'Games', Content: GroupGamesTab, hasHero: true },
+  { value: 'members', label: 'Members', Content: MembersTab },
+  { value: 'polls', label: 'Polls', Content: PollsTab },
+];
+
+export function GroupDetailScreen({ navigation, route }) {
   const { groupId } = route.params;
   const query = useGroupQuery(groupId);
-  const { players, isCaptain } = useRoster(groupId);
-  const { openSheet } = useSheet();
+  const { players, viewer } = useRoster(groupId);
+  const { height } = useWindowDimensions();
 
-  if (!query.group) return <PendingScreen errorTitle="Couldn’t load this group" query={query} />;
+  const { group } = query;
+  if (!group) return <GroupPendingScreen query={query} />;
+
+  const tab = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
+  const hasHero = tab.hasHero && height >= MIN_HERO_WINDOW_HEIGHT;
+  const titleProps = hasHero ? {} : { title: group.name, subtitle: formatRosterSize(players) };
 
   return (
     <Screen
-      header={<AppBar title={query.group.name} subtitle={formatCount(players.length, 'player')} />}
+      header={<AppBar {...titleProps}>{viewer && <GroupSettingsButton group={group} />}</AppBar>}
     >
-      <ScreenList
-        data={players}
-        keyExtractor={(player) => player.id}
-        renderItem={({ item: player, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === players.length - 1}>
-            <ListRow leading={<Avatar player={player} />} title={player.name} />
-          </ListCardItem>
-        )}
-        onRefresh={query.refetch}
+      {hasHero && <GroupHero group={group} />}
+      <Tabs
+        options={TABS}
+        value={tab.value}
+        onChange={(value) => navigation.setParams({ tab: value })}
       />
-      {isCaptain && (
-        <ScreenFooter>
-          <Button
-            label="Add guest"
-            icon="account-plus-outline"
-            onPress={() => openSheet(<AddGuestSheet groupId={groupId} />)}
-          />
-        </ScreenFooter>
-      )}
+      <AdBanner />
+      <tab.Content groupId={groupId} />
     </Screen>
   );
 }

@@ -1,46 +1,75 @@
+import { isGameOpen } from '@toli/domain';
+import { StyleSheet, View } from 'react-native';
 import {
+  Button,
   EmptyState,
   ErrorState,
   Screen,
   ScreenBody,
+  ScreenFooter,
+  ScreenList,
   ScreenSkeleton,
   TabHeader,
 } from '../../../components';
-import { useRefetchOnChange } from '../../../sync/useRefetchOnChange';
+import { spacing } from '../../../theme';
+import { useNow } from '../../../utils/useNow';
+import { AdBanner } from '../../ads/components/AdBanner';
+import { useGames } from '../../games/useGames';
+import { useHomeQuery } from '../../home/useHomeQuery';
 import { GroupCard } from '../components/GroupCard';
 import { GroupEntryChips } from '../components/GroupEntryChips';
-import { useListGroupsQuery } from '../groupsApi';
 import { useUserGroups } from '../useGroup';
+import { useOpenCreateGroup } from '../useOpenCreateGroup';
 
-function GroupList({ navigation }) {
-  const groups = useUserGroups();
-  const query = useListGroupsQuery();
-  useRefetchOnChange(query, ['group']);
-
-  const hasData = Boolean(query.data) || groups.length > 0;
-  if (!hasData && query.error)
-    return (
-      <ErrorState title="Couldn’t load your groups" error={query.error} onRetry={query.refetch} />
-    );
-  if (!hasData) return <ScreenSkeleton />;
-
+function NoGroups({ onRefresh }) {
+  const openCreateGroup = useOpenCreateGroup();
   return (
-    <ScreenBody onRefresh={query.refetch}>
-      {groups.map((group) => (
-        <GroupCard
-          key={group.id}
-          group={group}
-          onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
-        />
-      ))}
-      {groups.length === 0 && (
+    <>
+      <ScreenBody onRefresh={onRefresh}>
         <EmptyState
           sport="football"
           title="No groups yet"
           message="Start one for your weekly game, or join with the code your captain sent."
         />
+      </ScreenBody>
+      <ScreenFooter>
+        <Button label="Start a group" icon="plus" onPress={openCreateGroup} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+function GroupList({ navigation }) {
+  const groups = useUserGroups();
+  const query = useHomeQuery();
+  const openGames = useGames(groups.map((group) => group.id)).upcomingGames.filter(isGameOpen);
+  const now = useNow();
+
+  const hasData = Boolean(query.data) || groups.length > 0;
+  if (!hasData && query.error) {
+    return (
+      <ErrorState title="Couldn’t load your groups" error={query.error} onRetry={query.refetch} />
+    );
+  }
+  if (!hasData) return <ScreenSkeleton />;
+  if (groups.length === 0) return <NoGroups onRefresh={query.refetch} />;
+
+  return (
+    <ScreenList
+      data={groups}
+      keyExtractor={(group) => group.id}
+      renderItem={({ item: group }) => (
+        <View style={styles.item}>
+          <GroupCard
+            group={group}
+            nextGame={openGames.find((game) => game.groupId === group.id)}
+            now={now}
+            onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
+          />
+        </View>
       )}
-    </ScreenBody>
+      onRefresh={query.refetch}
+    />
   );
 }
 
@@ -53,7 +82,10 @@ export function GroupsScreen({ navigation }) {
         </TabHeader>
       }
     >
+      <AdBanner />
       <GroupList navigation={navigation} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ item: { paddingBottom: spacing.sm } });

@@ -1,0 +1,35 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { Button, FormTextField } from '../../../components';
+
+/** A form's `upiId` field with a Scan button. A scan also sets the form's `upiQrPayload`. */
+export function UpiIdField({ control, setValue, label }) {
+  const navigation = useNavigation();
+  const scanResult = useRoute().params?.scanResult;
+
+  useEffect(() => {
+    if (!scanResult?.upiId) return;
+    setValue('upiQrPayload', scanResult.payload);
+    setValue('upiId', scanResult.upiId, { shouldDirty: true, shouldValidate: true });
+  }, [scanResult, setValue]);
+
+  function openScanner() {
+    Keyboard.dismiss();
+    navigation.navigate('ScanUpi');
+  }
+
+  return (
+    <FormTextField
+      control={control}
+      name="upiId"
+      label={label}
+      hint="Players pay this ID directly. Toli never holds the money."
+      placeholder="name@bank"
+      autoCapitalize="none"
+      autoCorrect={false}
+      inputMode="email"
+      action={<Button label="Scan" icon="qrcode-scan" variant="secondary" onPress={openScanner} />}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  Button,
+  EmptyState,
+  LinkButton,
+  Row,
+  ScreenFooter,
+  useSheet,
+  useToast,
+} from '../../../components';
+import { useGroupQuery } from '../../groups/useGroup';
+import { useRoster } from '../../groups/useRoster';
+import { EmailInviteSheet } from '../../invites/components/EmailInviteSheet';
+import { InviteCodeCard } from '../../invites/components/InviteCodeCard';
+import { usePlanGate } from '../../plans/usePlanGate';
+import { MIN_SEARCHABLE_PLAYER_COUNT } from '../rosterItems';
+import { AddGuestSheet } from './AddGuestSheet';
+import { RosterList } from './RosterList';
+
+const PREVIEW_MEMBER_COUNT = 4;
+
+function RosterActions({ group }) {
+  const { openSheet } = useSheet();
+  const showToast = useToast();
+  const { guardMemberAddition } = usePlanGate();
+
+  function openGuestSheet() {
+    openSheet(
+      <AddGuestSheet groupId={group.id} onAdded={() => showToast({ message: 'Guest added' })} />,
+    );
+  }
+
+  return (
+    <ScreenFooter>
+      <Row>
+        <Button
+          label="Add guest"
+          icon="account-plus-outline"
+          variant="secondary"
+          onPress={() => guardMemberAddition(group, openGuestSheet)}
+        />
+        <Button
+          label="Invite by email"
+          icon="email-outline"
+          isFlexible
+          onPress={() => openSheet(<EmailInviteSheet group={group} />)}
+        />
+      </Row>
+    </ScreenFooter>
+  );
+}
+
+export function MembersTab({ groupId }) {
+  const navigation = useNavigation();
+  const { group, refetch } = useGroupQuery(groupId);
+  const { players, isCaptain } = useRoster(groupId);
+
+  const memberCount = players.filter((player) => !player.isGuest).length;
+  const hasGuests = memberCount < players.length;
+  const isSearchable = players.length >= MIN_SEARCHABLE_PLAYER_COUNT;
+  // A long member list is truncated only to keep the guests under it in view.
+  const isTruncated = isSearchable && hasGuests && memberCount > PREVIEW_MEMBER_COUNT;
+  const linkProps = isTruncated
+    ? { label: `All ${memberCount}`, hasChevron: true }
+    : { label: 'Search', icon: 'magnify' };
+
+  return (
+    <>
+      <RosterList
+        group={group}
+        players={players}
+        maxMemberCount={isTruncated ? PREVIEW_MEMBER_COUNT : undefined}
+        membersAction={
+          isSearchable && (
+            <LinkButton {...linkProps} onPress={() => navigation.navigate('Roster', { groupId })} />
+          )
+        }
+        ListHeaderComponent={isCaptain ? <InviteCodeCard group={group} /> : null}
+        ListFooterComponent={
+          players.length === 1 ? (
+            <EmptyState
+              sport={group.sport}
+              title="Call your toli"
+              message="Share the code in your group chat, or add regulars as guests for now."
+            />
+          ) : null
+        }
+        onRefresh={refetch}
+      />
+      {isCaptain && <RosterActions group={group} />}
+    </>
+  );
+}

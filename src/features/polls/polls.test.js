@@ -1,0 +1,82 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildGroup, buildPoll } from '../../../test/factories/groups';
+import { buildUser } from '../../../test/factories/users';
+import { buildErrorReply } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
+import { renderGroup } from '../../../test/renderGroup';
+
+function renderPoll(pollFields, options) {
+  return renderGroup({
+    tab: 'polls',
+    group: buildGroup({ polls: [buildPoll(pollFields)] }),
+    ...options,
+  });
+}
+
+async function postPoll(options) {
+  const services = await renderGroup({ path: 'groups/group-1/polls/new' });
+  await pressButton('Add an option');
+  fireEvent.changeText(screen.getByLabelText('Question'), 'Which ball?');
+  options.forEach((label, index) =>
+    fireEvent.changeText(screen.getByLabelText(`Option ${index + 1}`), label),
+  );
+  await pressButton('Post poll');
+  return services;
+}
+
+test('a changed vote moves before the server answers', async () => {
+  await renderPoll({ votes: [{ userId: 'user-rohan', optionIndex: 0 }] });
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Leather, 0 votes' }));
+
+  expect(screen.getByRole('radio', { name: 'Leather, 1 vote' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Tennis ball, 0 votes' })).not.toBeChecked();
+});
+
+test('a refused vote shows its reason', async () => {
+  await renderPoll(
+    {},
+    { routes: { 'PUT /groups/group-1/polls/poll-1/vote': buildErrorReply(409, 'poll_closed') } },
+  );
+  fireEvent.press(await screen.findByRole('radio', { name: 'Leather, 0 votes' }));
+
+  await pressButton(/1 change didn’t save/);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('The poll closed before your vote arrived.');
+});
+
+test('a poll past its closing time shows a tie', async () => {
+  await renderPoll({
+    closesAt: '2027-04-02T00:00:00.000Z',
+    votes: [
+      { userId: 'user-arjun', optionIndex: 0 },
+      { userId: 'user-imran', optionIndex: 1 },
+    ],
+  });
+
+  expect(await screen.findByText('Tied: Tennis ball, Leather')).toBeOnTheScreen();
+});
+
+test('a user who is not on the roster cannot vote', async () => {
+  await renderPoll({}, { user: buildUser({ id: 'user-visitor' }) });
+
+  expect(await screen.findByRole('radio', { name: 'Leather, 0 votes' })).toBeDisabled();
+});
+
+test('a blank option is dropped from a new poll', async () => {
+  const { api } = await postPoll([' Tennis', ' ', 'Leather']);
+
+  expect(api.listRequests('POST /groups/group-1/polls')[0].body.options).toEqual([
+    'Tennis',
+    'Leather',
+  ]);
+});
+
+test.each([
+  [['Leather'], 'Give at least 2 options.'],
+  [['Leather', 'leather '], 'You already have this option.'],
+])('the options %j show a message beside the field', async (options, expectedMessage) => {
+  await postPoll(options);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
