@@ -24,7 +24,7 @@ export function TeamBadge({ team, name, size = 22 }) {
         allowFontScaling={false}
         style={{ fontSize, lineHeight: fontSize * 1.3 }}
       >
-        {getInitials(name, size < 40 ? 1 : 2)}
+        {getInitials(name.replace(' and ', ' '), size < 40 ? 1 : 2)}
       </Text>
     </Column>
   );
