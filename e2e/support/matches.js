@@ -1,5 +1,5 @@
 import { handOverScoring } from '../../server/test/factories/matches.js';
-import { pressButton } from './actions.js';
+import { getSheet, pressButton } from './actions.js';
 
 export { createMatchDay } from '../../server/test/factories/matches.js';
 
@@ -27,4 +27,10 @@ export async function openScorer(openPhone, captain, match) {
 
 export function openScorecard(openPhone, account, match) {
   return openPhone(account, { path: getMatchPath(match) });
+}
+
+/** Presses the item `name` in the menu of a scorer or a scorecard. */
+export async function chooseMatchOption(page, name) {
+  await pressButton(page, 'Match options');
+  await pressButton(getSheet(page), name);
 }

@@ -25,8 +25,3 @@ export function buildEvents(entries) {
     ...entry,
   }));
 }
-
-/** Returns the entries of `rallyCount` rallies that `team` wins. */
-export function buildRallies(team, rallyCount) {
-  return Array(rallyCount).fill({ type: 'rally', payload: { team } });
-}

@@ -10,9 +10,9 @@ export function buildGoal(team, scorerId) {
  * Creates a match, by default of football, between the captain (A) and Vikram (B), with
  * Imran sitting out. Returns createMatchDay's result with `match`, `vikramId` and `imranId`.
  */
-export async function createSampleMatch(server, overrides) {
+export async function createSampleMatch(server, { sport = 'football', ...overrides } = {}) {
   const day = await createMatchDay(server, {
-    sport: 'football',
+    sport,
     names: ['Vikram Rathore', 'Imran Shaikh'],
   });
   const [captainId, vikramId, imranId] = day.playerIds;

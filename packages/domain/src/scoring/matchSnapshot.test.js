@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { buildEvents, buildMatch, buildRallies } from '../../test/matchFactories.js';
+import { buildEvents, buildMatch } from '../../test/matchFactories.js';
+import { buildRallyEntries } from '../../test/rallyFactories.js';
 import { advanceSnapshot, createSnapshot } from './matchSnapshot.js';
 import { reduceMatch } from './matchState.js';
 
@@ -18,7 +19,7 @@ const entryArbitrary = fc.oneof(
 test('advancing one event at a time gives the state of the whole log', () => {
   fc.assert(
     fc.property(fc.array(entryArbitrary, { maxLength: 30 }), (entries) => {
-      const log = buildEvents([...buildRallies('A', 10), ...entries]);
+      const log = buildEvents([...buildRallyEntries(['A'.repeat(10)]), ...entries]);
 
       const snapshot = log.map((event) => [event]).reduce(advanceSnapshot, createSnapshot(MATCH));
 

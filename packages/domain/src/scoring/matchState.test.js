@@ -1,9 +1,10 @@
-import { buildEvents, buildMatch, buildRallies } from '../../test/matchFactories.js';
+import { buildEvents, buildMatch } from '../../test/matchFactories.js';
+import { buildRallyEntries } from '../../test/rallyFactories.js';
 import { findMatchViolation, getMatchOutcome, reduceMatch } from './matchState.js';
 
 const MATCH = buildMatch({ sport: 'badminton', players: { A: ['a1'], B: ['b1'] } });
 const ARRIVAL = { type: 'player_added', payload: { team: 'B', membershipId: 'b2' } };
-const RALLIES_TO_14_11 = [...buildRallies('B', 11), ...buildRallies('A', 14)];
+const RALLIES_TO_14_11 = buildRallyEntries(['B'.repeat(11), 'A'.repeat(14)]);
 
 function reduceEntries(entries) {
   return reduceMatch(MATCH, buildEvents(entries));
@@ -33,13 +34,15 @@ test.each([
 });
 
 test('the engine refuses a rally after the end', () => {
-  const [rally] = buildRallies('A', 1);
+  const [rally] = buildRallyEntries(['A']);
 
-  expect(findMatchViolation(reduceEntries(buildRallies('A', 21)), rally)).toMatch(/over/);
+  expect(findMatchViolation(reduceEntries(buildRallyEntries(['A'.repeat(21)])), rally)).toMatch(
+    /over/,
+  );
 });
 
 test('a correction is allowed after the end', () => {
   const undo = { type: 'void', payload: { eventIds: ['event-21'] } };
 
-  expect(findMatchViolation(reduceEntries(buildRallies('A', 21)), undo)).toBeNull();
+  expect(findMatchViolation(reduceEntries(buildRallyEntries(['A'.repeat(21)])), undo)).toBeNull();
 });

@@ -1,4 +1,5 @@
-import { buildEvents, buildMatch, buildRallies } from '../../test/matchFactories.js';
+import { buildEvents, buildMatch } from '../../test/matchFactories.js';
+import { buildRallyEntries } from '../../test/rallyFactories.js';
 import { reduceMatch } from './matchState.js';
 import { summarizeMatch, summarizePlayers } from './matchSummary.js';
 
@@ -17,8 +18,8 @@ function reduceEntries(entries) {
 
 describe('summarizeMatch', () => {
   test.each([
-    ['a live match', buildRallies('B', 3), 'live', null, ''],
-    ['a win', buildRallies('B', 25), 'completed', 'B', 'Strikers won 25–0'],
+    ['a live match', buildRallyEntries(['B'.repeat(3)]), 'live', null, ''],
+    ['a win', buildRallyEntries(['B'.repeat(25)]), 'completed', 'B', 'Strikers won 25–0'],
     ['a draw', [buildEnding('by_score')], 'completed', 'draw', 'Match drawn'],
     ['no result', [buildEnding('no_result')], 'completed', null, 'No result'],
   ])('summarizes %s', (title, entries, status, winner, resultText) => {
@@ -30,7 +31,7 @@ describe('summarizeMatch', () => {
   });
 
   test('no result keeps the score', () => {
-    const state = reduceEntries([...buildRallies('A', 14), buildEnding('no_result')]);
+    const state = reduceEntries([...buildRallyEntries(['A'.repeat(14)]), buildEnding('no_result')]);
 
     expect(summarizeMatch(MATCH, state).scores.A.text).toBe('14');
   });
@@ -38,7 +39,7 @@ describe('summarizeMatch', () => {
 
 describe('summarizePlayers', () => {
   test('a player on both sides has one row and no result', () => {
-    expect(summarizePlayers(reduceEntries(buildRallies('A', 25)))).toMatchObject([
+    expect(summarizePlayers(reduceEntries(buildRallyEntries(['A'.repeat(25)])))).toMatchObject([
       { membershipId: 'a1', team: 'A', result: 'won' },
       { membershipId: 'shared', team: 'both', result: null },
       { membershipId: 'b1', team: 'B', result: 'lost' },

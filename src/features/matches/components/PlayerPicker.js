@@ -13,7 +13,7 @@ function PlayerOption({ player, isSelected, onPress }) {
       onPress={onPress}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <Avatar player={player} size={40} />
+        <Avatar player={player} size={40} isInverse={isSelected} />
       </View>
       <Text
         variant="label"

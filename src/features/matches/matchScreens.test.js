@@ -1,0 +1,136 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { buildRallyEntries } from '../../../packages/domain/test/rallyFactories';
+import { buildGame } from '../../../test/factories/games';
+import { buildGroup } from '../../../test/factories/groups';
+import { buildMatchReply } from '../../../test/factories/matches';
+import { buildUser } from '../../../test/factories/users';
+import { buildErrorReply } from '../../../test/fakeApi';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+
+const LOG_ROUTE = 'GET /matches/match-1/events';
+const SCORECARD_PATH = 'games/game-1/matches/match-1';
+const GROUP_ROUTES = { 'GET /groups/group-1': { group: buildGroup() } };
+const MEMBER = buildUser({ id: 'user-imran' });
+const SHEET_ANIMATION_MS = 500;
+
+function renderMatch(reply, options) {
+  return renderApp({
+    path: `${SCORECARD_PATH}/live`,
+    routes: { ...GROUP_ROUTES, [LOG_ROUTE]: reply },
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(SHEET_ANIMATION_MS);
+}
+
+describe('the scorer', () => {
+  test('keeps the display on until it closes', async () => {
+    const { device } = await renderMatch(buildMatchReply());
+    await screen.findByRole('button', { name: 'Point to Chargers' });
+    expect(device.isKeptAwake).toBe(true);
+
+    await pressButton('Back');
+
+    expect(device.isKeptAwake).toBe(false);
+  });
+
+  test('undoing the winning rally brings the keys back', async () => {
+    await renderMatch(buildMatchReply({ entries: buildRallyEntries(['A'.repeat(21)]) }));
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('button', { name: 'Point to Chargers' })).toBeOnTheScreen();
+  });
+
+  test('a handover is not offered without signal', async () => {
+    const { networkStatus } = await renderMatch(buildMatchReply());
+    await pressButton('Match options');
+    act(() => networkStatus.setOnline(false));
+
+    await pressButton('Hand over scoring');
+
+    expect(screen.getByText('Handing over needs signal')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a deleted match', buildErrorReply(404, 'not_found'), 'This match is gone'],
+    ['an unreachable server', undefined, 'Couldn’t load this match'],
+  ])('%s is explained', async (title, reply, expectedText) => {
+    await renderMatch(reply);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('view only', () => {
+  test.each([
+    ['a member', MEMBER],
+    ['a reader without a membership', buildUser({ id: 'user-visitor' })],
+  ])('%s sees the scorer and no control', async (title, user) => {
+    await renderMatch(buildMatchReply(), { user });
+
+    expect(await screen.findByText('Rohan is scoring')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Take over|Point to|Undo/ })).toBeNull();
+  });
+
+  test('an announcement fetches only the events after the stored ones', async () => {
+    const reply = buildMatchReply({ entries: buildRallyEntries(['ABA']) });
+    const { api, socket } = await renderMatch(reply, { user: MEMBER });
+
+    socket.emit('changed', { entity: 'game', id: 'game-1', seq: 2 });
+    await advanceTime();
+    await advanceTime();
+
+    expect(api.listRequests(LOG_ROUTE).map(({ params }) => params.afterSeq)).toEqual([0, 3]);
+  });
+});
+
+test('a shared scorecard has the result, the scores and the scorers', async () => {
+  const goal = {
+    type: 'score',
+    payload: { team: 'A', kind: 'goal', points: 1, scorerId: 'rohan' },
+  };
+  const entries = [goal, goal, { type: 'match_ended', payload: { ending: 'by_score' } }];
+  const reply = buildMatchReply({ sport: 'football', entries });
+  const { device } = await renderMatch(reply, { path: SCORECARD_PATH });
+
+  await pressButton('Share scorecard');
+
+  expect(device.sharedItems[0].message.split('\n\n')).toEqual([
+    'Chargers won 2–0\nBaner Sunday Cricket · Football · Sun 2 May',
+    'Chargers: 2\nRohan 2 goals',
+    'Strikers: 0',
+    'Scored on Toli',
+  ]);
+});
+
+describe('a new match', () => {
+  function renderNewMatch(options) {
+    const rsvps = ['rohan', 'arjun'].map((membershipId) => ({ membershipId, response: 'going' }));
+    const [lastMatch] = buildMatchReply({ rulesJson: { setsToWin: 2 } }).game.matches;
+    const routes = {
+      ...GROUP_ROUTES,
+      'GET /games/game-1': { game: buildGame({ sport: 'badminton', rsvps }) },
+      'GET /groups/group-1/match-defaults': { lastMatch, recordsById: {} },
+    };
+    return renderApp({ path: 'games/game-1/new-match?mode=live', routes, ...options });
+  }
+
+  test('starts with the last rules of the group', async () => {
+    const { api } = await renderNewMatch();
+    await pressButton('Use these teams');
+
+    await pressButton('Start singles match');
+
+    expect(api.listRequests('POST /games/game-1/matches')[0].body.rulesJson.setsToWin).toBe(2);
+  });
+
+  test('a member is told that a captain starts it', async () => {
+    await renderNewMatch({ user: MEMBER });
+
+    expect(await screen.findByText('A captain starts the match')).toBeOnTheScreen();
+  });
+});
