@@ -12,7 +12,7 @@ import {
 import { createTimedMatch, finishMatch, openNextMatchForm } from '../support/timedMatches.js';
 
 test('football setup and first half', async ({ openPhone, server }) => {
-  const page = await openNextMatchForm({ openPhone, server }, 'football', 'live');
+  const { page } = await openNextMatchForm({ openPhone, server }, 'football', 'live');
   await captureScreen(page, 'goals-setup');
   await pressButton(page, 'Start the clock');
   await captureScreen(page, 'goals-kick-off');
@@ -80,7 +80,7 @@ test('football live view', async ({ openPhone, server }) => {
 });
 
 test('football result', async ({ openPhone, server }) => {
-  const page = await openNextMatchForm({ openPhone, server }, 'football', 'result');
+  const { page } = await openNextMatchForm({ openPhone, server }, 'football', 'result');
   await captureScreen(page, 'goals-result-empty');
   for (const teamName of ['Wakad Utd', 'Wakad Utd', 'Pashan FC', 'Pashan FC']) {
     await pressButton(page, `Increase ${teamName} goals`);
@@ -132,7 +132,7 @@ test('basketball scorer and scorecard', async ({ openPhone, server }) => {
 });
 
 test('basketball result', async ({ openPhone, server }) => {
-  const page = await openNextMatchForm({ openPhone, server }, 'basketball', 'result');
+  const { page } = await openNextMatchForm({ openPhone, server }, 'basketball', 'result');
   await page.getByLabel('Hawks score').fill('14');
   await page.getByLabel('Bisons score').fill('98');
   await page.getByLabel('Kabir Sethi’s points').fill('22');

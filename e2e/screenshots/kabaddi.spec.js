@@ -7,7 +7,7 @@ import { listKabaddiEvents } from '../support/timedEvents.js';
 import { createTimedMatch, openNextMatchForm } from '../support/timedMatches.js';
 
 test('kabaddi setup', async ({ openPhone, server }) => {
-  const page = await openNextMatchForm({ openPhone, server }, 'kabaddi', 'live');
+  const { page } = await openNextMatchForm({ openPhone, server }, 'kabaddi', 'live');
   await captureScreen(page, 'kabaddi-setup');
   await pressButton(page, 'Start the clock');
   await captureScreen(page, 'kabaddi-first-raid');

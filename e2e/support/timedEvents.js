@@ -54,7 +54,7 @@ export function listBasketballEvents(ids) {
 }
 
 // A digit is the number of touches, `b` is a bonus and `t` is a tackle. Team A raids first.
-const RAID_RESULTS = 'b1b12t1t1t1bb2t1t1110211b12t1t1t';
+const RAID_RESULTS = 'b1b12t1t1t1bb2t1t2110211b22t021t';
 
 /** The second half is running, and team A has just made a tackle. */
 export function listKabaddiEvents(ids) {

@@ -62,7 +62,7 @@ export async function openNextMatchForm({ openPhone, server }, sport, mode) {
   const { captain, game } = await createTimedMatch(server, sport, () => [MATCH_ENDED]);
   const page = await openPhone(captain, { path: `/games/${game.id}/new-match?mode=${mode}` });
   await getButton(page, /^(Start|Save)/).waitFor();
-  return page;
+  return { page, captain, game };
 }
 
 /** Ends the match from the scorer's menu with a win for the leader, and opens its scorecard. */

@@ -10,7 +10,7 @@ const SOURCE_LABELS = {
 
 export const PLAYER_COLUMNS = [
   { figureName: 'points', heading: 'Pts', name: 'Points' },
-  { figureName: 'raidCount', heading: 'Raids', name: 'Raids' },
+  { figureName: 'raidCount', heading: 'R', name: 'Raids' },
   { figureName: 'raidPoints', heading: 'Tch', name: 'Touch points' },
   { figureName: 'bonusPoints', heading: 'Bon', name: 'Bonus points' },
   { figureName: 'tacklePoints', heading: 'Tkl', name: 'Tackle points' },

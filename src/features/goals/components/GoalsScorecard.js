@@ -1,4 +1,4 @@
-import { countEntriesByKind, ENTRY_KINDS } from '@toli/domain';
+import { countEntriesByKind, ENTRY_KINDS, getShootoutScore } from '@toli/domain';
 import { TimedScorecard } from '../../timed/components/TimedScorecard';
 import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
 import { isBasketSport, PLAYER_COLUMNS } from '../goalsLabels';
@@ -24,7 +24,7 @@ export function GoalsScorecard({ session }) {
       correctionItems={useCorrectionItems(session)}
       timelineTabLabel={isBasketSport(state.sport) ? 'Play by play' : undefined}
     >
-      {state.shootout && <ShootoutCard session={session} />}
+      {getShootoutScore(state) && <ShootoutCard session={session} />}
     </TimedScorecard>
   );
 }

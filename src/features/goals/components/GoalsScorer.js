@@ -1,4 +1,4 @@
-import { getTeamName, TEAMS } from '@toli/domain';
+import { formatPeriodRules, getTeamName, SPORT_NAMES, TEAMS } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -52,11 +52,13 @@ function CurrentKeypad({ session }) {
 }
 
 export function GoalsScorer({ session }) {
-  const { sport, shootout } = session.state;
+  const { sport, rules, shootout } = session.state;
+  const rulesText = formatPeriodRules(rules);
   const [addScoreItem] = useCorrectionItems(session);
   return (
     <TimedScorer
       session={session}
+      subtitle={isBasketSport(sport) ? rulesText : `${SPORT_NAMES[sport]} · ${rulesText}`}
       playerColumns={PLAYER_COLUMNS}
       menuItems={[addScoreItem]}
       keypad={<CurrentKeypad session={session} />}
@@ -69,7 +71,7 @@ export function GoalsScorer({ session }) {
         header={shootout && <ShootoutCard session={session} />}
         emptyState={
           <Card gap="md" style={styles.emptyCard}>
-            <CourtIllustration sport={sport} width={200} strokeWidth={1.2} />
+            <CourtIllustration sport={sport} width={240} strokeWidth={1} />
             <Text color="textSubtle">
               No {getScoreNoun(sport)}s {session.outcome || shootout ? 'in this match' : 'yet'}
             </Text>

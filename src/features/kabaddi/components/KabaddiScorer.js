@@ -1,4 +1,4 @@
-import { getOpponent, getTeamName } from '@toli/domain';
+import { formatPeriodRules, getOpponent, getTeamName } from '@toli/domain';
 import { BreakKeypad } from '../../timed/components/BreakKeypad';
 import { TimedScorer } from '../../timed/components/TimedScorer';
 import { Timeline } from '../../timed/components/Timeline';
@@ -23,6 +23,7 @@ export function KabaddiScorer({ session }) {
   return (
     <TimedScorer
       session={session}
+      subtitle={formatPeriodRules(state.rules)}
       playerColumns={PLAYER_COLUMNS}
       menuItems={[switchItem, ...correctionItems]}
       keypad={

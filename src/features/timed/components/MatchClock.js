@@ -1,4 +1,4 @@
-import { readTimer } from '@toli/domain';
+import { getPeriodAbbreviation, readTimer } from '@toli/domain';
 import { Chip, Column, Icon, Row, Text, Touchable } from '../../../components';
 import { createStyles, radius, sizes, spacing } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
@@ -7,6 +7,15 @@ import { usePeriodEnd } from '../usePeriodEnd';
 
 // Under a second, so that timer drift cannot skip a displayed second.
 const TICK_INTERVAL_MS = 500;
+
+function formatClockLabel(state, { isPaused, isTimeUp }) {
+  if (isTimeUp) return 'Time’s up';
+  if (!isPaused) return formatPhase(state);
+  const { rules, timer } = state;
+  return rules.periodCount === 1
+    ? 'Paused'
+    : `${getPeriodAbbreviation(rules, timer.period)} paused`;
+}
 
 function PauseButton({ session }) {
   const styles = useStyles();
@@ -30,22 +39,20 @@ function PeriodClock({ session }) {
   const periodEnd = usePeriodEnd(session);
   const { text, isTimeUp } = readTimer(state, useNow(TICK_INTERVAL_MS));
   const isPaused = state.timer.status === 'paused';
-  const alertText = (isPaused && 'Paused') || (isTimeUp && 'Time’s up');
+  const isPlayStopped = isPaused || isTimeUp;
 
   return (
     <>
       <Row style={styles.pill}>
-        <Text variant="caption" color={alertText ? 'warning' : 'textSubtle'}>
-          {alertText || formatPhase(state)}
+        <Text variant="caption" color={isPlayStopped ? 'warning' : 'textSubtle'}>
+          {formatClockLabel(state, { isPaused, isTimeUp })}
         </Text>
         <Text role="timer" variant="title" isTabular>
           {text}
         </Text>
         {canScore && <PauseButton session={session} />}
       </Row>
-      {canScore && (isPaused || isTimeUp) && (
-        <Chip label={periodEnd.label} onPress={periodEnd.onPress} />
-      )}
+      {canScore && isPlayStopped && <Chip label={periodEnd.label} onPress={periodEnd.onPress} />}
     </>
   );
 }

@@ -1,7 +1,23 @@
 import { getEngine, getTeamName, TEAMS } from '@toli/domain';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Divider, Icon, Row, TeamBadge, Text } from '../../../components';
+import { spacing, typography } from '../../../theme';
 import { listTeamPlayers } from '../timedSession';
+
+const CELL_WIDTH = 36;
+
+function Cell(textProps) {
+  const scale = Math.min(useWindowDimensions().fontScale, typography.label.maxScale);
+  return (
+    <Text
+      align="right"
+      isTabular
+      numberOfLines={1}
+      style={{ width: CELL_WIDTH * scale }}
+      {...textProps}
+    />
+  );
+}
 
 function PlayerRow({ player, figures, columns, isPlayerOfMatch }) {
   const figureTexts = columns.map((column) => `${column.name} ${figures[column.figureName]}`);
@@ -20,16 +36,13 @@ function PlayerRow({ player, figures, columns, isPlayerOfMatch }) {
         {isPlayerOfMatch && <Icon name="star-circle" size={16} color="accentText" />}
       </Row>
       {columns.map(({ figureName }, index) => (
-        <Text
+        <Cell
           key={figureName}
           color={index === 0 ? 'textDefault' : 'textSubtle'}
           weight={index === 0 ? 700 : 400}
-          align="right"
-          isTabular
-          style={styles.cell}
         >
           {figures[figureName]}
-        </Text>
+        </Cell>
       ))}
     </Row>
   );
@@ -57,17 +70,9 @@ function TeamTable({ session, team, columns, figuresById }) {
         </Text>
         {hasRows &&
           columns.map(({ heading }) => (
-            <Text
-              key={heading}
-              aria-hidden
-              variant="label"
-              color="textSubtle"
-              align="right"
-              numberOfLines={1}
-              style={styles.cell}
-            >
+            <Cell key={heading} aria-hidden variant="label" color="textSubtle">
               {heading}
-            </Text>
+            </Cell>
           ))}
       </Row>
       {hasRows && <Divider />}
@@ -99,20 +104,33 @@ export function PlayerTables({ session, columns }) {
   const usedColumns = columns.filter(({ figureName }) =>
     Object.values(figuresById).some((figures) => figures[figureName] > 0),
   );
-  return TEAMS.map((team) => (
-    <TeamTable
-      key={team}
-      session={session}
-      team={team}
-      columns={usedColumns}
-      figuresById={figuresById}
-    />
-  ));
+  const legendText = usedColumns
+    .slice(1)
+    .map(({ heading, name }) => `${heading}: ${name.toLowerCase()}`)
+    .join(' · ');
+
+  return (
+    <>
+      {TEAMS.map((team) => (
+        <TeamTable
+          key={team}
+          session={session}
+          team={team}
+          columns={usedColumns}
+          figuresById={figuresById}
+        />
+      ))}
+      {Boolean(legendText) && (
+        <Text variant="caption" color="textSubtle" align="center">
+          {legendText}
+        </Text>
+      )}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
-  teamName: { flex: 1, marginLeft: 8 },
+  teamName: { flex: 1, marginLeft: spacing.sm },
   playerRow: { minHeight: 28 },
   playerName: { flexShrink: 1 },
-  cell: { width: 36 },
 });

@@ -4,11 +4,8 @@ import { Column, Row, TeamBadge, Text } from '../../../components';
 import { createStyles } from '../../../theme';
 import { AnimatedScore } from '../../matches/components/AnimatedScore';
 
-/** The large size has room for two digits a side across the screen, and for one inside a card. */
-function getScoreVariant(score, isCompact) {
-  const digitCount = String(Math.max(score.A, score.B)).length;
-  return digitCount <= (isCompact ? 1 : 2) ? 'scoreLg' : 'display';
-}
+/** Longer scores are smaller, which leaves room for the team names. */
+const SCORE_STYLES_BY_DIGIT_COUNT = { 2: { fontSize: 60 }, 3: { fontSize: 44 } };
 
 function TeamLabel({ match, team }) {
   const name = getTeamName(match, team);
@@ -23,14 +20,16 @@ function TeamLabel({ match, team }) {
 }
 
 /** The score between the two teams' shields. The losing team's score is subtle. */
-export function Scoreline({ match, score, isCompact, isCelebrated }) {
+export function Scoreline({ match, score, isCelebrated }) {
   const styles = useStyles();
+  const digitCount = String(Math.max(score.A, score.B)).length;
   const renderScore = (team) => (
     <AnimatedScore
       value={score[team]}
-      variant={getScoreVariant(score, isCompact)}
+      variant="scoreLg"
       color={match.winner === getOpponent(team) ? 'textSubtle' : 'textDefault'}
       isCelebrated={isCelebrated}
+      style={SCORE_STYLES_BY_DIGIT_COUNT[digitCount]}
     />
   );
 

@@ -40,7 +40,7 @@ export function TimedScorecard({
   const summary = (
     <>
       <FinalScoreCard session={session}>
-        <Scoreline match={match} score={state.score} isCompact />
+        <Scoreline match={match} score={state.score} />
         <PeriodTable match={match} state={state} />
       </FinalScoreCard>
       {children}

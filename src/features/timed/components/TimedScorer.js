@@ -1,4 +1,3 @@
-import { formatPeriodRules, SPORT_NAMES } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components';
 import { spacing } from '../../../theme';
@@ -9,7 +8,15 @@ import { PlayerTables } from './PlayerTables';
 import { Scoreline } from './Scoreline';
 
 /** The scorer of a sport with a match clock. `children` are a Timeline under the fixed score. */
-export function TimedScorer({ session, playerColumns, menuItems, keypad, isCelebrated, children }) {
+export function TimedScorer({
+  session,
+  subtitle,
+  playerColumns,
+  menuItems,
+  keypad,
+  isCelebrated,
+  children,
+}) {
   const { match, state } = session;
   const periodEnd = usePeriodEnd(session);
   // The frame's menu already has End match.
@@ -23,7 +30,7 @@ export function TimedScorer({ session, playerColumns, menuItems, keypad, isCeleb
   return (
     <ScorerFrame
       session={session}
-      subtitle={`${SPORT_NAMES[match.sport]} · ${formatPeriodRules(state.rules)}`}
+      subtitle={subtitle}
       menuItems={[...menuItems, periodEndItem]}
       viewerTabs={[
         { label: 'Players', content: <PlayerTables session={session} columns={playerColumns} /> },
@@ -41,5 +48,5 @@ export function TimedScorer({ session, playerColumns, menuItems, keypad, isCeleb
 }
 
 const styles = StyleSheet.create({
-  scoreboard: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  scoreboard: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -20,6 +20,8 @@ export function BreakRow({ row: { breakName, score } }) {
 /** An entry on its team's side of the minute. It is pressable if it has `onPress`. */
 export function EntryRow({ session, row: { entry, score }, onPress }) {
   const { team, entryName, playerName, caption } = describeEntry(session, entry);
+  const canAddScorer = session.canCorrect && entry.kind === 'goal' && !playerName;
+  const captionText = canAddScorer ? 'Add the scorer' : caption;
   const hasScored = entry.scoreChange.A + entry.scoreChange.B > 0;
   const isMirrored = team === 'A';
   const Container = onPress ? Touchable : View;
@@ -58,9 +60,9 @@ export function EntryRow({ session, row: { entry, score }, onPress }) {
               </Text>
             )}
           </Row>
-          {Boolean(caption) && (
+          {Boolean(captionText) && (
             <Text variant="caption" color="textSubtle" align={isMirrored ? 'right' : 'left'}>
-              {caption}
+              {captionText}
             </Text>
           )}
         </Column>

@@ -187,7 +187,7 @@ test.each([
   ],
   [
     { scorerId: 'a1', isRaiderOut: true },
-    { team: 'B', entryName: 'Tackle', caption: 'Sagar out' },
+    { team: 'B', entryName: 'Tackle', caption: 'Stopped Sagar' },
   ],
 ])('the raid %j is described as %j', (fields, expected) => {
   const [entry] = playKabaddi([buildRaid('A', fields)]).entries;

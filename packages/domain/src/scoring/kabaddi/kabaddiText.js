@@ -12,37 +12,46 @@ function formatRaidPoints(raid) {
 }
 
 function describeTackle(raid, getPlayerName) {
+  const raiderName = raid.scorerId ? getPlayerName(raid.scorerId) : 'the raider';
   const raidPointsText = formatRaidPoints(raid);
   return {
     team: getOpponent(raid.team),
     entryName: raid.isSuperTackle ? 'Super tackle' : 'Tackle',
     playerId: raid.tacklerId,
     details: [
-      raid.scorerId && `${getPlayerName(raid.scorerId)} out`,
+      `${raid.tacklerId ? 'Tackled' : 'Stopped'} ${raiderName}`,
+      raid.tacklerId && raid.isSuperTackle && 'Super tackle',
       raidPointsText && `${raidPointsText} conceded`,
     ],
   };
 }
 
+function describeReturnedRaid(raid) {
+  const entryName = formatRaidPoints(raid) || 'Empty raid';
+  const details = [raid.scorerId && entryName, raid.isSuperRaid && 'Super raid'];
+  return { team: raid.team, entryName, playerId: raid.scorerId, details };
+}
+
+function describeTechnicalPoint({ team, points }) {
+  return {
+    team,
+    entryName: points === 1 ? 'Technical point' : `${points} technical points`,
+    details: [],
+  };
+}
+
 function describeResult(entry, getPlayerName) {
-  const { type, team, scorerId: playerId, points } = entry;
-  if (type === 'technical_point') {
-    const entryName = points === 1 ? 'Technical point' : `${points} technical points`;
-    return { team, entryName, details: [] };
-  }
-  if (entry.isRaiderOut) return describeTackle(entry, getPlayerName);
-  const entryName = formatRaidPoints(entry) || 'Empty raid';
-  return { team, entryName, playerId, details: [entry.isSuperRaid && 'Super raid'] };
+  if (entry.type === 'technical_point') return describeTechnicalPoint(entry);
+  return entry.isRaiderOut ? describeTackle(entry, getPlayerName) : describeReturnedRaid(entry);
 }
 
 /** @returns {import('../timed/timedState.js').EntryText} */
 export function describeKabaddiEntry(entry, getPlayerName) {
   const { team, entryName, playerId, details } = describeResult(entry, getPlayerName);
-  const captions = [playerId && entryName, ...details, entry.isAllOut && 'All out'];
   return {
     team,
     entryName,
     playerName: playerId ? getPlayerName(playerId) : null,
-    caption: captions.filter(Boolean).join(' · '),
+    caption: [...details, entry.isAllOut && 'All out'].filter(Boolean).join(' · '),
   };
 }
