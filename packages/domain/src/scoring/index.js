@@ -10,4 +10,5 @@ export * from './rallies/index.js';
 export * from './scoringLock.js';
 export * from './sides.js';
 export * from './sportTable.js';
+export * from './timed/index.js';
 export * from './undo.js';
