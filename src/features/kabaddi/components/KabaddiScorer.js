@@ -2,6 +2,7 @@ import { formatPeriodRules, getOpponent, getTeamName } from '@toli/domain';
 import { BreakKeypad } from '../../timed/components/BreakKeypad';
 import { TimedScorer } from '../../timed/components/TimedScorer';
 import { Timeline } from '../../timed/components/Timeline';
+import { findLastEntry } from '../../timed/timedSession';
 import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
 import { PLAYER_COLUMNS } from '../kabaddiLabels';
 import { useRaidDraft } from '../useRaidDraft';
@@ -25,6 +26,7 @@ export function KabaddiScorer({ session }) {
       session={session}
       subtitle={formatPeriodRules(state.rules)}
       playerColumns={PLAYER_COLUMNS}
+      isCelebrated={findLastEntry(session)?.isAllOut}
       menuItems={[switchItem, ...correctionItems]}
       keypad={
         isBreak ? (

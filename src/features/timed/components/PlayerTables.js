@@ -4,22 +4,23 @@ import { Card, Divider, Icon, Row, TeamBadge, Text } from '../../../components';
 import { spacing, typography } from '../../../theme';
 import { listTeamPlayers } from '../timedSession';
 
-const CELL_WIDTH = 36;
+const DEFAULT_CELL_WIDTH = 36;
+const MAX_ABBREVIATION_LENGTH = 3;
 
-function Cell(textProps) {
+function Cell({ width = DEFAULT_CELL_WIDTH, ...textProps }) {
   const scale = Math.min(useWindowDimensions().fontScale, typography.label.maxScale);
   return (
     <Text
       align="right"
       isTabular
       numberOfLines={1}
-      style={{ width: CELL_WIDTH * scale }}
+      style={{ width: width * scale }}
       {...textProps}
     />
   );
 }
 
-function PlayerRow({ player, figures, columns, isPlayerOfMatch }) {
+function PlayerRow({ player, figures, columns, isPlayerOfMatch, isOnBothSides }) {
   const figureTexts = columns.map((column) => `${column.name} ${figures[column.figureName]}`);
   return (
     <Row
@@ -32,12 +33,18 @@ function PlayerRow({ player, figures, columns, isPlayerOfMatch }) {
       <Row isFlexible gap="xs">
         <Text variant="bodyStrong" numberOfLines={2} style={styles.playerName}>
           {player.name}
+          {isOnBothSides && (
+            <Text variant="caption" color="info">
+              {' for both sides'}
+            </Text>
+          )}
         </Text>
         {isPlayerOfMatch && <Icon name="star-circle" size={16} color="accentText" />}
       </Row>
-      {columns.map(({ figureName }, index) => (
+      {columns.map(({ figureName, width }, index) => (
         <Cell
           key={figureName}
+          width={width}
           color={index === 0 ? 'textDefault' : 'textSubtle'}
           weight={index === 0 ? 700 : 400}
         >
@@ -69,8 +76,8 @@ function TeamTable({ session, team, columns, figuresById }) {
           {teamName}
         </Text>
         {hasRows &&
-          columns.map(({ heading }) => (
-            <Cell key={heading} aria-hidden variant="label" color="textSubtle">
+          columns.map(({ heading, width }) => (
+            <Cell key={heading} width={width} aria-hidden variant="label" color="textSubtle">
               {heading}
             </Cell>
           ))}
@@ -82,6 +89,7 @@ function TeamTable({ session, team, columns, figuresById }) {
           player={player}
           figures={figuresById[player.id]}
           columns={columns}
+          isOnBothSides={TEAMS.every((side) => session.state.players[side].includes(player.id))}
           isPlayerOfMatch={player.id === session.match.playerOfMatchId}
         />
       ))}
@@ -96,8 +104,8 @@ function TeamTable({ session, team, columns, figuresById }) {
 }
 
 /**
- * Each team's player totals. `columns` are `{ figureName, heading, name }`, the main one first. A
- * column of zeros is left out, and a player without figures is only named.
+ * Each team's player totals. `columns` are `{ figureName, heading, name, width }`, the main one
+ * first. A column of zeros is left out, and a player without figures is only named.
  */
 export function PlayerTables({ session, columns }) {
   const figuresById = getEngine(session.match.sport).getPlayerFigures(session.state);
@@ -105,7 +113,7 @@ export function PlayerTables({ session, columns }) {
     Object.values(figuresById).some((figures) => figures[figureName] > 0),
   );
   const legendText = usedColumns
-    .slice(1)
+    .filter(({ heading }, index) => index > 0 && heading.length <= MAX_ABBREVIATION_LENGTH)
     .map(({ heading, name }) => `${heading}: ${name.toLowerCase()}`)
     .join(' · ');
 

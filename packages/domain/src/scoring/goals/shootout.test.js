@@ -82,3 +82,10 @@ test('every player can kick again once all have kicked', () => {
 
   expect(listEligibleKickerIds(state, 'A')).toEqual(['a1', 'a2', 'a3']);
 });
+
+test.each([
+  ['a new kick', undefined, 'The shoot-out is already won.'],
+  ['a correction', 'event-6', null],
+])('findViolation for %s in a decided shoot-out', (_, id, expected) => {
+  expect(findViolation(playShootout('AbAbAb'), { id, ...buildKick('a1') })).toBe(expected);
+});

@@ -43,3 +43,9 @@ test('the running score is null when a goal has no clock', () => {
 
   expect(listTimelineRows(state).map((row) => row.score)).toEqual([null, null]);
 });
+
+test('a match that ends in its first half has no half-time row', () => {
+  const [row] = listTimelineRows(playMatch('football', [PERIOD_STARTED, MATCH_ENDED]));
+
+  expect(row.breakName).toBe('Ended early');
+});
