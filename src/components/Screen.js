@@ -73,12 +73,22 @@ export function ScreenBody({ onRefresh, style, ...scrollViewProps }) {
   );
 }
 
+/** FlashList throws on a layout event that arrives after its cell has unmounted. */
+function ListCell({ ref, style, onLayout, children }) {
+  return (
+    <View ref={ref} style={style} onLayout={(event) => ref.current && onLayout(event)}>
+      {children}
+    </View>
+  );
+}
+
 /** A virtualized ScreenBody, with FlashList's props. */
 export function ScreenList({ onRefresh, ...listProps }) {
   const styles = useStyles();
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      CellRendererComponent={ListCell}
       // By default FlashList scrolls to keep an item that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}

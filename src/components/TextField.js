@@ -14,6 +14,7 @@ export function TextField({
   icon,
   hint,
   error,
+  isInvalid = Boolean(error),
   action,
   onBlur,
   style,
@@ -35,7 +36,7 @@ export function TextField({
       <Row>
         <Row
           isFlexible
-          style={[styles.box, isFocused && styles.focusedBox, error && styles.invalidBox]}
+          style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}
         >
           {icon && <Icon name={icon} color="textSubtle" />}
           <TextInput
