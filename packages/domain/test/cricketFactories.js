@@ -62,3 +62,8 @@ export function playCricket(steps, { rules, players } = {}) {
   const events = buildEvents(buildCricketEntries(match, steps));
   return { match, events, state: reduceMatch(match, events) };
 }
+
+/** Returns the state of a played match without the events `eventIds`. */
+export function voidEvents({ match, events }, eventIds) {
+  return reduceMatch(match, [...events, { id: 'void', type: 'void', payload: { eventIds } }]);
+}
