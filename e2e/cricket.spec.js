@@ -141,7 +141,7 @@ test('the scorer swaps strike, changes bowler, retires, penalizes and revises', 
 }) => {
   const page = await openCricketScorer(openPhone, server, { steps: [2] });
 
-  await pressButtons(page, ['Arjun, 0 off 0, non-striker', /Vikram.*bowling/, 'Harpreet Gill']);
+  await pressButtons(page, ['Arjun, 0 off 0, not out', /Vikram.*bowling/, 'Harpreet Gill']);
   await openMatchOption(page, 'Retire a batter');
   await selectOption(page, 'Batter', 'Rohan');
   await pressButtons(page, ['Retire Rohan', /Karthik Iyer/, 'Wicket', 'Record wicket, Rohan in']);

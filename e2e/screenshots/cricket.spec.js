@@ -1,3 +1,5 @@
+import { joinGroup } from '../../server/test/factories/groups.js';
+import { createUser } from '../../server/test/factories/users.js';
 import { getButton, getSheet, getVisibleText, openTab, pressButton } from '../support/actions.js';
 import {
   createCricketMatch,
@@ -55,8 +57,8 @@ function listSampleOvers(ids) {
 }
 
 /** Creates the sample match after `overCount` overs of both innings and `stepCount` more steps. */
-function createSampleMatch(server, overCount, stepCount = 0) {
-  return createCricketMatch(server, {
+async function createSampleMatch(server, overCount, stepCount = 0) {
+  const matchDay = await createCricketMatch(server, {
     names: NAMES,
     rules: { overCount: 8, tossWinner: 'B', isFreeHitEnabled: true },
     buildSteps(playerIds) {
@@ -64,6 +66,16 @@ function createSampleMatch(server, overCount, stepCount = 0) {
       return [...overs.slice(0, overCount).flat(), ...(overs[overCount] ?? []).slice(0, stepCount)];
     },
   });
+  // Everyone but the last player claims their guest row.
+  for (const [index, displayName] of NAMES.slice(0, -1).entries()) {
+    await server.resetRateLimits();
+    await joinGroup(
+      await createUser(server, { displayName }),
+      matchDay.group,
+      matchDay.playerIds[index + 1],
+    );
+  }
+  return matchDay;
 }
 
 async function captureSheet(page, name) {
@@ -90,8 +102,15 @@ test('cricket setup', async ({ openPhone, server }) => {
   await pressButton(page, 'Start the match');
   await captureScreen(page, 'cricket-first-ball');
   await openMatchOption(page, 'Scorecard');
+  await captureScreen(page, 'cricket-scorecard-start');
+  await openTab(page, 'Charts');
+  await captureScreen(page, 'cricket-no-charts');
   await openTab(page, 'Ball by ball');
   await captureScreen(page, 'cricket-no-balls');
+  await pressButtons(page, ['Back to scoring', '2 runs']);
+  await openMatchOption(page, 'Scorecard');
+  await openTab(page, 'Charts');
+  await captureScreen(page, 'cricket-no-shots');
 });
 
 test('cricket scorer', async ({ openPhone, server }) => {

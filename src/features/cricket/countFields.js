@@ -17,4 +17,7 @@ export const runsField = buildNumberField(parseCount, 'Use digits only.').max(99
 export const wicketsField = buildNumberField(parseCount, 'Use digits only.').max(99, 'At most 99.');
 
 /** The value is a count of balls. */
-export const oversField = buildNumberField(parseOvers, 'Like 8 or 7.4.').max(300, 'At most 50.');
+export const oversField = buildNumberField(parseOvers, 'Overs, then 0 to 5 balls, like 7.4.').max(
+  300,
+  'At most 50.',
+);

@@ -1,3 +1,4 @@
+import { buildEntryRemoval } from '@toli/domain';
 import { ConfirmSheet, useSheet } from '../../components';
 import { EditDeliverySheet } from './components/sheets/EditDeliverySheet';
 
@@ -21,7 +22,7 @@ export function useEntryEditor(session) {
         confirmLabel="Remove"
         cancelLabel="Keep it"
         isDestructive
-        onConfirm={() => session.voidEvents([entry.id])}
+        onConfirm={() => session.recordEvents([buildEntryRemoval(session.events, entry)])}
       />,
     );
   }

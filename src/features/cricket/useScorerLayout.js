@@ -1,21 +1,21 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const RUN_KEY_HEIGHT = { min: 56, max: 82 };
+const RUN_KEY_HEIGHT = { min: 56, max: 108 };
 const RUN_KEY_ROW_COUNT = 2;
 
-// The screen heights, between the safe area insets, that each layout needs.
-const FULL_LAYOUT_HEIGHT = 776;
-const PARTNERSHIP_LAYOUT_HEIGHT = 724;
-const LARGE_SCORE_LAYOUT_HEIGHT = 690;
+// Heights between the safe area insets.
+const HEIGHT_WITHOUT_RUN_KEYS = 604;
+const MIN_HEIGHT_WITH_PARTNERSHIP = 716;
+const MIN_HEIGHT_WITH_LARGE_SCORE = 690;
 
 /** On a short screen the run keys shrink first, then the partnership goes, then the score shrinks. */
 export function useScorerLayout() {
   const { top, bottom } = useSafeAreaInsets();
   const height = useSafeAreaFrame().height - top - bottom;
-  const shortfall = Math.max(FULL_LAYOUT_HEIGHT - height, 0);
+  const rowHeight = (height - HEIGHT_WITHOUT_RUN_KEYS) / RUN_KEY_ROW_COUNT;
   return {
-    runKeyHeight: Math.max(RUN_KEY_HEIGHT.max - shortfall / RUN_KEY_ROW_COUNT, RUN_KEY_HEIGHT.min),
-    hasPartnership: height >= PARTNERSHIP_LAYOUT_HEIGHT,
-    isCompact: height < LARGE_SCORE_LAYOUT_HEIGHT,
+    runKeyHeight: Math.min(Math.max(rowHeight, RUN_KEY_HEIGHT.min), RUN_KEY_HEIGHT.max),
+    hasPartnership: height >= MIN_HEIGHT_WITH_PARTNERSHIP,
+    isCompact: height < MIN_HEIGHT_WITH_LARGE_SCORE,
   };
 }

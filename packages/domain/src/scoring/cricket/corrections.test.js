@@ -1,6 +1,7 @@
 import { playCricket, voidEvents } from '../../../test/cricketFactories.js';
 import { getMatchOutcome, reduceMatch } from '../matchState.js';
 import { listUndoEventIds } from '../undo.js';
+import { buildDeliveryCorrection, buildEntryRemoval } from './corrections.js';
 import { editDelivery } from './deliveryEditing.js';
 import { getPlayerFigures } from './playerFigures.js';
 import { getCricketPhase, listYetToBatIds } from './progress.js';
@@ -8,6 +9,7 @@ import { proposeDelivery } from './proposals.js';
 import { findDeliveryEditViolation } from './violations.js';
 
 const BOWLED = { wicketType: 'bowled' };
+const ARRIVAL = { type: 'batters_changed', payload: { batterId: 'a2', nonStrikerId: 'a3' } };
 const ONE_OVER = { rules: { overCount: 1 } };
 
 function getDeliveryEvent(events, index) {
@@ -20,8 +22,8 @@ function undoLastEvent(played) {
 
 function amendDelivery({ match, events }, index, changes) {
   const event = getDeliveryEvent(events, index);
-  const payload = { eventId: event.id, replacement: editDelivery(event.payload, changes) };
-  return reduceMatch(match, [...events, { id: 'amend', type: 'amend', payload }]);
+  const corrections = buildDeliveryCorrection(events, event, editDelivery(event.payload, changes));
+  return reduceMatch(match, [...events, ...corrections]);
 }
 
 describe('undo', () => {
@@ -36,9 +38,7 @@ describe('undo', () => {
   });
 
   test('of a wicket off an over’s last ball restores both batters and the bowler', () => {
-    const arrival = { type: 'batters_changed', payload: { batterId: 'a2', nonStrikerId: 'a3' } };
-
-    const state = undoLastEvent(playCricket([0, 0, 0, 0, 0, BOWLED, arrival]));
+    const state = undoLastEvent(playCricket([0, 0, 0, 0, 0, BOWLED, ARRIVAL]));
 
     expect(state.innings[0]).toMatchObject({
       elapsedBallCount: 5,
@@ -84,6 +84,21 @@ describe('a correction', () => {
 
   test('that dismisses a batter at the crease asks for the next batter', () => {
     expect(getCricketPhase(amendDelivery(playCricket([0, 0]), 0, BOWLED))).toBe('batter');
+  });
+
+  test('that cancels the latest wicket returns its batter to the crease', () => {
+    const state = amendDelivery(playCricket([BOWLED, ARRIVAL]), 0, { wicketType: undefined });
+
+    expect(state.innings[0]).toMatchObject({ strikerId: 'a1', nonStrikerId: 'a2' });
+  });
+
+  test('that removes the latest wicket returns its batter to the crease', () => {
+    const { match, events } = playCricket([BOWLED, ARRIVAL]);
+    const removal = buildEntryRemoval(events, getDeliveryEvent(events, 0));
+
+    const state = reduceMatch(match, [...events, removal]);
+
+    expect(state.innings[0]).toMatchObject({ strikerId: 'a1', nonStrikerId: 'a2' });
   });
 
   test('cannot dismiss a batter twice', () => {

@@ -2,6 +2,7 @@ import { cricketEngine } from './cricketEngine.js';
 
 export * from './bowlerOptions.js';
 export * from './commentary.js';
+export * from './corrections.js';
 export * from './delivery.js';
 export * from './deliveryEditing.js';
 export { findCricketResultViolation } from './enteredResult.js';

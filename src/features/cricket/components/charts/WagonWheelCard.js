@@ -3,7 +3,6 @@ import {
   formatInningsScore,
   formatOvers,
   getTeamName,
-  isBoundaryShot,
   listBatters,
   listShots,
   sumLegSideRuns,
@@ -25,23 +24,13 @@ import { useTheme } from '../../../../theme';
 import { getShortTeamName } from '../../matchText';
 import { BatterMark, FIELD_RADIUS, FieldMarkings, ShotLine } from '../FieldDiagram';
 
-const SHOT_GROUPS = [
-  {
-    color: 'deliverySix',
-    nouns: ['six', 'sixes'],
-    isMember: (shot) => isBoundaryShot(shot) && shot.runs === 6,
-  },
-  {
-    color: 'deliveryFour',
-    nouns: ['four'],
-    isMember: (shot) => isBoundaryShot(shot) && shot.runs === 4,
-  },
-  {
-    color: 'deliveryRuns',
-    nouns: ['for 2 or more', 'for 2 or more'],
-    isMember: (shot) => !isBoundaryShot(shot) && shot.runs > 1,
-  },
-  { color: 'borderStrong', nouns: ['single'], isMember: (shot) => shot.runs === 1 },
+const LEGEND_ENTRIES = [
+  { runs: 6, noun: 'six', pluralNoun: 'sixes', color: 'deliverySix' },
+  { runs: 5, noun: 'five', color: 'deliveryRuns' },
+  { runs: 4, noun: 'four', color: 'deliveryFour' },
+  { runs: 3, noun: 'three', color: 'deliveryRuns' },
+  { runs: 2, noun: 'two', color: 'deliveryRuns' },
+  { runs: 1, noun: 'single', color: 'borderStrong' },
 ];
 
 /** Returns the side and each of its batters, with their shots. */
@@ -67,29 +56,27 @@ function listSubjects({ match, roster }, innings) {
 }
 
 function ShotSummary({ subject: { score, scoreDetail, shots } }) {
-  const groups = SHOT_GROUPS.map((group) => ({
-    ...group,
-    count: shots.filter(group.isMember).length,
-  }));
+  const entries = LEGEND_ENTRIES.map((entry) => ({
+    ...entry,
+    count: shots.filter((shot) => shot.runs === entry.runs).length,
+  })).filter((entry) => entry.count > 0);
   return (
     <>
       <Column>
-        <Text variant="heading">
-          {score}{' '}
+        <Row gap="xs" align="baseline" isWrapped>
+          <Text variant="heading">{score}</Text>
           <Text variant="caption" color="textSubtle">
             ({scoreDetail})
           </Text>
-        </Text>
+        </Row>
         <Text variant="caption" color="textSubtle">
           {sumLegSideRuns(shots)} on the leg side
         </Text>
       </Column>
       <Column gap="xs">
-        {groups
-          .filter(({ count }) => count > 0)
-          .map(({ color, nouns, count }) => (
-            <LegendItem key={color} color={color} label={formatCount(count, ...nouns)} />
-          ))}
+        {entries.map(({ color, noun, pluralNoun, count }) => (
+          <LegendItem key={noun} color={color} label={formatCount(count, noun, pluralNoun)} />
+        ))}
       </Column>
     </>
   );

@@ -61,10 +61,14 @@ export function CommentaryRow({ item, getPlayer, onEdit }) {
           <Icon name={ENTRY_ICONS[type]} color="textSubtle" />
         )}
       </Column>
-      <Text style={styles.text}>
+      <Column isFlexible>
         <Text weight={isHighlight ? 600 : 400}>{headline}</Text>
-        {detail ? `, ${detail}` : ''}
-      </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" color="textSubtle">
+            {detail}
+          </Text>
+        )}
+      </Column>
       <Text color="textSubtle" isTabular>
         {formatInningsScore(score)}
       </Text>

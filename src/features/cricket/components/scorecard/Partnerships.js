@@ -7,7 +7,7 @@ function Contribution({ player, runs = 0, maxRuns, isLeft }) {
   const styles = useStyles();
   return (
     <Column isFlexible gap="xs">
-      <Row gap="xs" justify="space-between" style={!isLeft && styles.reversed}>
+      <Row gap="xs" justify={isLeft ? 'flex-start' : 'flex-end'}>
         <Text variant="caption" color="textSubtle" numberOfLines={1} style={styles.name}>
           {player.shortName}
         </Text>
@@ -57,7 +57,6 @@ export function Partnerships({ partnerships, getPlayer }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  reversed: { flexDirection: 'row-reverse' },
   name: { flexShrink: 1 },
   track: { borderRadius: radius.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: 6, borderRadius: radius.pill, backgroundColor: colors.primary },

@@ -13,11 +13,11 @@ function formatBoundaries({ fourCount, sixCount }) {
 function BatterTile({ name, figures, isStriker, onPress }) {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
-  const role = isStriker ? 'on strike' : 'non-striker';
+  const status = isStriker ? 'on strike' : 'not out';
   return (
     <Container
       accessible
-      aria-label={`${name}, ${figures.runs} off ${figures.ballCount}, ${role}`}
+      aria-label={`${name}, ${figures.runs} off ${figures.ballCount}, ${status}`}
       accessibilityHint={onPress && (isStriker ? 'Changes the batters' : 'Swaps the strike')}
       style={[styles.tile, isStriker && styles.strikerTile]}
       onPress={onPress}
@@ -82,6 +82,7 @@ export function BattersCard({
   state,
   getPlayer,
   hasPartnership,
+  isLive,
   onPressStriker,
   onPressNonStriker,
 }) {
@@ -100,7 +101,7 @@ export function BattersCard({
             key={id}
             name={getPlayer(id).shortName}
             figures={getBatterFigures(innings, id)}
-            isStriker={id === creaseIds[0]}
+            isStriker={isLive && id === creaseIds[0]}
             onPress={id === creaseIds[0] ? onPressStriker : onPressNonStriker}
           />
         ))}

@@ -48,7 +48,7 @@ export function BowlerCard({ innings, getPlayer, onPressBowler, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  card: { paddingTop: spacing.xxs, paddingBottom: spacing.sm },
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -17,6 +17,7 @@ import {
   Touchable,
 } from '../../../../components';
 import { createStyles, radius, sizes, spacing } from '../../../../theme';
+import { useScorerLayout } from '../../useScorerLayout';
 
 function BowlerRow({ player, figures: { legalBallCount, runs, wickets }, restriction, onPress }) {
   const summary = `${formatOverCount(legalBallCount)} · economy ${formatRunRate(runs, legalBallCount)}`;
@@ -56,6 +57,8 @@ function NewBowlerChip({ player, onPress }) {
 
 /** The fielding side without the current bowler. Only those who may bowl next are pressable. */
 export function BowlerList({ state, getPlayer, onSelect }) {
+  const styles = useStyles();
+  const { isCompact } = useScorerLayout();
   const innings = getCurrentInnings(state);
   const options = listBowlerOptions(state).filter(({ id }) => id !== innings.bowlerId);
   const newBowlers = options.filter(({ id, restriction }) => !innings.bowling[id] && !restriction);
@@ -64,7 +67,7 @@ export function BowlerList({ state, getPlayer, onSelect }) {
     .sort((first, second) => Number(!second.restriction) - Number(!first.restriction));
 
   return (
-    <Column gap="md">
+    <Column gap="md" style={isCompact && styles.newBowlersFirst}>
       {otherBowlers.length > 0 && (
         <ListCard>
           {otherBowlers.map(({ id, restriction }) => (
@@ -94,6 +97,7 @@ export function BowlerList({ state, getPlayer, onSelect }) {
 }
 
 const useStyles = createStyles((colors) => ({
+  newBowlersFirst: { flexDirection: 'column-reverse' },
   chip: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',

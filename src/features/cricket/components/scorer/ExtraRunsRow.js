@@ -3,6 +3,7 @@ import {
   formatCount,
   formatExtraRuns,
   getCompletedRuns,
+  getCurrentInnings,
   getMinCompletedRuns,
 } from '@toli/domain';
 import {
@@ -25,7 +26,7 @@ const NO_BALL_ADDITIONAL_RUNS = [...ADDITIONAL_RUNS, 6];
 
 /** Returns the over entry of the latest event, if that is an extra without a wicket. */
 export function findOpenExtra({ state, events }) {
-  const entry = state.innings.at(-1).currentOver.entries.at(-1);
+  const entry = getCurrentInnings(state).currentOver.entries.at(-1);
   const isLatestDelivery = entry?.type === 'delivery' && entry.id === events.at(-1).id;
   if (!isLatestDelivery) return undefined;
   return entry.payload.extraType !== 'none' && !entry.payload.wicketType ? entry : undefined;
@@ -80,7 +81,7 @@ export function ExtraRunsRow({ session, entry, hasUndo = false }) {
   }
 
   return (
-    <Column gap="xs" style={styles.panel}>
+    <Column style={styles.panel}>
       <ListRow
         leading={<BallChip delivery={delivery} />}
         title={`${formatExtraRuns(delivery)} added`}

@@ -21,7 +21,8 @@ function describeNextInnings(match, state) {
       caption: formatToss(match, state.rules),
     };
   }
-  const target = getChaseTarget(state);
+  // Runs lost for wickets can leave the first innings below zero.
+  const target = Math.max(getChaseTarget(state), 0);
   const ballCount = overCount * BALLS_PER_OVER;
   return {
     overline: `${teamName} need`,

@@ -5,6 +5,8 @@ import { Column, Row, Text, Touchable } from '../../../../components';
 import { createStyles, radius, sizes } from '../../../../theme';
 import { AnimatedBallChip, BALL_CHIP_SIZE } from '../BallChip';
 
+const CHIP_GAP = 3;
+const VISIBLE_BALL_COUNT = 6;
 const CHIP_HIT_SLOP = (sizes.touchTarget - BALL_CHIP_SIZE) / 2;
 
 /** The balls of `over`, and outlines for those still to come. `onEdit` makes them pressable. */
@@ -12,6 +14,11 @@ export function OverChips({ over, onEdit }) {
   const styles = useStyles();
   const scrollViewRef = useRef(null);
   const remainingCount = Math.max(BALLS_PER_OVER - over.legalBallCount, 0);
+
+  function scrollToNewestBall(contentWidth) {
+    const x = contentWidth - (VISIBLE_BALL_COUNT + remainingCount) * (BALL_CHIP_SIZE + CHIP_GAP);
+    scrollViewRef.current?.scrollTo({ x: Math.max(x, 0) });
+  }
 
   function renderChip(entry) {
     const { id, payload } = entry;
@@ -35,7 +42,7 @@ export function OverChips({ over, onEdit }) {
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+        onContentSizeChange={scrollToNewestBall}
       >
         {listOverDeliveries(over).map(renderChip)}
         {Array.from({ length: remainingCount }, (_, index) => (
@@ -53,7 +60,7 @@ export function OverChips({ over, onEdit }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  chips: { minHeight: sizes.touchTarget, alignItems: 'center', gap: 3 },
+  chips: { minHeight: sizes.touchTarget, alignItems: 'center', gap: CHIP_GAP },
   remainingBall: {
     width: BALL_CHIP_SIZE,
     height: BALL_CHIP_SIZE,

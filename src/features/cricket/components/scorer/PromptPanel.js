@@ -33,7 +33,7 @@ export function PromptPanel({ session, title, caption, children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { height: '72%', paddingTop: spacing.lg, paddingHorizontal: 0 },
+  panel: { height: '71%', paddingTop: spacing.lg, paddingHorizontal: 0 },
   section: { paddingHorizontal: spacing.lg },
   content: { gap: spacing.md },
 });

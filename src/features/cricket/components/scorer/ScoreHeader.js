@@ -29,10 +29,12 @@ function getProgress(state) {
   return Math.max(runs, 0) / Math.max(getChaseTarget(state), 1);
 }
 
-function formatHeadline(state) {
-  if (state.innings.length === 2) return formatChaseEquation(state);
+function formatHeadline(state, isComplete) {
+  if (state.innings.length === 2) {
+    return isComplete ? `Target ${getChaseTarget(state)}` : formatChaseEquation(state);
+  }
   const projectedRuns = getProjectedRuns(state);
-  return projectedRuns === null ? 'First innings' : `On course for ${projectedRuns}`;
+  return isComplete || projectedRuns === null ? 'First innings' : `On course for ${projectedRuns}`;
 }
 
 export function ScoreHeader({ state, isCompact }) {
@@ -47,7 +49,7 @@ export function ScoreHeader({ state, isCompact }) {
   const isScoreWide = `${runs}${wickets}${oversText}`.length > MAX_FULL_SIZE_CHARACTER_COUNT;
 
   return (
-    <Column gap={isCompact ? 'xs' : 'sm'} style={styles.header}>
+    <Column gap={isCompact ? 'xs' : 'sm'} style={[styles.header, !isCompact && styles.largeHeader]}>
       <Row
         accessible
         role="heading"
@@ -78,7 +80,7 @@ export function ScoreHeader({ state, isCompact }) {
       </View>
       <Row justify="space-between" isWrapped style={styles.rates}>
         <Text variant="title" color="accentText">
-          {isComplete ? 'Match over' : formatHeadline(state)}
+          {formatHeadline(state, isComplete)}
         </Text>
         <Row gap="xs">
           <LabeledValue label="Rate" value={formatRunRate(runs, elapsedBallCount)} />
@@ -96,6 +98,7 @@ export function ScoreHeader({ state, isCompact }) {
 
 const useStyles = createStyles((colors) => ({
   header: { paddingHorizontal: spacing.xs },
+  largeHeader: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.border },
   fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.primary },
   rates: { rowGap: 0 },

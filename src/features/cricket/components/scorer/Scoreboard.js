@@ -35,6 +35,7 @@ export function Scoreboard({ session }) {
           state={state}
           getPlayer={roster.getPlayer}
           hasPartnership={hasPartnership && !(canCorrect && openExtra)}
+          isLive={!outcome}
           onPressStriker={
             canScore ? () => openSheet(<BattersSheet session={session} />) : undefined
           }

@@ -1,4 +1,6 @@
 import {
+  buildDeliveryCorrection,
+  buildEntryRemoval,
   editDelivery,
   findDeliveryEditViolation,
   getFieldRegion,
@@ -51,7 +53,7 @@ export function EditDeliverySheet({ session, entry }) {
   }
 
   function handleSave() {
-    session.amendEvent(entry.id, delivery);
+    session.recordEvents(buildDeliveryCorrection(session.events, entry, delivery));
     closeSheet();
   }
 
@@ -63,7 +65,7 @@ export function EditDeliverySheet({ session, entry }) {
         confirmLabel="Remove ball"
         cancelLabel="Keep it"
         isDestructive
-        onConfirm={() => session.voidEvents([entry.id])}
+        onConfirm={() => session.recordEvents([buildEntryRemoval(session.events, entry)])}
       />,
     );
   }

@@ -14,7 +14,7 @@ export function PenaltySheet({ session }) {
       session={session}
       event={{ type: 'penalty_awarded', payload: { runs } }}
       title="Penalty runs"
-      caption={`Extras for ${teamName}. No ball is used.`}
+      caption={`They go to ${teamName} as extras`}
       submitLabel={`Add ${formatCount(runs, 'penalty run')}`}
     >
       <Stepper label="penalty runs" value={runs} min={1} max={20} onChange={setRuns} />

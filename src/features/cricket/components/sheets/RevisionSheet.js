@@ -34,7 +34,7 @@ export function RevisionSheet({ session }) {
   return (
     <BottomSheet
       title={hasTarget ? 'Revise overs or target' : 'Revise overs'}
-      caption="For rain, bad light or a booking that’s running out"
+      caption="For rain, or when time is short"
       footer={<Button label="Save changes" onPress={submitForm} />}
     >
       <Column gap="sm">

@@ -62,12 +62,11 @@ export function WicketSheet({ session, entry }) {
   const getName = (id) => roster.getPlayer(id).shortName;
 
   function handleSubmit() {
-    if (entry) session.amendEvent(entry.id, delivery);
-    const events = [
-      !entry && { type: 'delivery', payload: delivery },
-      incomingId && { type: 'batters_changed', payload: batters },
-    ].filter(Boolean);
-    if (events.length > 0) session.recordEvents(events);
+    const wicketEvent = entry
+      ? { type: 'amend', payload: { eventId: entry.id, replacement: delivery } }
+      : { type: 'delivery', payload: delivery };
+    const arrivalEvents = incomingId ? [{ type: 'batters_changed', payload: batters }] : [];
+    session.recordEvents([wicketEvent, ...arrivalEvents]);
     haptics.triggerFeedback('notificationWarning');
     closeSheet();
   }
