@@ -1,7 +1,7 @@
 import { createHouseAds } from '../src/features/ads/houseAds';
 
-/** Returns an AdsProvider with a 3-second rewarded ad. A `rewardedAdResult` replaces that ad. */
-export function createFakeAdsProvider({ rewardedAdResult } = {}) {
-  const houseAds = createHouseAds({ rewardedDurationSeconds: 3 });
+/** Returns an AdsProvider with a short rewarded ad. A `rewardedAdResult` replaces that ad. */
+export function createFakeAdsProvider({ rewardedDurationSeconds = 3, rewardedAdResult } = {}) {
+  const houseAds = createHouseAds({ rewardedDurationSeconds });
   return { ...houseAds, showRewarded: async () => rewardedAdResult ?? houseAds.showRewarded() };
 }

@@ -52,6 +52,9 @@ export const plansApi = baseApi.injectEndpoints({
     listProducts: build.query({ queryFn: createBillingQuery(listProducts) }),
     purchaseProduct: build.mutation({ queryFn: createBillingQuery(purchaseProduct) }),
     restorePurchases: build.mutation({ queryFn: createBillingQuery(restorePurchases) }),
+    watchRewardedAd: build.mutation({
+      queryFn: async (queryArgument, { extra: { ads } }) => ({ data: await ads.showRewarded() }),
+    }),
   }),
 });
 
@@ -61,4 +64,5 @@ export const {
   useListProductsQuery,
   usePurchaseProductMutation,
   useRestorePurchasesMutation,
+  useWatchRewardedAdMutation,
 } = plansApi;

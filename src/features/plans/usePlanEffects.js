@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { useSheet } from '../../components';
 import { selectGroupsById } from '../../sync/documentSelectors';
+import { topicsChanged } from '../../sync/revisionsSlice';
 import { useWriteRefusal } from '../../sync/useWriteRefusal';
 import { selectUser } from '../auth/authSlice';
 import { LimitSheet } from './components/LimitSheet';
@@ -16,6 +17,8 @@ function useLimitSheetOnRefusal() {
 
   useWriteRefusal(({ error, writes: [write] }) => {
     if (!isLimitError(error)) return;
+    // The cached usage allowed this write, so it is out of date.
+    dispatch(topicsChanged(['account']));
     const { groupId, gameId } = write.payload;
     const violation = error.details;
     const group = selectGroupsById(getState())[groupId];

@@ -1,9 +1,9 @@
 import { partitionGoingIds } from '@toli/domain';
 import { Button } from '../../../components';
+import { useNow } from '../../../utils/useNow';
 import { RsvpBadge } from '../../games/components/RsvpBadge';
 import { useGameQuery } from '../../games/useGame';
 import { useRsvp } from '../../games/useRsvp';
-import { useNow } from '../../../utils/useNow';
 import { NotificationRow } from './NotificationRow';
 
 function formatGoingCount(game) {
@@ -11,7 +11,7 @@ function formatGoingCount(game) {
   return game.playerCap ? `${goingCount} of ${game.playerCap} going` : `${goingCount} going`;
 }
 
-function UpcomingGameRow({ game, onAction, ...rowProps }) {
+function GameReplyRow({ game, onAction, ...rowProps }) {
   const { status, canReply, isFull, setResponse } = useRsvp(game);
 
   function handleReply(response) {
@@ -49,5 +49,5 @@ export function ReplyRow({ isRepeated, onAction, ...rowProps }) {
   const isUpcoming = new Date(startsAt) > useNow();
   const { game } = useGameQuery(isUpcoming && !isRepeated ? subject.gameId : undefined);
   if (!game) return <NotificationRow {...rowProps} />;
-  return <UpcomingGameRow game={game} onAction={onAction} {...rowProps} />;
+  return <GameReplyRow game={game} onAction={onAction} {...rowProps} />;
 }

@@ -10,15 +10,14 @@ import {
   Row,
   Text,
   useSheet,
-  useToast,
 } from '../../../components';
-import { useServices } from '../../../services/ServicesContext';
 import { radius } from '../../../theme';
 import { formatPrice } from '../planText';
 import { useProducts } from '../useProducts';
 import { usePurchase } from '../usePurchase';
 import { LimitSheetLinks } from './LimitSheetLinks';
 import { LimitSummary } from './LimitSummary';
+import { RewardedAdButton } from './RewardedAdButton';
 
 function UpgradeRow({ plan, onPurchased }) {
   const product = useProducts().findProduct(plan, 'monthly');
@@ -53,20 +52,8 @@ function UpgradeRow({ plan, onPurchased }) {
 
 /** Offers the month's bonus game for a rewarded ad, or an upgrade. */
 export function BonusGameSheet({ violation, group, onAllowed }) {
-  const { ads } = useServices();
   const { closeAllSheets } = useSheet();
-  const showToast = useToast();
   const [upgradePlan] = listSufficientPlans(violation);
-
-  async function handleWatchAd() {
-    await closeAllSheets();
-    if ((await ads.showRewarded()) === 'earned') onAllowed({ isBonus: true });
-    else
-      showToast({
-        message: 'The ad didn’t finish, so no bonus game yet',
-        icon: 'alert-circle-outline',
-      });
-  }
 
   async function handlePurchased() {
     await closeAllSheets();
@@ -76,11 +63,7 @@ export function BonusGameSheet({ violation, group, onAllowed }) {
   return (
     <BottomSheet footer={<LimitSheetLinks plan={upgradePlan} />}>
       <LimitSummary violation={violation} group={group} />
-      <Button
-        label="Watch an ad for one bonus game"
-        icon="play-circle-outline"
-        onPress={handleWatchAd}
-      />
+      <RewardedAdButton onEarned={() => onAllowed({ isBonus: true })} />
       <Row gap="md">
         <Divider style={styles.divider} />
         <Text variant="caption" color="textSubtle">

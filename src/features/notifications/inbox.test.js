@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { buildGame } from '../../../test/factories/games';
+import { buildGroup } from '../../../test/factories/groups';
+import { buildInboxPage, buildNotification } from '../../../test/factories/notifications';
+import { pressButton } from '../../../test/pressButton';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+
+function renderInbox(notifications, game = buildGame()) {
+  return renderApp({
+    path: 'notifications',
+    routes: {
+      'GET /notifications': buildInboxPage(notifications),
+      'GET /groups/group-1': { group: buildGroup() },
+      'GET /games/game-1': { game },
+    },
+  });
+}
+
+function buildGameNotification(id, type) {
+  return buildNotification({
+    id,
+    type,
+    startsAt: buildGame().startsAt,
+    subject: { gameId: 'game-1' },
+  });
+}
+
+test('an empty inbox says what it will hold', async () => {
+  await renderInbox([]);
+
+  expect(screen.getByText('Nothing yet')).toBeOnTheScreen();
+});
+
+test('an unreachable server offers a retry', async () => {
+  await renderApp({ path: 'notifications' });
+
+  expect(screen.getByText('Couldn’t load your notifications')).toBeOnTheScreen();
+});
+
+test('opening a row marks only that row as read', async () => {
+  const { api } = await renderInbox([buildNotification({ id: 7 })]);
+
+  await pressButton(/^Unread: Arjun asks/);
+
+  expect(api.listRequests('POST /notifications/read')[0].body).toEqual({ firstId: 7, lastId: 7 });
+});
+
+test('Mark all read shows at once while the server is unreachable', async () => {
+  await renderInbox([buildNotification({ id: 2 }), buildNotification({ id: 1 })]);
+
+  await pressButton('Mark all read');
+
+  expect(screen.getAllByLabelText(/^Arjun asks/)).toHaveLength(2);
+});
+
+test('only the newest row about a game has reply buttons', async () => {
+  await renderInbox([
+    buildGameNotification(2, 'rsvp_reminder'),
+    buildGameNotification(1, 'game_scheduled'),
+  ]);
+
+  expect(await screen.findAllByRole('button', { name: 'Going' })).toHaveLength(1);
+});
+
+test('a row about a cancelled game has no reply buttons', async () => {
+  await renderInbox(
+    [buildGameNotification(1, 'game_scheduled')],
+    buildGame({ status: 'cancelled' }),
+  );
+  await advanceTime();
+
+  expect(screen.queryByRole('button', { name: 'Going' })).not.toBeOnTheScreen();
+});
+
+test('a notification of an unknown type is listed', async () => {
+  await renderInbox([buildNotification({ type: 'future_type', title: 'Something new' })]);
+
+  expect(await screen.findByText('Something new')).toBeOnTheScreen();
+});
