@@ -1,6 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { listPushTitles } from './factories/gameNotifications.js';
-import { cancelGame, createGameWithMember, finishGame, updateGame } from './factories/games.js';
+import {
+  cancelGame,
+  createGame,
+  createGameWithMember,
+  finishGame,
+  getGame,
+  updateGame,
+} from './factories/games.js';
 import { sendConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/useTestServer.js';
 
@@ -40,6 +47,35 @@ describe('PATCH /games/:gameId', () => {
     await updateGame(captain, game, changes);
 
     expect(await listPushTitles(server, member)).toEqual(expectedTitles);
+  });
+});
+
+describe('changing the collector', () => {
+  test('requires collectorUpiId', async () => {
+    const { captain, member, game } = await createGameWithMember(server);
+
+    const response = await captain.patch(`/games/${game.id}`, { collectorId: member.membershipId });
+
+    expect(response.status).toBe(400);
+  });
+
+  test('applies the collector’s own UPI ID correction to their other games', async () => {
+    const { group, captain, game } = await createGameWithMember(server);
+
+    await updateGame(captain, await createGame(captain, group), { collectorUpiId: 'new@okbank' });
+
+    expect((await getGame(captain, game)).collectorUpiId).toBe('new@okbank');
+  });
+
+  test('limits a captain’s change of another user’s UPI ID to one game', async () => {
+    const { group, captain, member } = await createGameWithMember(server);
+    const collector = { collectorId: member.membershipId, collectorUpiId: 'asha@okbank' };
+    const game = await createGame(captain, group, collector);
+    const otherGame = await createGame(captain, group, collector);
+
+    await updateGame(captain, game, { collectorUpiId: 'new@okbank' });
+
+    expect((await getGame(captain, otherGame)).collectorUpiId).toBe('asha@okbank');
   });
 });
 

@@ -1,7 +1,13 @@
 import { listAttendeeIds } from '@toli/domain';
 import { describe, expect, test } from 'vitest';
 import { listPushTitles } from './factories/gameNotifications.js';
-import { cancelGame, createGameWithMember, saveAttendance, setRsvp } from './factories/games.js';
+import {
+  cancelGame,
+  createGameWithMember,
+  saveAttendance,
+  setRsvp,
+  updateGame,
+} from './factories/games.js';
 import { createGroup, createGuest } from './factories/groups.js';
 import { sendConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/useTestServer.js';
@@ -106,6 +112,19 @@ describe('the RSVP reminder', () => {
     expect(await listPushTitles(server, member)).toEqual([
       'Cricket on Sun 9 May, 7:00 am. You in?',
     ]);
+  });
+
+  test('is sent again after the game moves to a later day', async () => {
+    const { captain, member, game } = await createGameWithMember(server, NEXT_WEEK);
+    server.clock.setNow('2027-05-08T07:00:00+05:30');
+    await server.runDueJobs();
+    await updateGame(captain, game, { startsAt: '2027-05-12T07:00:00+05:30' });
+
+    server.clock.setNow('2027-05-11T07:00:00+05:30');
+
+    expect(await listPushTitles(server, member)).toContain(
+      'Cricket on Wed 12 May, 7:00 am. You in?',
+    );
   });
 
   test('is not sent to a member who has replied', async () => {

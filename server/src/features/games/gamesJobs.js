@@ -4,9 +4,15 @@ import { claimRsvpReminders } from './rsvpQueries.js';
 import { listDueSeriesIds } from './seriesQueries.js';
 import { continueSeries } from './seriesService.js';
 
+/** A series that fails stays due for the next run, and does not stop the others. */
 async function createWeeklyGames(jobContext) {
-  for (const seriesId of await listDueSeriesIds(jobContext.database, jobContext.now)) {
-    await runInTransaction(jobContext, (context) => continueSeries(context, seriesId));
+  const { database, logger, now } = jobContext;
+  for (const seriesId of await listDueSeriesIds(database, now)) {
+    try {
+      await runInTransaction(jobContext, (context) => continueSeries(context, seriesId));
+    } catch (error) {
+      logger.error({ seriesId, reason: error.message }, 'continueSeries failed');
+    }
   }
 }
 

@@ -50,12 +50,14 @@ export function insertGame(database, game) {
   );
 }
 
-export function updateGame(database, game) {
+/** A start that is more than 24 hours after `now` makes the RSVP reminder due again. */
+export function updateGame(database, game, now) {
   return database.executeStatement(
     `UPDATE games SET sport = $2, venue = $3, starts_at = $4, total_cost_paise = $5,
-       player_cap = $6, collector_id = $7, collector_upi_id = $8
+       player_cap = $6, collector_id = $7, collector_upi_id = $8,
+       is_rsvp_reminder_sent = is_rsvp_reminder_sent AND $4 <= $9::timestamptz + interval '24 hours'
      WHERE id = $1`,
-    [game.id, ...listEditableValues(game)],
+    [game.id, ...listEditableValues(game), now],
   );
 }
 

@@ -1,8 +1,8 @@
 import { normalizeText, parseUpiId } from '@toli/domain';
 import { parseField } from '../../parseField.js';
 import { lockGroup, requireCaptain } from '../groups/groupAccess.js';
-import { requireCollectorChangeable } from '../payments/collector.js';
 import { storeShares } from '../payments/shareStore.js';
+import { propagateUpiIdCorrection, requireValidCollector } from './collectorChanges.js';
 import { lockGameAsCaptain, requireNotCancelled } from './gameAccess.js';
 import { addGame } from './gameCreation.js';
 import { notifyGameCancelled, notifyGameChanged } from './gameNotifications.js';
@@ -30,15 +30,14 @@ export async function createGame(context, groupId, { sponsors = [], isRepeating,
 }
 
 export async function updateGame(context, gameId, { sponsors, ...changes }) {
-  const { database } = context;
+  const { database, now } = context;
   const previousGame = await lockGameAsCaptain(context, gameId);
   requireNotCancelled(previousGame);
   const game = parseGameFields({ ...previousGame, ...changes });
-  if (game.collectorId !== previousGame.collectorId) {
-    await requireCollectorChangeable(context, gameId);
-  }
+  await requireValidCollector(context, previousGame, changes);
 
-  await queries.updateGame(database, game);
+  await queries.updateGame(database, game, now);
+  await propagateUpiIdCorrection(context, previousGame, game);
   if (sponsors) {
     await queries.deleteSponsors(database, gameId);
     await queries.insertSponsors(database, game, sponsors);

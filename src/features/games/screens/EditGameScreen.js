@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { PendingScreen } from '../../../components';
-import { pickChangedFields } from '../../../utils/changedFields';
 import { GameForm } from '../components/GameForm';
+import { pickGameChanges } from '../gameChanges';
 import { buildGameValues, convertGameValues } from '../gameForm';
 import { useGameQuery } from '../useGame';
 import { useGameWrite } from '../useGameWrite';
@@ -12,7 +12,7 @@ function EditGameForm({ game, group, onSaved }) {
   const [initialGame] = useState(game);
 
   function handleSubmit(values) {
-    const changes = pickChangedFields(initialGame, convertGameValues(values));
+    const changes = pickGameChanges(initialGame, convertGameValues(values));
     const wasRepeating = Boolean(initialGame.series);
     if (Object.keys(changes).length > 0) enqueueGameWrite('updateGame', { changes });
     if (values.isRepeating && (!wasRepeating || values.shouldUpdateSeries)) {
