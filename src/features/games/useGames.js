@@ -32,6 +32,7 @@ export function useGroupGamesQuery(groupId) {
     pastGames: pastGames.filter((game) => game.startsAt >= earliestStart),
     hasData: isSkipped || Boolean(query.data) || games.length > 0,
     error: query.error,
+    isFetching: query.isFetching,
     isLoadingPage: query.isLoading || query.isFetchingNextPage,
     refetch: refetchPages,
     fetchNextPage: query.hasNextPage ? query.fetchNextPage : undefined,

@@ -17,7 +17,7 @@ export function GameHeading({ game }) {
     <Column gap="xs">
       <CourtIllustration
         sport={game.sport}
-        width={132}
+        width={112}
         color="accentText"
         rotationDeg={-20}
         opacity={0.4}
@@ -45,8 +45,8 @@ export function GameHeading({ game }) {
 }
 
 const styles = StyleSheet.create({
-  court: { position: 'absolute', top: spacing.md, right: -spacing.sm },
-  title: { minHeight: 72, marginRight: 112 },
+  court: { position: 'absolute', top: spacing.xs, right: 0 },
+  title: { minHeight: 84, maxWidth: 236, marginRight: 104 },
   cancelled: { textDecorationLine: 'line-through' },
-  venue: { flex: 1, marginRight: 104 },
+  venue: { flex: 1 },
 });

@@ -31,7 +31,7 @@ export function GameStatusRow({ game }) {
   }
   if (game.matches.length > 0) return null;
   if (game.status === 'completed') {
-    return <StatusCard icon="flag-checkered" title="Played" caption="No scores were recorded." />;
+    return <StatusCard icon="flag-checkered" title="Finished" caption="No scores were recorded." />;
   }
   if (rsvp.canReply) return <RsvpButtons rsvp={rsvp} />;
   if (isCaptain) {

@@ -1,60 +1,74 @@
-import { isGameOpen } from '@toli/domain';
-import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../../api/errorMessages';
 import {
   Button,
-  Column,
   EmptyState,
-  ErrorState,
-  IconTile,
-  ListCard,
-  ListRow,
   ScreenBody,
   ScreenFooter,
   ScreenList,
   ScreenSkeleton,
-  SectionHeader,
   Skeleton,
   SkeletonRows,
 } from '../../../components';
-import { spacing } from '../../../theme';
 import { useGroup } from '../../groups/useGroup';
 import { useRoster } from '../../groups/useRoster';
 import { useGroupGamesQuery } from '../useGames';
 import { useOpenScheduleGame } from '../useOpenScheduleGame';
-import { GroupGameRow } from './GroupGameRow';
 import { PastGameCard } from './PastGameCard';
+import { UpcomingSection } from './UpcomingSection';
 
-function UpcomingSection({ upcomingGames, pastGames }) {
-  const nextGame = upcomingGames.find(isGameOpen);
-  const latestSeriesGame = [...upcomingGames, ...pastGames].find((game) => game.series);
-  const isSeriesBlocked = !nextGame && latestSeriesGame?.series.isBlocked;
-
+function PageSkeleton() {
   return (
-    <Column gap="sm" style={styles.upcoming}>
-      <SectionHeader title="Upcoming" />
-      <ListCard>
-        {upcomingGames.map((game) => (
-          <GroupGameRow key={game.id} game={game} isNext={game === nextGame} />
-        ))}
-        {isSeriesBlocked && (
-          <ListRow
-            leading={<IconTile icon="pause" tone="warning" />}
-            title="The weekly game is paused"
-            caption="It resumes once the owner’s plan has room."
-            minHeight={68}
+    <Skeleton>
+      <SkeletonRows rowCount={1} />
+    </Skeleton>
+  );
+}
+
+function GameList({ groupId, isCaptain }) {
+  const query = useGroupGamesQuery(groupId);
+  const { upcomingGames, pastGames } = query;
+
+  if (!query.hasData && !query.error) return <ScreenSkeleton />;
+  // ErrorState has its own footer, which would compete with Schedule game, and that works offline.
+  if (!query.hasData) {
+    return (
+      <ScreenBody>
+        <EmptyState
+          icon="cloud-off-outline"
+          title="Couldn’t load the games"
+          message={getErrorMessage(query.error)}
+        >
+          <Button
+            label="Try again"
+            icon="refresh"
+            variant="secondary"
+            isLoading={query.isFetching}
+            onPress={query.refetch}
           />
-        )}
-        {!nextGame && !isSeriesBlocked && (
-          <ListRow
-            leading={<IconTile icon="calendar-blank-outline" />}
-            title="Nothing scheduled"
-            caption="The next game shows here."
-            minHeight={68}
-          />
-        )}
-      </ListCard>
-      {pastGames.length > 0 && <SectionHeader title="Results" style={styles.results} />}
-    </Column>
+        </EmptyState>
+      </ScreenBody>
+    );
+  }
+  if (upcomingGames.length === 0 && pastGames.length === 0) {
+    const message = isCaptain
+      ? 'Set a game up once and let it repeat. Toli asks who’s in every week.'
+      : 'You’ll hear as soon as a captain schedules one.';
+    return (
+      <ScreenBody onRefresh={query.refetch}>
+        <EmptyState icon="calendar-plus" title="No games yet" message={message} />
+      </ScreenBody>
+    );
+  }
+  return (
+    <ScreenList
+      data={pastGames}
+      keyExtractor={(game) => game.id}
+      renderItem={({ item: game }) => <PastGameCard game={game} />}
+      ListHeaderComponent={<UpcomingSection upcomingGames={upcomingGames} pastGames={pastGames} />}
+      ListFooterComponent={query.isLoadingPage ? PageSkeleton : null}
+      onEndReached={query.fetchNextPage}
+      onRefresh={query.refetch}
+    />
   );
 }
 
@@ -63,50 +77,10 @@ export function GroupGamesTab({ groupId }) {
   const group = useGroup(groupId);
   const { isCaptain } = useRoster(groupId);
   const openScheduleGame = useOpenScheduleGame();
-  const query = useGroupGamesQuery(groupId);
-  const { upcomingGames, pastGames } = query;
-
-  if (!query.hasData && !query.error) return <ScreenSkeleton />;
-  // A captain can schedule offline, so the error does not replace their footer.
-  if (!query.hasData && !isCaptain) {
-    return (
-      <ErrorState title="Couldn’t load the games" error={query.error} onRetry={query.refetch} />
-    );
-  }
 
   return (
     <>
-      {upcomingGames.length + pastGames.length === 0 ? (
-        <ScreenBody onRefresh={query.refetch}>
-          <EmptyState
-            icon="calendar-plus"
-            title={query.hasData ? 'No games yet' : 'Couldn’t load the games'}
-            message={
-              isCaptain
-                ? 'Set a game up once and let it repeat. Toli asks who’s in every week.'
-                : 'You’ll hear as soon as a captain schedules one.'
-            }
-          />
-        </ScreenBody>
-      ) : (
-        <ScreenList
-          data={pastGames}
-          keyExtractor={(game) => game.id}
-          renderItem={({ item: game }) => <PastGameCard game={game} />}
-          ListHeaderComponent={
-            <UpcomingSection upcomingGames={upcomingGames} pastGames={pastGames} />
-          }
-          ListFooterComponent={
-            query.isLoadingPage ? (
-              <Skeleton>
-                <SkeletonRows rowCount={1} />
-              </Skeleton>
-            ) : null
-          }
-          onEndReached={query.fetchNextPage}
-          onRefresh={query.refetch}
-        />
-      )}
+      <GameList groupId={groupId} isCaptain={isCaptain} />
       {isCaptain && (
         <ScreenFooter>
           <Button
@@ -119,8 +93,3 @@ export function GroupGamesTab({ groupId }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  upcoming: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  results: { marginTop: spacing.xs },
-});

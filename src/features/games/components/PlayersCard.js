@@ -1,4 +1,4 @@
-import { groupIdsByRsvpStatus, listAttendeeIds } from '@toli/domain';
+import { groupIdsByRsvpStatus, isGameOpen, listAttendeeIds } from '@toli/domain';
 import { StyleSheet, View } from 'react-native';
 import { Icon, LinkButton, ListCard, Row, Text, Touchable, useSheet } from '../../../components';
 import { sizes, spacing } from '../../../theme';
@@ -8,6 +8,11 @@ import { getPlayerLabel } from '../gameText';
 import { AttendanceSheet } from './AttendanceSheet';
 import { PlayerGrid } from './PlayerGrid';
 import { RepliesSheet } from './RepliesSheet';
+
+function getAttendeeTitle({ isAttendanceSaved, status }) {
+  if (isAttendanceSaved) return 'Present';
+  return status === 'completed' ? 'Played' : 'Going';
+}
 
 /** Returns `[{ title, ids }]` for the players who are not attendees. */
 function listOtherSections(game, players, attendeeIds) {
@@ -44,7 +49,8 @@ export function PlayersCard({ game }) {
   if (game.status === 'cancelled') return null;
 
   const attendeeIds = listAttendeeIds(game);
-  const attendeeTitle = game.isAttendanceSaved ? 'Present' : 'Going';
+  const attendeeTitle = getAttendeeTitle(game);
+  const isCapShown = game.playerCap !== null && isGameOpen(game) && !game.isAttendanceSaved;
   const openReplies = (title, ids) =>
     openSheet(<RepliesSheet initialGame={game} title={title} membershipIds={ids} />);
 
@@ -54,9 +60,7 @@ export function PlayersCard({ game }) {
         <Row justify="space-between" isWrapped style={styles.header}>
           <Text role="heading" variant="subtitle">
             {`${attendeeIds.length} ${attendeeTitle.toLowerCase()}`}
-            {game.playerCap !== null && !game.isAttendanceSaved && (
-              <Text color="textSubtle" weight={400}>{` of ${game.playerCap}`}</Text>
-            )}
+            {isCapShown && <Text color="textSubtle" weight={400}>{` of ${game.playerCap}`}</Text>}
           </Text>
           {isCaptain && (
             <LinkButton

@@ -1,7 +1,7 @@
 import { getRsvpStatus, isGameOpen } from '@toli/domain';
-import { FlatList } from 'react-native';
-import { Avatar, BottomSheet, Divider, IconButton, ListRow, Row } from '../../../components';
-import { createStyles, spacing } from '../../../theme';
+import { FlatList, StyleSheet } from 'react-native';
+import { Avatar, BottomSheet, Button, Divider, ListRow, Row } from '../../../components';
+import { spacing } from '../../../theme';
 import { formatDayAndTime } from '../../../utils/dates';
 import { useRoster } from '../../groups/useRoster';
 import { formatRsvpStatus } from '../gameText';
@@ -9,27 +9,26 @@ import { useGame } from '../useGame';
 import { useGameWrite } from '../useGameWrite';
 
 function ReplyToggles({ player, status, onReply }) {
-  const styles = useStyles();
   const isGoing = status === 'going' || status === 'waitlisted';
   const isNotGoing = status === 'not_going';
   return (
     <Row>
-      <IconButton
-        icon="check"
-        label={`${player.name} is going`}
+      <Button
+        label="In"
+        aria-label={`${player.name} is in`}
         aria-selected={isGoing}
-        variant="filled"
-        color={isGoing ? 'onInverse' : 'textSubtle'}
-        style={isGoing && styles.going}
+        variant={isGoing ? 'success' : 'secondary'}
+        isSmall
+        style={styles.toggle}
         onPress={() => onReply('going')}
       />
-      <IconButton
-        icon="close"
-        label={`${player.name} can’t make it`}
+      <Button
+        label="Out"
+        aria-label={`${player.name} is out`}
         aria-selected={isNotGoing}
-        variant="filled"
-        color={isNotGoing ? 'onInverse' : 'textSubtle'}
-        style={isNotGoing && styles.notGoing}
+        variant={isNotGoing ? 'inverse' : 'secondary'}
+        isSmall
+        style={styles.toggle}
         onPress={() => onReply('not_going')}
       />
     </Row>
@@ -38,7 +37,6 @@ function ReplyToggles({ player, status, onReply }) {
 
 /** Lists `membershipIds` with their current replies. A row stays in the list when its reply changes. */
 export function RepliesSheet({ initialGame, title, membershipIds }) {
-  const styles = useStyles();
   const game = useGame(initialGame.id) ?? initialGame;
   const { getPlayer, isCaptain } = useRoster(game.groupId);
   const enqueueGameWrite = useGameWrite(game);
@@ -79,8 +77,7 @@ export function RepliesSheet({ initialGame, title, membershipIds }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg },
-  going: { backgroundColor: colors.success },
-  notGoing: { backgroundColor: colors.inverse },
-}));
+  toggle: { minWidth: 58 },
+});

@@ -1,12 +1,14 @@
 import { applyRsvp, listAttendeeIds } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { AvatarStack, Row, Text } from '../../../components';
+import { useIsNarrowScreen } from '../../../utils/useIsNarrowScreen';
 import { useRoster } from '../../groups/useRoster';
 import { formatShare } from '../gameText';
 
 /** Who is going and what each pays. `rsvp` is the result of useRsvp. */
 export function TurnoutRow({ game, rsvp, isOnPrimary }) {
   const { viewer, getPlayer } = useRoster(game.groupId);
+  const isNarrow = useIsNarrowScreen();
   const attendeeIds = listAttendeeIds(game);
   const canJoin = rsvp.canReply && rsvp.status !== 'going' && !rsvp.isFull;
   const shareText = formatShare(
@@ -24,6 +26,7 @@ export function TurnoutRow({ game, rsvp, isOnPrimary }) {
     <Row isWrapped style={styles.row}>
       <AvatarStack
         players={attendeeIds.map(getPlayer).reverse()}
+        maxCount={isNarrow ? 2 : 4}
         ringColor={isOnPrimary ? 'primary' : 'surface'}
         isInverse={isOnPrimary}
       />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getFirstName } from '@toli/domain';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, ScreenBody, ScreenFooter, Text } from '../../../components';
 import { selectUser } from '../../auth/authSlice';
@@ -15,11 +16,11 @@ export function EmptyHome({ onRefresh }) {
 
   return (
     <>
-      <ScreenBody onRefresh={onRefresh}>
+      <ScreenBody style={styles.body} onRefresh={onRefresh}>
         <HomeDuesCard />
         <EmptyPitch userName={displayName} />
         <Text role="heading" variant="heading">
-          You’re first on the ground, {getFirstName(displayName)}. Call your toli.
+          You’re first on the ground, {getFirstName(displayName)}. Call&nbsp;your&nbsp;toli.
         </Text>
         <Text color="textSubtle">
           Start a group for your weekly game, or join one with the code your captain sent.
@@ -37,3 +38,5 @@ export function EmptyHome({ onRefresh }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ body: { justifyContent: 'center' } });

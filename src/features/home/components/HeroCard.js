@@ -36,7 +36,7 @@ export function HeroCard({ sport, isPrimary = false, children }) {
       <ThemeProvider scheme={isPrimary ? 'light' : 'dark'}>
         <CourtIllustration
           sport={sport}
-          width={250}
+          width={230}
           color="accentText"
           strokeWidth={1.2}
           rotationDeg={-32}
@@ -77,5 +77,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   primary: { backgroundColor: colors.primary },
-  court: { position: 'absolute', top: 0, right: -110 },
+  court: { position: 'absolute', top: spacing.sm, left: 208 },
 }));

@@ -1,4 +1,5 @@
-import { ErrorState, Logo, Screen, TabHeader } from '../../../components';
+import { ErrorState, Logo, Row, Screen, TabHeader } from '../../../components';
+import { useIsNarrowScreen } from '../../../utils/useIsNarrowScreen';
 import { GroupEntryChips } from '../../groups/components/GroupEntryChips';
 import { useUserGroups } from '../../groups/useGroup';
 import { NotificationBell } from '../../notifications/components/NotificationBell';
@@ -19,15 +20,18 @@ function HomeContent({ query, groups }) {
 export function HomeScreen() {
   const query = useHomeQuery();
   const groups = useUserGroups();
+  const isNarrow = useIsNarrowScreen();
   // The empty state has its own Create and Join buttons.
   const hasEntryChips = !query.data || groups.length > 0;
 
   return (
     <Screen
       header={
-        <TabHeader leading={<Logo />} title="Toli">
-          {hasEntryChips && <GroupEntryChips />}
-          <NotificationBell unreadCount={query.data?.unreadNotificationCount} />
+        <TabHeader leading={<Logo size={isNarrow ? 28 : 32} />} title="Toli">
+          <Row gap={isNarrow ? 'xs' : 'sm'}>
+            {hasEntryChips && <GroupEntryChips />}
+            <NotificationBell unreadCount={query.data?.unreadNotificationCount} />
+          </Row>
         </TabHeader>
       }
     >

@@ -1,0 +1,95 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { buildGame } from '../../../test/factories/games';
+import { buildGroup } from '../../../test/factories/groups';
+import { advanceTime, renderApp } from '../../../test/renderApp';
+import { buildNewGameValues } from './gameForm';
+
+describe('buildNewGameValues', () => {
+  const NOW = new Date('2027-05-20T10:00:00+05:30');
+
+  test('copies the last game to its next weekday', () => {
+    const lastGame = buildGame({
+      startsAt: '2027-05-02T01:30:00.000Z',
+      playerCap: 14,
+      totalCostPaise: 240000,
+    });
+
+    expect(buildNewGameValues(lastGame, buildGroup(), NOW)).toMatchObject({
+      startsAt: '2027-05-23T01:30:00.000Z',
+      venue: 'Green Box Turf, Baner',
+      playerCap: 14,
+      totalCost: '2,400',
+    });
+  });
+
+  test('omits a sponsor who has left the group', () => {
+    const lastGame = buildGame({ sponsors: [{ membershipId: 'vikram', mode: 'full' }] });
+
+    expect(buildNewGameValues(lastGame, buildGroup(), NOW).sponsors).toEqual([]);
+  });
+
+  test('uses the group’s current UPI ID', () => {
+    const group = buildGroup({ upiId: 'turf@okbank' });
+
+    expect(buildNewGameValues(buildGame(), group, NOW).collectorUpiId).toBe('turf@okbank');
+  });
+});
+
+describe('editing a weekly game', () => {
+  async function renderForm(venue) {
+    const game = buildGame({ totalCostPaise: 240000, series: { weekday: 0, isBlocked: false } });
+    const { api } = await renderApp({
+      path: 'games/game-1/edit',
+      routes: {
+        'GET /games/game-1': { game },
+        'GET /groups/group-1': { group: buildGroup() },
+        'PATCH /games/game-1': { game },
+        'PUT /games/game-1/series': { game },
+      },
+    });
+    await userEvent.paste(await screen.findByLabelText('Venue'), venue);
+    return api;
+  }
+
+  /** Returns the write requests that saving sends. */
+  async function saveForm(api) {
+    await userEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+    await advanceTime();
+    return api.requests
+      .filter((request) => !request.route.startsWith('GET'))
+      .map(({ route, body }) => ({ route, body }));
+  }
+
+  test('sends only the changed field', async () => {
+    const api = await renderForm(' Balewadi  Turf');
+
+    expect(await saveForm(api)).toEqual([
+      { route: 'PATCH /games/game-1', body: { venue: 'Balewadi Turf' } },
+    ]);
+  });
+
+  test('updates the series after the game when later weeks are included', async () => {
+    const api = await renderForm('Balewadi Turf');
+
+    await userEvent.press(screen.getByRole('switch', { name: 'Change later weeks too' }));
+
+    expect(await saveForm(api)).toMatchObject([
+      { route: 'PATCH /games/game-1' },
+      { route: 'PUT /games/game-1/series' },
+    ]);
+  });
+
+  test('shows a message beside a blank venue', async () => {
+    await saveForm(await renderForm('  '));
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Say where you’re playing.');
+  });
+
+  test('asks before discarding typed text', async () => {
+    await renderForm('Balewadi Turf');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
