@@ -6,6 +6,7 @@ import { AnimatedScore } from '../../matches/components/AnimatedScore';
 
 /** Longer scores are smaller, which leaves room for the team names. */
 const SCORE_STYLES_BY_DIGIT_COUNT = { 2: { fontSize: 60 }, 3: { fontSize: 44 } };
+const COMPACT_SCORE_STYLES_BY_DIGIT_COUNT = { 2: { fontSize: 48 }, 3: { fontSize: 38 } };
 
 function TeamLabel({ match, team }) {
   const name = getTeamName(match, team);
@@ -20,16 +21,17 @@ function TeamLabel({ match, team }) {
 }
 
 /** The score between the two teams' shields. The losing team's score is subtle. */
-export function Scoreline({ match, score, isCelebrated }) {
+export function Scoreline({ match, score, isCompact, isCelebrated }) {
   const styles = useStyles();
   const digitCount = String(Math.max(score.A, score.B)).length;
+  const scoreStyles = isCompact ? COMPACT_SCORE_STYLES_BY_DIGIT_COUNT : SCORE_STYLES_BY_DIGIT_COUNT;
   const renderScore = (team) => (
     <AnimatedScore
       value={score[team]}
       variant="scoreLg"
       color={match.winner === getOpponent(team) ? 'textSubtle' : 'textDefault'}
       isCelebrated={isCelebrated}
-      style={SCORE_STYLES_BY_DIGIT_COUNT[digitCount]}
+      style={scoreStyles[digitCount]}
     />
   );
 

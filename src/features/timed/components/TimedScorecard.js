@@ -40,7 +40,7 @@ export function TimedScorecard({
   const summary = (
     <>
       <FinalScoreCard session={session}>
-        <Scoreline match={match} score={state.score} />
+        <Scoreline match={match} score={state.score} isCompact />
         <PeriodTable match={match} state={state} />
       </FinalScoreCard>
       {children}

@@ -1,7 +1,7 @@
 import { formatClock, formatScoreline } from '@toli/domain';
 import { StyleSheet, View } from 'react-native';
 import { Column, Divider, Row, Text, Touchable } from '../../../components';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { describeEntry, formatEntry } from '../timedText';
 import { EntryMarker } from './EntryMarker';
 
@@ -74,7 +74,8 @@ export function EntryRow({ session, row: { entry, score }, onPress }) {
 const styles = StyleSheet.create({
   breakRow: { minHeight: 28 },
   entryRow: {
-    minHeight: sizes.touchTarget,
+    // Fits a caption too. FlashList ignores a height change of 1, which would leave a gap.
+    minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: spacing.xs,

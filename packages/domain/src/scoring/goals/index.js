@@ -1,6 +1,5 @@
 import { goalsEngine } from './goalsEngine.js';
 
-export * from '../timed/index.js';
 export { getShootoutScore } from './goalsEngine.js';
 export { countEntriesByKind } from './goalsFigures.js';
 export * from './kinds.js';
