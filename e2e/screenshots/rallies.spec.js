@@ -1,13 +1,17 @@
 import { buildLoveGames, buildWinners } from '../../packages/domain/test/rallyFactories.js';
 import { createMember } from '../../server/test/factories/groups.js';
-import { getButton, getSheet, openTab, pressButton } from '../support/actions.js';
+import { getButton, openTab, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import { openLiveView, openMatchSetup, openScorecard, openScorer } from '../support/matches.js';
+import { openLiveView, openMatchSetup, openScorecard } from '../support/matches.js';
 import {
   createRallyDay,
   createRallyMatch,
   fillSetScore,
+  openNewMatch,
+  openRallyScorer,
   scoreRallies,
+  selectMenuItem,
+  selectOption,
 } from '../support/rallies.js';
 import { captureScreen } from '../support/screenshots.js';
 
@@ -26,29 +30,13 @@ function buildTennisWinners(gameWinners) {
   return [...gameWinners].map((team) => TENNIS_GAMES[team]).join('');
 }
 
-function selectOption(page, name) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-async function openRallyScorer({ openPhone, server }, matchFields) {
-  const { captain, match } = await createRallyMatch(server, matchFields);
-  const page = await openScorer(openPhone, captain, match);
-  await getButton(page, 'Undo').waitFor();
-  return page;
-}
-
-async function selectMenuItem(page, name) {
-  await pressButton(page, 'Match options');
-  await pressButton(getSheet(page), name);
-}
-
 test('badminton setup', async ({ openPhone, server }) => {
   const { captain, game } = await createRallyDay(server, 'badminton');
   const page = await openMatchSetup(openPhone, captain, game);
   await captureScreen(page, 'rallies-setup');
 
   await selectOption(page, 'Custom');
-  await getButton(page, 'Increase cap').scrollIntoViewIfNeeded();
+  await pressButton(page, 'Decrease cap');
   await captureScreen(page, 'rallies-setup-custom');
 
   await pressButton(page, 'Start doubles match');
@@ -60,15 +48,12 @@ test('badminton setup', async ({ openPhone, server }) => {
 });
 
 test('badminton match', async ({ openPhone, server }) => {
-  const page = await openRallyScorer(
-    { openPhone, server },
-    {
-      sport: 'badminton',
-      rulesJson: BEST_OF_THREE,
-      steps: BADMINTON_WINNERS,
-      extraNames: ['Kabir Sethi'],
-    },
-  );
+  const { page } = await openRallyScorer(openPhone, server, {
+    sport: 'badminton',
+    rulesJson: BEST_OF_THREE,
+    steps: BADMINTON_WINNERS,
+    extraNames: ['Kabir Sethi'],
+  });
   await pressButton(page, 'Scored by Sneha Joshi');
   await captureScreen(page, 'rallies-badminton');
 
@@ -100,7 +85,7 @@ test('next doubles match', async ({ openPhone, server }) => {
     steps: ['A'.repeat(11)],
     extraNames: ['Kabir Sethi'],
   });
-  const page = await openPhone(captain, { path: `/games/${game.id}/new-match` });
+  const page = await openNewMatch(openPhone, captain, game);
   await pressButton(page, 'Rotate pairs');
   await captureScreen(page, 'rallies-setup-rotation');
 });
@@ -116,16 +101,17 @@ test('tennis setup', async ({ openPhone, server }) => {
 });
 
 test('tennis scorer', async ({ openPhone, server }) => {
-  const page = await openRallyScorer(
-    { openPhone, server },
-    { sport: 'tennis', rulesJson: BEST_OF_THREE, steps: [TENNIS_WINNERS, 'ABABB'] },
-  );
+  const { page } = await openRallyScorer(openPhone, server, {
+    sport: 'tennis',
+    rulesJson: BEST_OF_THREE,
+    steps: [TENNIS_WINNERS, 'ABABB'],
+  });
   await captureScreen(page, 'rallies-tennis');
 });
 
 test('tennis tiebreak', async ({ openPhone, server }) => {
   const steps = [buildLoveGames(buildWinners(6, 6)), buildWinners(6, 5)];
-  const page = await openRallyScorer({ openPhone, server }, { sport: 'tennis', steps });
+  const { page } = await openRallyScorer(openPhone, server, { sport: 'tennis', steps });
   await captureScreen(page, 'rallies-tennis-tiebreak');
 });
 
@@ -144,10 +130,10 @@ test('tennis scorecard', async ({ openPhone, server }) => {
 });
 
 test('pickleball scorer', async ({ openPhone, server }) => {
-  const page = await openRallyScorer(
-    { openPhone, server },
-    { sport: 'pickleball', steps: ['AAAABBBAA'] },
-  );
+  const { page } = await openRallyScorer(openPhone, server, {
+    sport: 'pickleball',
+    steps: ['AAAABBBAA'],
+  });
   await captureScreen(page, 'rallies-pickleball');
 
   await page.context().setOffline(true);
@@ -164,10 +150,11 @@ test('volleyball scorer', async ({ openPhone, server }) => {
     buildWinners(18, 25),
     buildWinners(27, 25),
   ];
-  const page = await openRallyScorer(
-    { openPhone, server },
-    { sport: 'volleyball', rulesJson: { setsToWin: 3 }, steps },
-  );
+  const { page } = await openRallyScorer(openPhone, server, {
+    sport: 'volleyball',
+    rulesJson: { setsToWin: 3 },
+    steps,
+  });
   await captureScreen(page, 'rallies-volleyball-toss');
 
   await pressButton(page, 'Block Busters to serve');
@@ -188,13 +175,13 @@ test('table tennis for a viewer', async ({ openPhone, server }) => {
 test('result entered later', async ({ openPhone, server }) => {
   const { captain, game } = await createRallyDay(server, 'badminton');
   const page = await openMatchSetup(openPhone, captain, game, 'result');
-  await fillSetScore(page, 'Game 1', { 'Rohan and Sneha': '21', 'Meera and Dhruv': '20' });
+  await fillSetScore(page, 'Game 1', { 'Rohan and Meera': '21', 'Sneha and Dhruv': '20' });
   await pressButton(page, 'Save result');
   await captureScreen(page, 'rallies-result-refused');
 
   await selectOption(page, '3');
-  await fillSetScore(page, 'Game 1', { 'Rohan and Sneha': '22' });
-  await fillSetScore(page, 'Game 2', { 'Rohan and Sneha': '21', 'Meera and Dhruv': '16' });
+  await fillSetScore(page, 'Game 1', { 'Rohan and Meera': '22' });
+  await fillSetScore(page, 'Game 2', { 'Rohan and Meera': '21', 'Sneha and Dhruv': '16' });
   await captureScreen(page, 'rallies-result');
 
   await pressButton(page, 'Save 2–0 win');

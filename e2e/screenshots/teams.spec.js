@@ -2,7 +2,7 @@ import { createGame } from '../../server/test/factories/games.js';
 import { buildPlayers, createMatch, createMatchDay } from '../../server/test/factories/matches.js';
 import { getButton, getSheet, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import { createRallyDay, holdButton } from '../support/rallies.js';
+import { createRallyDay, holdButton, openNewMatch } from '../support/rallies.js';
 import { captureScreen } from '../support/screenshots.js';
 
 const NAMES = [
@@ -21,16 +21,12 @@ const NAMES = [
   'Sameer Rao',
 ];
 
-function openPicker(openPhone, captain, game) {
-  return openPhone(captain, { path: `/games/${game.id}/new-match` });
-}
-
 test('team picker', async ({ openPhone, server }) => {
   const { captain, game, playerIds } = await createMatchDay(server, { names: NAMES });
   await createMatch(captain, game, {
     players: buildPlayers({ A: playerIds.slice(0, 7), B: playerIds.slice(7, 13) }),
   });
-  const page = await openPicker(openPhone, captain, game);
+  const page = await openNewMatch(openPhone, captain, game);
   await pressButton(page, 'Change teams');
   await holdButton(page, 'Omkar Jadhav, Chai Chargers');
   await captureScreen(page, 'teams-player-menu');
@@ -50,7 +46,7 @@ test('doubles picker', async ({ openPhone, server }) => {
     'Meera Krishnamurthy',
     'Kabir Sethi',
   ]);
-  const page = await openPicker(openPhone, captain, game);
+  const page = await openNewMatch(openPhone, captain, game);
   await getButton(page, 'Rotate pairs').waitFor();
   await captureScreen(page, 'teams-doubles');
 
@@ -62,10 +58,22 @@ test('doubles picker', async ({ openPhone, server }) => {
   await captureScreen(page, 'teams-too-many');
 });
 
+test('picker with 150 players', async ({ openPhone, server }) => {
+  const names = Array.from({ length: 149 }, (_, index) => {
+    const [firstName] = NAMES[index % NAMES.length].split(' ');
+    const [, lastName] = NAMES[Math.floor(index / NAMES.length)].split(' ');
+    return `${firstName} ${lastName}`;
+  });
+  const { captain, game } = await createMatchDay(server, { sport: 'badminton', names });
+  const page = await openNewMatch(openPhone, captain, game);
+  await getButton(page, '134 more').waitFor();
+  await captureScreen(page, 'teams-large-roster');
+});
+
 test('picker without replies', async ({ openPhone, server }) => {
   const { captain, group } = await createMatchDay(server, { names: NAMES });
   const game = await createGame(captain, group, { startsAt: new Date().toISOString() });
-  const page = await openPicker(openPhone, captain, game);
+  const page = await openNewMatch(openPhone, captain, game);
   await getButton(page, 'Add players').waitFor();
   await captureScreen(page, 'teams-empty');
 

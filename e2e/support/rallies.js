@@ -5,7 +5,8 @@ import {
   createMatchDay,
   postEvents,
 } from '../../server/test/factories/matches.js';
-import { getButton } from './actions.js';
+import { getButton, getSheet, getVisibleText, pressButton } from './actions.js';
+import { openScorer } from './matches.js';
 
 const RALLY_INTERVAL_MS = 25_000;
 const LONG_PRESS_MS = 900;
@@ -72,6 +73,36 @@ export async function createRallyMatch(server, { sport, rulesJson = {}, steps = 
     occurredAt: new Date(Date.now() - (length - index - 1) * RALLY_INTERVAL_MS).toISOString(),
   }));
   return { ...matchDay, match: await postEvents(captain, match, entries) };
+}
+
+/** Returns createRallyMatch's result with the `page` of its scorer. */
+export async function openRallyScorer(openPhone, server, matchFields) {
+  const matchDay = await createRallyMatch(server, matchFields);
+  const page = await openScorer(openPhone, matchDay.captain, matchDay.match);
+  await getButton(page, 'Undo').waitFor();
+  return { ...matchDay, page };
+}
+
+export function openNewMatch(openPhone, captain, game) {
+  return openPhone(captain, { path: `/games/${game.id}/new-match` });
+}
+
+export async function fetchGame(account, game) {
+  const { body } = await account.get(`/games/${game.id}`);
+  return body.game;
+}
+
+export function waitForSync(page) {
+  return getVisibleText(page, 'Synced').waitFor();
+}
+
+export function selectOption(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function selectMenuItem(page, name) {
+  await pressButton(page, 'Match options');
+  await pressButton(getSheet(page), name);
 }
 
 export async function scoreRallies(page, teamName, rallyCount = 1) {

@@ -13,11 +13,12 @@ function listRunningCounts(teams) {
 export function describeEvents(events) {
   const teams = events.filter((event) => event.type === 'rally').map((event) => event.payload.team);
   const setScores = events.findLast((event) => event.payload.sets)?.payload.sets;
-  const caption = setScores?.map((score) => formatSetScore(score)).join(', ');
-  if (teams.length === 0) return { title: formatCount(events.length, 'score change'), caption };
+  const scoresText = setScores?.map((score) => formatSetScore(score)).join(', ');
+  if (teams.length === 0)
+    return { title: formatCount(events.length, 'score change'), caption: scoresText };
   return {
     title: formatCount(teams.length, 'rally', 'rallies'),
-    caption,
+    caption: scoresText ? `Corrected to ${scoresText}` : 'Won by each side, in order',
     detail: <PointChips points={listRunningCounts(teams)} />,
   };
 }

@@ -18,11 +18,11 @@ export function listSidesHistory(game, sport) {
     .map((match) => convertPlayersToSides(match.players));
 }
 
-/** Returns the active players who attend `game`, have played in it, or are in `addedIds`. */
-export function listAvailableIds({ game, sport, roster, addedIds = [] }) {
+/** Returns the active players who attend `game`, have played in it, or are in `playingIds`. */
+export function listAvailableIds({ game, sport, roster, playingIds = [] }) {
   const playedIds = listSidesHistory(game, sport).flatMap(listPlayingIds);
-  const ids = new Set([...listAttendeeIds(game), ...playedIds, ...addedIds]);
-  return [...ids].filter((id) => !roster.getPlayer(id).isArchived);
+  const ids = new Set([...listAttendeeIds(game), ...playedIds, ...playingIds]);
+  return roster.players.map((player) => player.id).filter((id) => ids.has(id));
 }
 
 /**

@@ -5,12 +5,13 @@ import {
   DOUBLES_SIDE_SIZE,
   fillSides,
   isRacketSport,
+  listAttendeeIds,
   listPlayingIds,
   rotateSides,
   shuffleSides,
   substitutePlayer,
 } from '@toli/domain';
-import { useState } from 'react';
+import { useGameWrite } from '../games/useGameWrite';
 import { useRoster } from '../groups/useRoster';
 import { listAvailableIds, listSidesHistory, restoreLineup } from './initialLineup';
 import { replaceLineupSides } from './lineupSides';
@@ -18,21 +19,22 @@ import { replaceLineupSides } from './lineupSides';
 /** Returns the players of `lineup` by status, and the edits. Each edit calls `onChange(lineup)`. */
 export function useLineupEditor({ game, sport, lineup, defaults, onChange }) {
   const roster = useRoster(game.groupId);
-  // Keeps a player who is not an attendee available after they leave a side.
-  const [addedIds, setAddedIds] = useState([]);
+  const enqueueGameWrite = useGameWrite(game);
   const sides = convertPlayersToSides(lineup.players);
   const playingIds = listPlayingIds(sides);
-  const availableIds = listAvailableIds({
-    game,
-    sport,
-    roster,
-    addedIds: [...addedIds, ...playingIds],
-  });
+  const availableIds = listAvailableIds({ game, sport, roster, playingIds });
   const history = listSidesHistory(game, sport);
 
-  function changeSides(nextSides, newIds = []) {
-    setAddedIds([...new Set([...addedIds, ...playingIds, ...newIds])]);
+  function changeSides(nextSides) {
     onChange(replaceLineupSides(lineup, nextSides, { sport, roster }));
+  }
+
+  function addArrivals(ids) {
+    enqueueGameWrite('saveAttendance', { attendeeIds: [...listAttendeeIds(game), ...ids] });
+    const filledSides = fillSides(sides, ids, sport);
+    changeSides(
+      playingIds.length > 0 ? filledSides : balanceSides(filledSides, defaults.recordsById),
+    );
   }
 
   return {
@@ -42,7 +44,8 @@ export function useLineupEditor({ game, sport, lineup, defaults, onChange }) {
     availableIds,
     sittingOutIds: availableIds.filter((id) => !playingIds.includes(id)),
     isFull: isRacketSport(sport) && playingIds.length >= 2 * DOUBLES_SIDE_SIZE,
-    addPlayers: (ids) => changeSides(fillSides(sides, ids, sport), ids),
+    addArrivals,
+    addPlayer: (id) => changeSides(fillSides(sides, [id], sport)),
     movePlayer: (id, teams) => changeSides(assignPlayer(sides, id, teams)),
     replacePlayer: (outgoingId, incomingId) =>
       changeSides(substitutePlayer(sides, outgoingId, incomingId)),

@@ -67,7 +67,7 @@ export function useLineupSheets({ game, sport, lineup, editor }) {
       <AddPlayersSheet
         groupId={game.groupId}
         excludedIds={editor.availableIds}
-        onAdd={editor.addPlayers}
+        onAdd={editor.addArrivals}
       />,
     );
   }

@@ -4,7 +4,7 @@ import { Text } from '../../../components';
 import { createStyles, radius, spacing, useTheme } from '../../../theme';
 
 const NET_HEIGHT = 14;
-const LABEL_HEIGHT = 30;
+const LABEL_HEIGHT = 24;
 
 /** The net between the two halves. `label` is a call that concerns both sides. */
 export function CourtNet({ label }) {
@@ -27,7 +27,7 @@ export function CourtNet({ label }) {
       </Svg>
       {label !== null && (
         <View style={styles.label}>
-          <Text variant="subtitle" weight={700} isTabular maxFontSizeMultiplier={1.2}>
+          <Text variant="bodyStrong" weight={700} isTabular maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         </View>

@@ -5,17 +5,15 @@ import { Key } from '../../matches/components/Key';
 import { Keypad } from '../../matches/components/Keypad';
 import { LastEventRow } from '../../matches/components/LastEventRow';
 import { describeLastRally, findLastRally } from '../lastRally';
-import { formatPlayDuration } from '../rallyText';
 import { ScorerChips } from './ScorerChips';
 
 function PausedKeypad({ session }) {
-  const durationText = formatPlayDuration(session.state.clock.elapsedMs);
   return (
     <Keypad>
       <LastEventRow
         session={session}
         title="Paused"
-        caption={`The clock stopped at ${durationText}`}
+        caption="The score and the clock are on hold"
       />
       <Button
         label="Resume play"

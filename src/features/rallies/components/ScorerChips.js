@@ -1,11 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, Column, Row, Text } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Column, Row, Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { PlayerChips } from '../../timed/components/PlayerChips';
 
-/** Selects who won the last rally. Pressing the selected player calls `onChange(undefined)`. */
-export function ScorerChips({ players, value, onChange }) {
+/** Selects the player who won the last rally. */
+export function ScorerChips(playerChipsProps) {
   return (
-    <Row gap="md" style={styles.row}>
+    <Row role="group" aria-label="Scored by" gap="xl" style={styles.row}>
       <Column>
         <Text variant="caption" weight={600}>
           Scored by
@@ -14,29 +15,11 @@ export function ScorerChips({ players, value, onChange }) {
           Optional
         </Text>
       </Column>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {players.map((player) => (
-          <Chip
-            key={player.id}
-            label={player.shortName}
-            aria-label={`Scored by ${player.name}`}
-            isSelected={player.id === value}
-            style={styles.chip}
-            onPress={() => onChange(player.id === value ? undefined : player.id)}
-          />
-        ))}
-      </ScrollView>
+      <Column isFlexible>
+        <PlayerChips selectedIcon="check" {...playerChipsProps} />
+      </Column>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  // The chips scroll through the keypad's padding, so that a cropped one shows that there are more.
-  row: { paddingLeft: spacing.sm, marginRight: -spacing.md },
-  chips: { flexGrow: 1, gap: spacing.sm, paddingRight: spacing.md },
-  chip: { flexGrow: 1, maxWidth: 160 },
-});
+const styles = StyleSheet.create({ row: { paddingLeft: spacing.sm } });

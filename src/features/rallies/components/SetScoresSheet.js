@@ -35,7 +35,7 @@ export function SetScoresSheet({ session: { match, state, outcome, recordEvents 
       title="Correct the score"
       caption={
         match.enteredLive
-          ? `A ${getSetNoun(state.sport)} you change loses its point by point`
+          ? `Changing a ${getSetNoun(state.sport)} clears its point history`
           : 'The result and stats follow'
       }
       footer={

@@ -1,8 +1,7 @@
 import { formatSetScore, getSetName } from '@toli/domain';
-import { Column, Row, Text } from '../../../components';
-import { createStyles, radius, spacing } from '../../../theme';
+import { Column, Icon, Row, Text } from '../../../components';
+import { createStyles, radius, spacing, teamTones } from '../../../theme';
 import { EndScrollView } from './EndScrollView';
-import { TeamDot } from './TeamDot';
 
 const MIN_TILE_COUNT = 3;
 
@@ -12,7 +11,9 @@ function SetTile({ name, set, isCurrent }) {
   return (
     <Column align="center" justify="center" style={[styles.tile, isCurrent && styles.currentTile]}>
       <Row gap="xs">
-        {Boolean(set?.winner) && <TeamDot team={set.winner} />}
+        {Boolean(set?.winner) && (
+          <Icon name="circle" size={11} color={teamTones[set.winner].fill} />
+        )}
         <Text variant="label" color={color}>
           {name}
         </Text>

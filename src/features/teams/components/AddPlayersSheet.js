@@ -14,8 +14,10 @@ import {
   useSheet,
 } from '../../../components';
 import { sizes, spacing } from '../../../theme';
+import { useGroup } from '../../groups/useGroup';
 import { useRoster } from '../../groups/useRoster';
 import { AddGuestSheet } from '../../members/components/AddGuestSheet';
+import { usePlanGate } from '../../plans/usePlanGate';
 
 const MAX_VISIBLE_ROW_COUNT = 8;
 
@@ -42,7 +44,9 @@ function PlayerCheckbox({ player, isChecked, onPress }) {
 
 /** Selects from the roster without `excludedIds`, or adds a guest. `onAdd` receives membership ids. */
 export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
-  const { pushSheet, closeSheet } = useSheet();
+  const { pushSheet, closeAllSheets } = useSheet();
+  const { guardMemberAddition } = usePlanGate();
+  const group = useGroup(groupId);
   const [selectedIds, setSelectedIds] = useState([]);
   const [searchText, setSearchText] = useState('');
   const players = useRoster(groupId).players.filter((player) => !excludedIds.includes(player.id));
@@ -55,19 +59,24 @@ export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
     );
   }
 
-  function openGuestSheet() {
-    pushSheet(<AddGuestSheet groupId={groupId} onAdded={togglePlayer} />);
+  function addPlayers(ids) {
+    closeAllSheets();
+    onAdd(ids);
   }
 
-  function handleAdd() {
-    onAdd(selectedIds);
-    closeSheet();
+  function openGuestSheet() {
+    pushSheet(
+      <AddGuestSheet
+        groupId={groupId}
+        onAdded={(guestId) => addPlayers([...selectedIds, guestId])}
+      />,
+    );
   }
 
   return (
     <BottomSheet
       title="Add players"
-      caption="Attendance decides who shares the cost"
+      caption="They’re marked present and share any cost"
       isScrollable={false}
       footer={
         <Row>
@@ -75,7 +84,7 @@ export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
             label="New guest"
             icon="account-plus-outline"
             variant="secondary"
-            onPress={openGuestSheet}
+            onPress={() => guardMemberAddition(group, openGuestSheet)}
           />
           <Button
             label={
@@ -83,7 +92,7 @@ export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
             }
             isFlexible
             isDisabled={selectedIds.length === 0}
-            onPress={handleAdd}
+            onPress={() => addPlayers(selectedIds)}
           />
         </Row>
       }

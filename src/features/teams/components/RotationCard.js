@@ -9,7 +9,7 @@ import { getRacketFormat } from '../racketFormats';
 export function RotationCard({ game, sport, roster, lineup, onChange }) {
   const history = listSidesHistory(game, sport);
   const playingIds = listPlayingIds(convertPlayersToSides(lineup.players));
-  const availableIds = listAvailableIds({ game, sport, roster, addedIds: playingIds });
+  const availableIds = listAvailableIds({ game, sport, roster, playingIds });
   const { value: sideSize, rotateLabel } = getRacketFormat(playingIds.length);
   const canRotate = availableIds.length > 2 && availableIds.length >= 2 * sideSize;
   if (!isRacketSport(sport) || history.length === 0 || !canRotate) return null;

@@ -33,9 +33,9 @@ export function TeamPicker({ game, sport, lineup, defaults, onChange, onDone }) 
   const violation = findSidesViolation(sides, sport);
   const attendeeIds = listAttendeeIds(game);
 
-  function handleBringIn(player) {
+  function handleSittingOutPress(player) {
     if (editor.isFull) sheets.openSubstitutionMenu(player);
-    else editor.addPlayers([player.id]);
+    else editor.addPlayer(player.id);
   }
 
   if (editor.availableIds.length === 0) {
@@ -89,7 +89,7 @@ export function TeamPicker({ game, sport, lineup, defaults, onChange, onDone }) 
                 isCostShared={
                   game.totalCostPaise > 0 && sittingOutIds.every((id) => attendeeIds.includes(id))
                 }
-                onSelect={handleBringIn}
+                onSelect={handleSittingOutPress}
               />
             )}
             <Text variant="caption" color="textSubtle" align="center">

@@ -1,0 +1,53 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { buildGame } from '../../../test/factories/games';
+import { buildGroup } from '../../../test/factories/groups';
+import { renderApp } from '../../../test/renderApp';
+
+async function renderPicker(sport, goingIds = ['rohan', 'arjun', 'imran', 'omkar']) {
+  const rsvps = goingIds.map((membershipId) => ({
+    membershipId,
+    response: 'going',
+    attended: null,
+  }));
+  await renderApp({
+    path: 'games/game-1/new-match',
+    routes: {
+      'GET /games/game-1': { game: buildGame({ sport, rsvps }) },
+      'GET /groups/group-1': { group: buildGroup() },
+    },
+  });
+  await screen.findByRole('button', { name: 'Use these teams' });
+}
+
+test('Singles sits two of four players out', async () => {
+  await renderPicker('tennis');
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Singles' }));
+
+  expect(screen.getByText('4 here · 2 playing · 2 sitting out')).toBeOnTheScreen();
+});
+
+test('Doubles with two players says how many it takes', async () => {
+  await renderPicker('tennis', ['rohan', 'arjun']);
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Doubles' }));
+
+  expect(await screen.findByText('That takes 4 players. Add more first.')).toBeOnTheScreen();
+});
+
+test('three on a badminton side disables Use these teams, with the reason', async () => {
+  await renderPicker('badminton');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Arjun Nair, Arjun and Omkar' }));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Two a side at most/);
+  expect(screen.getByRole('button', { name: 'Use these teams' })).toBeDisabled();
+});
+
+test('a screen reader opens the player menu without a long press', async () => {
+  await renderPicker('football');
+
+  fireEvent(screen.getByRole('button', { name: 'Arjun Nair, Falcons' }), 'accessibilityAction');
+
+  expect(await screen.findByRole('button', { name: /Play for both sides/ })).toBeOnTheScreen();
+});
