@@ -1,7 +1,6 @@
 import {
-  balanceSides,
+  buildBalancedSides,
   convertPlayersToSides,
-  fillSides,
   filterSides,
   findSidesViolation,
   listAttendeeIds,
@@ -45,6 +44,6 @@ export function buildInitialLineup({ game, sport, roster, defaults }) {
   if (lastLineup && listSidesHistory(game, sport).length > 0) {
     return restoreLineup({ lastLineup, availableIds, sport, roster });
   }
-  const sides = balanceSides(fillSides({ A: [], B: [] }, availableIds, sport), recordsById);
+  const sides = buildBalancedSides(availableIds, { sport, recordsById });
   return replaceLineupSides(lastLineup ?? EMPTY_LINEUP, sides, { sport, roster });
 }

@@ -1,6 +1,7 @@
 import {
   assignPlayer,
   balanceSides,
+  buildBalancedSides,
   convertPlayersToSides,
   DOUBLES_SIDE_SIZE,
   fillSides,
@@ -31,9 +32,10 @@ export function useLineupEditor({ game, sport, lineup, defaults, onChange }) {
 
   function addArrivals(ids) {
     enqueueGameWrite('saveAttendance', { attendeeIds: [...listAttendeeIds(game), ...ids] });
-    const filledSides = fillSides(sides, ids, sport);
     changeSides(
-      playingIds.length > 0 ? filledSides : balanceSides(filledSides, defaults.recordsById),
+      playingIds.length > 0
+        ? fillSides(sides, ids, sport)
+        : buildBalancedSides(ids, { sport, recordsById: defaults.recordsById }),
     );
   }
 

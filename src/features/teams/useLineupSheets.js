@@ -1,4 +1,5 @@
 import { getOpponent, getTeamName, isOnBothSides, isRacketSport, TEAMS } from '@toli/domain';
+import { useEffect, useRef } from 'react';
 import { Avatar, MenuSheet, useSheet } from '../../components';
 import { AddPlayersSheet } from './components/AddPlayersSheet';
 import { TeamNameSheet } from './components/TeamNameSheet';
@@ -6,6 +7,11 @@ import { TeamNameSheet } from './components/TeamNameSheet';
 /** Returns the functions that open the team picker's sheets. `editor` is from useLineupEditor. */
 export function useLineupSheets({ game, sport, lineup, editor }) {
   const { openSheet } = useSheet();
+  // A guest who is created in the roster sheet is missing from the editor that opened the sheet.
+  const latestEditorRef = useRef(editor);
+  useEffect(() => {
+    latestEditorRef.current = editor;
+  });
 
   function openPlayerMenu(player) {
     const isShared = isOnBothSides(editor.sides, player.id);
@@ -67,7 +73,7 @@ export function useLineupSheets({ game, sport, lineup, editor }) {
       <AddPlayersSheet
         groupId={game.groupId}
         excludedIds={editor.availableIds}
-        onAdd={editor.addArrivals}
+        onAdd={(ids) => latestEditorRef.current.addArrivals(ids)}
       />,
     );
   }

@@ -11,6 +11,10 @@ export function isRacketSport(sport) {
   return RACKET_SPORTS.includes(sport);
 }
 
+export function getMaxSideSize(sport) {
+  return isRacketSport(sport) ? DOUBLES_SIDE_SIZE : Infinity;
+}
+
 /** Converts a match's `players`, `[{ membershipId, team }]`, to Sides. */
 export function convertPlayersToSides(players) {
   const listIds = (team) =>
@@ -44,7 +48,7 @@ export function assignPlayer(sides, membershipId, teams) {
 
 /** Adds each of `membershipIds` to the smaller side, and omits those for whom `sport` has no room. */
 export function fillSides(sides, membershipIds, sport) {
-  const maxSideSize = isRacketSport(sport) ? DOUBLES_SIDE_SIZE : Infinity;
+  const maxSideSize = getMaxSideSize(sport);
   return membershipIds.reduce((current, membershipId) => {
     const team = current.B.length < current.A.length ? 'B' : 'A';
     return current[team].length < maxSideSize

@@ -1,5 +1,5 @@
 import { getOpponent } from '../scoring/sides.js';
-import { isOnBothSides, listPlayingIds } from './lineup.js';
+import { getMaxSideSize, isOnBothSides, listPlayingIds } from './lineup.js';
 
 /** The win rate with one win and one loss added, so that a short record stays close to 0.5. */
 function computeRating({ winCount, lossCount } = { winCount: 0, lossCount: 0 }) {
@@ -43,6 +43,11 @@ function partitionRandomly(ids, getRandom) {
  */
 export function balanceSides(sides, recordsById) {
   return repartitionSides(sides, (ids) => partitionByRating(ids, recordsById));
+}
+
+/** Returns balanced Sides of the first `membershipIds` for whom `sport` has room. */
+export function buildBalancedSides(membershipIds, { sport, recordsById }) {
+  return partitionByRating(membershipIds.slice(0, 2 * getMaxSideSize(sport)), recordsById);
 }
 
 /** `getRandom` returns a number from 0 to 1, as Math.random does. */

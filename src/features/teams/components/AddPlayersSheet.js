@@ -59,8 +59,8 @@ export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
     );
   }
 
-  function addPlayers(ids) {
-    closeAllSheets();
+  async function addPlayers(ids) {
+    await closeAllSheets();
     onAdd(ids);
   }
 
