@@ -54,6 +54,8 @@ async function scheduleRefusedGame({ isOwnPlan = true, ...options } = {}) {
     ...options,
   });
   await scheduleGame();
+  // The refusal's sheet cannot close until it has finished opening.
+  await advanceTime(500);
   return services;
 }
 
@@ -139,6 +141,14 @@ describe('a game that the server refuses', () => {
     await pressButton('Upgrade');
 
     expect(api.listRequests(CREATE_GAME_ROUTE)).toHaveLength(2);
+  });
+
+  test('returns from its screen to the group', async () => {
+    await scheduleRefusedGame();
+
+    await pressButton('Not now');
+
+    expect(screen.getByRole('button', { name: 'Schedule game' })).toBeOnTheScreen();
   });
 
   test('names the owner to another captain', async () => {

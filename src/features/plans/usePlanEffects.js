@@ -1,5 +1,6 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { isHigherPlan } from '@toli/domain';
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { useSheet } from '../../components';
 import { selectGroupsById } from '../../sync/documentSelectors';
@@ -11,7 +12,14 @@ import { OwnerLimitSheet } from './components/OwnerLimitSheet';
 import { isLimitError, resendAsBonusGame, retryLimitedWrites } from './refusedWrites';
 import { usePlan } from './usePlan';
 
+/** Returns whether `route` shows the group or game that `write` failed to create. */
+function isRouteOfRefusedWrite({ name, params }, { type, payload }) {
+  if (name === 'GroupDetail') return type === 'createGroup' && params.groupId === payload.groupId;
+  return name === 'GameDetail' && type === 'createGame' && params.gameId === payload.gameId;
+}
+
 function useLimitSheetOnRefusal() {
+  const navigation = useContext(NavigationContainerRefContext);
   const { dispatch, getState } = useStore();
   const { openSheet } = useSheet();
 
@@ -19,6 +27,8 @@ function useLimitSheetOnRefusal() {
     if (!isLimitError(error)) return;
     // The cached usage allowed this write, so it is out of date.
     dispatch(topicsChanged(['account']));
+    if (isRouteOfRefusedWrite(navigation.getCurrentRoute(), write)) navigation.goBack();
+
     const { groupId, gameId } = write.payload;
     const violation = error.details;
     const group = selectGroupsById(getState())[groupId];

@@ -19,13 +19,14 @@ function Figure({ value, caption }) {
 
 function GameCount({ usage: { gamesCreated, month }, maxCount }) {
   const isUnlimited = maxCount === Infinity;
+  const noun = gamesCreated === 1 ? 'game' : 'games';
   return (
     <Row align="baseline">
       <Text variant="display">
         {isUnlimited ? gamesCreated : `${Math.min(gamesCreated, maxCount)} of ${maxCount}`}
       </Text>
       <Text color="textSubtle" style={styles.shrinkable}>
-        {isUnlimited ? 'scheduled' : 'games used'} in {formatMonthName(month)}
+        {isUnlimited ? noun : 'games used'} in {formatMonthName(month)}
       </Text>
     </Row>
   );
