@@ -28,7 +28,7 @@ function renderTemplate(templateUrl, data) {
 
 /**
  * Responds with the eta template at the file URL `templateUrl`, inside the shared layout. `data` is
- * the template's `it`; the layout reads its `title` and its optional `refreshSeconds`.
+ * the template's `it`; the layout reads its `title`.
  */
 export function renderPage(response, templateUrl, data) {
   const body = renderTemplate(templateUrl, data);

@@ -123,11 +123,6 @@ main {
   opacity: 0.8;
 }
 
-.button.secondary {
-  background: var(--surface-muted);
-  color: var(--text-default);
-}
-
 .button.inverse {
   background: var(--inverse);
   color: var(--on-inverse);

@@ -7,13 +7,6 @@
 
 @font-face {
   font-family: Outfit;
-  font-weight: 500;
-  font-display: swap;
-  src: url('fonts/Outfit-Medium.ttf');
-}
-
-@font-face {
-  font-family: Outfit;
   font-weight: 600;
   font-display: swap;
   src: url('fonts/Outfit-SemiBold.ttf');
@@ -30,7 +23,6 @@
   color-scheme: light dark;
   --primary: #ffcc00;
   --on-primary: #000000;
-  --on-avatar: #111111;
   --delivery-runs: #72bbff;
   --delivery-four: #4cc064;
   --delivery-six: #ffcc00;
