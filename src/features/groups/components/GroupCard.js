@@ -1,6 +1,6 @@
 import { formatCount, listActiveMemberships, SPORT_NAMES } from '@toli/domain';
 import { StyleSheet } from 'react-native';
-import { Card, CourtIllustration, Text } from '../../../components';
+import { Card, CourtIllustration, SkeletonBlock, Text } from '../../../components';
 import { formatRelativeDay, formatTime } from '../../../utils/dates';
 
 function formatGameTime({ status, startsAt }, now) {
@@ -30,7 +30,16 @@ export function GroupCard({ group, nextGame, now, onPress }) {
   );
 }
 
+export function GroupCardSkeleton() {
+  return (
+    <Card gap="sm" style={styles.card}>
+      <SkeletonBlock width="90%" height={20} />
+      <SkeletonBlock width="65%" height={12} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { minHeight: 82, justifyContent: 'center', paddingRight: 120 },
-  court: { position: 'absolute', top: 4, right: -24 },
+  court: { position: 'absolute', top: 4, right: -32 },
 });

@@ -1,4 +1,5 @@
 import { useEnqueueWrite } from '../../../sync/enqueueWrite';
+import { pickChangedFields } from '../../../utils/changedFields';
 import { GroupForm } from '../components/GroupForm';
 import { GroupPendingScreen, GroupUnavailableScreen } from '../components/GroupPendingScreen';
 import { useGroupQuery } from '../useGroup';
@@ -7,8 +8,7 @@ import { useRoster } from '../useRoster';
 /** Unchanged fields are omitted, so that another captain's concurrent edit of them is kept. */
 function buildChanges({ name, sport, upiId, upiQrPayload }, initialValues) {
   return {
-    ...(name !== initialValues.name && { name }),
-    ...(sport !== initialValues.sport && { sport }),
+    ...pickChangedFields(initialValues, { name, sport }),
     ...(upiId !== initialValues.upiId && { upiId, upiQrPayload }),
   };
 }

@@ -8,7 +8,7 @@ import {
   ScreenBody,
   ScreenFooter,
   ScreenList,
-  ScreenSkeleton,
+  Skeleton,
   TabHeader,
 } from '../../../components';
 import { spacing } from '../../../theme';
@@ -16,10 +16,22 @@ import { useNow } from '../../../utils/useNow';
 import { AdBanner } from '../../ads/components/AdBanner';
 import { useGames } from '../../games/useGames';
 import { useHomeQuery } from '../../home/useHomeQuery';
-import { GroupCard } from '../components/GroupCard';
+import { GroupCard, GroupCardSkeleton } from '../components/GroupCard';
 import { GroupEntryChips } from '../components/GroupEntryChips';
 import { useUserGroups } from '../useGroup';
 import { useOpenCreateGroup } from '../useOpenCreateGroup';
+
+function GroupsSkeleton() {
+  return (
+    <ScreenBody>
+      <Skeleton>
+        <GroupCardSkeleton />
+        <GroupCardSkeleton />
+        <GroupCardSkeleton />
+      </Skeleton>
+    </ScreenBody>
+  );
+}
 
 function NoGroups({ onRefresh }) {
   const openCreateGroup = useOpenCreateGroup();
@@ -51,7 +63,7 @@ function GroupList({ navigation }) {
       <ErrorState title="Couldn’t load your groups" error={query.error} onRetry={query.refetch} />
     );
   }
-  if (!hasData) return <ScreenSkeleton />;
+  if (!hasData) return <GroupsSkeleton />;
   if (groups.length === 0) return <NoGroups onRefresh={query.refetch} />;
 
   return (
@@ -88,4 +100,4 @@ export function GroupsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });

@@ -68,7 +68,13 @@ function CodeTiles({ inviteCode }) {
       >
         {[...inviteCode].map((character, index) => (
           <Column key={index} isFlexible justify="center" style={styles.tile}>
-            <Text variant="heading" color="accentText" align="center" allowFontScaling={false}>
+            <Text
+              variant="heading"
+              color="accentText"
+              align="center"
+              allowFontScaling={false}
+              style={styles.character}
+            >
               {character}
             </Text>
           </Column>
@@ -110,5 +116,7 @@ const useStyles = createStyles((colors) => ({
   card: { marginTop: spacing.sm, paddingTop: spacing.xxs },
   label: { minHeight: sizes.touchTarget },
   tile: { minHeight: TILE_HEIGHT, borderRadius: radius.sm, backgroundColor: colors.primarySubtle },
+  // A W at the heading size fills a tile on a 360-wide screen.
+  character: { fontSize: 25 },
   pendingTile: { backgroundColor: colors.surfaceMuted },
 }));

@@ -50,8 +50,9 @@ function CodeStatus({ isMalformed, isLoading, error, onRetry }) {
 export function JoinGroupScreen({ navigation, route }) {
   const { clipboard } = useServices();
   const showToast = useToast();
-  const [typedCode, setTypedCode] = useState(null);
-  const code = typedCode ?? parseInviteCode(route.params?.code ?? '') ?? '';
+  const [typedCode, setTypedCode] = useState('');
+  const linkedCode = parseInviteCode(route.params?.code ?? '');
+  const code = linkedCode ?? typedCode;
   const inviteCode = parseInviteCode(code);
   const isMalformed = code.length === CODE_LENGTH && !inviteCode;
   const query = usePreviewInviteQuery(inviteCode, { skip: !inviteCode });
@@ -60,6 +61,7 @@ export function JoinGroupScreen({ navigation, route }) {
 
   function handleChange(text) {
     setTypedCode(text);
+    if (linkedCode) navigation.setParams({ code: undefined });
     if (parseInviteCode(text)) Keyboard.dismiss();
   }
 
@@ -89,7 +91,7 @@ export function JoinGroupScreen({ navigation, route }) {
           isInvalid={isMalformed || error?.code === 'invite_code_not_found'}
           autoCapitalize="characters"
           autoComplete="off"
-          autoFocus={!route.params?.code}
+          autoFocus={!linkedCode}
           onChange={handleChange}
         />
       </Column>

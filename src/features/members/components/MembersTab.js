@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import {
   Button,
-  EmptyState,
+  IconTile,
   LinkButton,
+  ListCard,
+  ListRow,
   Row,
   ScreenFooter,
   useSheet,
   useToast,
 } from '../../../components';
+import { spacing } from '../../../theme';
 import { useGroupQuery } from '../../groups/useGroup';
 import { useRoster } from '../../groups/useRoster';
 import { EmailInviteSheet } from '../../invites/components/EmailInviteSheet';
@@ -18,6 +22,19 @@ import { AddGuestSheet } from './AddGuestSheet';
 import { RosterList } from './RosterList';
 
 const PREVIEW_MEMBER_COUNT = 4;
+
+function FirstInviteHint() {
+  return (
+    <ListCard style={styles.hint}>
+      <ListRow
+        leading={<IconTile icon="bullhorn-outline" tone="primary" size={36} />}
+        title="Call your toli"
+        caption="Share the code in your group chat, or add regulars as guests for now."
+        minHeight={80}
+      />
+    </ListCard>
+  );
+}
 
 function RosterActions({ group }) {
   const { openSheet } = useSheet();
@@ -76,18 +93,12 @@ export function MembersTab({ groupId }) {
           )
         }
         ListHeaderComponent={isCaptain ? <InviteCodeCard group={group} /> : null}
-        ListFooterComponent={
-          players.length === 1 ? (
-            <EmptyState
-              sport={group.sport}
-              title="Call your toli"
-              message="Share the code in your group chat, or add regulars as guests for now."
-            />
-          ) : null
-        }
+        ListFooterComponent={players.length === 1 ? <FirstInviteHint /> : null}
         onRefresh={refetch}
       />
       {isCaptain && <RosterActions group={group} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginTop: spacing.md } });

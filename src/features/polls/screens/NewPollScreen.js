@@ -70,7 +70,7 @@ export function NewPollScreen({ navigation, route }) {
         <OptionFields control={control} />
         <ClosingTimeField control={control} />
         <Text variant="caption" color="textSubtle">
-          Each member has one vote, and everyone sees who voted for what.
+          One vote each. Everyone sees who voted for what.
         </Text>
       </ScreenBody>
       <ScreenFooter>
