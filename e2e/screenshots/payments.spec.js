@@ -38,7 +38,7 @@ const CLAIMED_NAMES = ['Imran Shaikh', 'Karthik Iyer'];
 const OWING_NAMES = ['Nikhil Joshi', 'Tejas Patil'];
 
 function getStartTime(dayOffset) {
-  return moment().add(dayOffset, 'days').hour(7).startOf('hour').toISOString();
+  return moment().utcOffset('+05:30').add(dayOffset, 'days').hour(7).startOf('hour').toISOString();
 }
 
 /** Fourteen players share ₹2,100: eight paid, two claimed, three owed and one waived. */
@@ -208,6 +208,23 @@ test('dues', async ({ openPhone, server }) => {
   await blockApi(page, server);
   await pressButton(page, 'I’ve paid');
   await captureWhenVisible(page, 'Pending', 'dues-offline');
+});
+
+test('payments of a full roster', async ({ openPhone, server }) => {
+  const { captain, group } = await createGroup(server, { owner: { plan: 'club' } });
+  const member = await createMember(server, group, {
+    displayName: 'Venkatanarasimha Rajuvaripeta Subramaniam',
+  });
+  const attendeeIds = [member.membershipId, ...(await createGuests(captain, group, 148))];
+  const sponsors = [{ membershipId: captain.membershipId, mode: 'fixed', amountPaise: 2500000 }];
+  const game = await createPlayedGame(
+    server,
+    { captain, group, attendeeIds },
+    { totalCostPaise: 22000000, sponsors },
+  );
+  await claimPayment(member, game, { amountPaise: 130900 });
+  const page = await openPhone(captain, { path: `/games/${game.id}/payments` });
+  await captureWhenVisible(page, '148 Owed', 'full-roster');
 });
 
 test('pay page', async ({ page, server }) => {

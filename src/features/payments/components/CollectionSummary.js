@@ -27,9 +27,10 @@ function StateTotal({ state, count, amountPaise }) {
 }
 
 /** `totals` is the result of summarizeCollection. */
-export function CollectionSummary({ totals, roundingPaise }) {
+export function CollectionSummary({ totals, roundingPaise, isEstimated }) {
   const expectedPaise = totals.paidPaise + totals.claimedPaise + totals.owedPaise;
   const notes = [
+    isEstimated && 'Shares are estimates until the game starts.',
     roundingPaise > 0 && `Rounding up adds ${formatRupees(roundingPaise)} in all.`,
     totals.refundPaise > 0 && `${formatRupees(totals.refundPaise)} is to be refunded.`,
   ].filter(Boolean);

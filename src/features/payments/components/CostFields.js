@@ -39,6 +39,7 @@ function TotalCostRow({ control, autoFocus }) {
             placeholder="0"
             autoFocus={autoFocus}
             value={value}
+            isInvalid={Boolean(error)}
             style={styles.totalField}
             inputStyle={styles.totalInput}
             onChangeText={onChange}

@@ -34,7 +34,7 @@ function describeState(dues) {
   const state = getDueState(due);
   const isOwn = due.payer.isCurrentUser;
   if (state === 'claimed')
-    return { text: isOwn ? 'Yet to confirm your payment' : 'Says it’s paid', color: 'info' };
+    return { text: isOwn ? 'Yet to confirm' : 'Says it’s paid', color: 'info' };
   if (state === 'refund')
     return { text: isOwn ? 'Refund due to you' : 'Refund due from you', color: 'info' };
   if (state !== 'owed') return { text: STATE_APPEARANCES[state].label };
@@ -46,7 +46,8 @@ function describeState(dues) {
 
 function formatDetail(dues) {
   const [due] = dues;
-  if (dues.length > 1) return formatDuesArithmetic(dues);
+  if (dues.length > 1)
+    return due.status === 'owed' ? formatDuesArithmetic(dues) : formatDueGames(dues);
   const details = { owed: formatDuesArithmetic(dues), refund: formatRefundReason(due) };
   return `${formatDate(due.startsAt)} · ${details[getDueState(due)] ?? due.groupName}`;
 }

@@ -1,18 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { normalizeText } from '@toli/domain';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, BottomSheet, ListRow, Text, TextField, useSheet } from '../../../components';
-import { spacing } from '../../../theme';
-
-const ROW_HEIGHT = 52;
-const MIN_SEARCHABLE_COUNT = 12;
+import { BottomSheet, useSheet } from '../../../components';
+import { PlayerList } from '../../matches/components/PlayerList';
 
 /** Selects one of `players`. A press closes the sheet and calls `onSelect(player)`. */
 export function PlayerListSheet({ title, players, onSelect }) {
   const { closeSheet } = useSheet();
-  const [searchText, setSearchText] = useState('');
-  const query = normalizeText(searchText).toLowerCase();
 
   function handleSelect(player) {
     closeSheet();
@@ -21,42 +12,11 @@ export function PlayerListSheet({ title, players, onSelect }) {
 
   return (
     <BottomSheet title={title} isScrollable={false}>
-      {players.length >= MIN_SEARCHABLE_COUNT && (
-        <TextField
-          label="Search players"
-          isLabelHidden
-          icon="magnify"
-          placeholder="Search by name"
-          autoCorrect={false}
-          value={searchText}
-          style={styles.section}
-          onChangeText={setSearchText}
-        />
-      )}
-      <View style={[styles.list, { height: players.length * ROW_HEIGHT }]}>
-        <FlashList
-          data={players.filter((player) => player.name.toLowerCase().includes(query))}
-          keyExtractor={(player) => player.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.section}
-          ListEmptyComponent={<Text color="textSubtle">Nobody in the group has that name.</Text>}
-          renderItem={({ item: player }) => (
-            <ListRow
-              leading={<Avatar player={player} />}
-              title={player.name}
-              minHeight={ROW_HEIGHT}
-              hasChevron
-              onPress={() => handleSelect(player)}
-            />
-          )}
-        />
-      </View>
+      <PlayerList
+        players={[...players].sort((a, b) => a.name.localeCompare(b.name))}
+        getCaption={(player) => player.isGuest && 'Guest'}
+        onSelect={handleSelect}
+      />
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { paddingHorizontal: spacing.lg },
-  list: { flexShrink: 1 },
-});

@@ -1,15 +1,7 @@
 import { sumPaise } from '@toli/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AvatarStack,
-  Badge,
-  Icon,
-  ListCardItem,
-  ListRow,
-  Row,
-  ScreenList,
-} from '../../../components';
+import { AvatarStack, Badge, ListCardItem, ListRow, ScreenList } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatNameList } from '../../../utils/names';
 import { getPlayerLabel } from '../../games/gameText';
@@ -27,12 +19,7 @@ function PaidSummaryRow({ dues, isExpanded, onPress }) {
       leading={<AvatarStack players={players} maxCount={3} />}
       title={formatNameList(names, 3)}
       aria-expanded={isExpanded}
-      trailing={
-        <Row gap="xxs">
-          <Badge {...STATE_APPEARANCES.paid} />
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSubtle" />
-        </Row>
-      }
+      trailing={<Badge {...STATE_APPEARANCES.paid} />}
       onPress={onPress}
     />
   );

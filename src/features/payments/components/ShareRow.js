@@ -16,14 +16,14 @@ function formatClaimDetail(due, transferPaise) {
 }
 
 function formatDetail(due, transferPaise) {
-  if (due.payer.id === due.collector.id) return 'collects';
+  if (due.payer.id === due.collector.id) return 'own share as collector';
   if (due.status === 'claimed') return formatClaimDetail(due, transferPaise);
   if (due.differencePaise > 0) return `${formatRupees(due.differencePaise)} short`;
   if (due.differencePaise < 0) return `${formatRupees(-due.differencePaise)} extra`;
   if (due.status === 'owed' && due.paidPaise > 0) return `${formatRupees(due.paidPaise)} paid`;
   if (due.status === 'owed' && due.reminderCount > 0)
     return formatCount(due.reminderCount, 'reminder');
-  return due.payer.isGuest ? 'guest' : null;
+  return due.payer.isGuest && due.balancePaise >= 0 ? 'guest' : null;
 }
 
 /** One share of a game. `transferPaise` is the total of the transfer that its claim belongs to. */
@@ -78,4 +78,4 @@ export function ShareRow({ due, transferPaise }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 98 } });
+const styles = StyleSheet.create({ button: { minWidth: 100 } });

@@ -1,16 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  computeGameSplit,
-  formatRupees,
-  formatSplitFormula,
-  listSettlements,
-  summarizeCollection,
-} from '@toli/domain';
+import { computeGameSplit, formatRupees, formatSplitFormula } from '@toli/domain';
 import {
   AppBar,
   AppBarButton,
   Button,
-  Column,
   MenuSheet,
   PendingScreen,
   Screen,
@@ -20,11 +13,9 @@ import {
 } from '../../../components';
 import { formatDay } from '../../../utils/dates';
 import { useGameQuery } from '../../games/useGame';
-import { useGameWrite } from '../../games/useGameWrite';
 import { useRoster } from '../../groups/useRoster';
-import { CollectionSummary, RefundSummary } from '../components/CollectionSummary';
-import { DifferenceCard } from '../components/DifferenceCard';
 import { NoSharesState } from '../components/NoSharesState';
+import { PaymentsSummary } from '../components/PaymentsSummary';
 import { PaySheet } from '../components/PaySheet';
 import { ShareList } from '../components/ShareList';
 import { sumDues } from '../dueLists';
@@ -38,27 +29,6 @@ function formatSubtitle(game) {
   const day = formatDay(game.startsAt);
   if (split.sharePaise === 0) return day;
   return `${day} · ${formatSplitFormula(split)} = ${formatRupees(split.sharePaise)} each`;
-}
-
-function PaymentsSummary({ game, dues }) {
-  const enqueueGameWrite = useGameWrite(game);
-  const totals = summarizeCollection(dues);
-  const settlements = listSettlements(dues);
-  const settleDifference = () => enqueueGameWrite('settleDifference', { settlements });
-
-  if (game.status === 'cancelled') return <RefundSummary refundPaise={totals.refundPaise} />;
-  return (
-    <Column gap="md">
-      <CollectionSummary totals={totals} roundingPaise={computeGameSplit(game).roundingPaise} />
-      {settlements.length > 0 && (
-        <DifferenceCard
-          totals={totals}
-          shareCount={settlements.length}
-          onSettle={dues[0].isManaged ? settleDifference : undefined}
-        />
-      )}
-    </Column>
-  );
 }
 
 /** Returns the footer's `primaryAction`, if any, and the `menuItems`. */

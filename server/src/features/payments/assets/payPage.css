@@ -64,8 +64,8 @@ h1 {
 
 .qr-code {
   display: block;
-  width: 228px;
-  height: 228px;
+  width: clamp(150px, 100dvh - 490px, 228px);
+  aspect-ratio: 1;
   margin: 0 auto 8px;
   border-radius: 14px;
 }
