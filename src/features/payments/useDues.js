@@ -5,7 +5,7 @@ import { useNow } from '../../utils/useNow';
 import { selectDueList, selectGameDues, selectOpenDues } from './dueSelectors';
 import { useGetDuesQuery } from './paymentsApi';
 
-export function isDueEstimated({ gameStatus, startsAt }, now) {
+function isDueEstimated({ gameStatus, startsAt }, now) {
   return isSplitEstimated({ status: gameStatus, startsAt }, now);
 }
 

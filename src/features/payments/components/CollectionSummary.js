@@ -27,10 +27,13 @@ function StateTotal({ state, count, amountPaise }) {
 }
 
 /** `totals` is the result of summarizeCollection. */
-export function CollectionSummary({ totals, roundingPaise, isEstimated }) {
+export function CollectionSummary({ totals, split, isEstimated }) {
+  const { costPaise, sponsoredPaise, roundingPaise } = split;
   const expectedPaise = totals.paidPaise + totals.claimedPaise + totals.owedPaise;
   const notes = [
     isEstimated && 'Shares are estimates until the game starts.',
+    sponsoredPaise > 0 &&
+      `${formatRupees(sponsoredPaise)} of the ${formatRupees(costPaise)} is sponsored.`,
     roundingPaise > 0 && `Rounding up adds ${formatRupees(roundingPaise)} in all.`,
     totals.refundPaise > 0 && `${formatRupees(totals.refundPaise)} is to be refunded.`,
   ].filter(Boolean);

@@ -23,7 +23,7 @@ export function PaymentsSummary({ game, dues }) {
     <Column gap="md">
       <CollectionSummary
         totals={totals}
-        roundingPaise={computeGameSplit(game).roundingPaise}
+        split={computeGameSplit(game)}
         isEstimated={isSplitEstimated(game, now)}
       />
       {settlements.length > 0 && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { computeGameSplit, formatRupees, formatSplitFormula } from '@toli/domain';
+import { computeGameSplit, formatRupees } from '@toli/domain';
 import {
   AppBar,
   AppBarButton,
@@ -25,10 +25,10 @@ import { useDuesQuery, useGameDues } from '../useDues';
 import { DuesScreen } from './DuesScreen';
 
 function formatSubtitle(game) {
-  const split = computeGameSplit(game);
+  const { remainingPaise, payerCount, sharePaise } = computeGameSplit(game);
   const day = formatDay(game.startsAt);
-  if (split.sharePaise === 0) return day;
-  return `${day} · ${formatSplitFormula(split)} = ${formatRupees(split.sharePaise)} each`;
+  if (sharePaise === 0) return day;
+  return `${day} · ${formatRupees(remainingPaise)} ÷ ${payerCount} = ${formatRupees(sharePaise)} each`;
 }
 
 /** Returns the footer's `primaryAction`, if any, and the `menuItems`. */
