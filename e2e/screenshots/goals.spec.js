@@ -1,6 +1,6 @@
 import { buildScore, PERIOD_ENDED } from '../../packages/domain/test/timedFactories.js';
 import { createMember } from '../../server/test/factories/groups.js';
-import { getButton, getSheet, openTab, pressButton } from '../support/actions.js';
+import { getButton, openTab, pressButton } from '../support/actions.js';
 import { test } from '../support/fixtures.js';
 import { openLiveView, openScorer } from '../support/matches.js';
 import { captureScreen } from '../support/screenshots.js';
