@@ -28,7 +28,8 @@ export function watchLiveUpdates({ dispatch }, socket) {
     setTimeout(() => dispatch(applyAnnouncement(announcement)), ANNOUNCEMENT_DELAY_MS);
   });
   socket.on('connect', () => {
-    if (wasInterrupted) dispatch(syncRequested());
+    // A live screen watches `connection`, because no change is announced before the first one.
+    dispatch(wasInterrupted ? syncRequested() : topicsChanged(['connection']));
   });
   socket.on('connect_error', handleInterruption);
   socket.on('disconnect', handleInterruption);

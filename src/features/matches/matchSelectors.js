@@ -24,6 +24,12 @@ export function selectStoredEvents(state, matchId) {
   return state.documents.matchLog[matchId]?.events ?? NO_EVENTS;
 }
 
+/** Returns how many events the stored summary counts beyond the stored log. */
+export function selectMissingEventCount(state, gameId, matchId) {
+  const lastSeq = findMatch(state.documents.game[gameId], matchId)?.lastSeq ?? 0;
+  return Math.max(lastSeq - selectStoredEvents(state, matchId).length, 0);
+}
+
 /** Skips a pending event that is already stored, or that another scorer's event has displaced. */
 function appendPendingEvents(storedEvents, writes, matchId) {
   const log = [...storedEvents];

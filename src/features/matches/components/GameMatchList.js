@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount, formatFixture } from '@toli/domain';
+import { formatCount } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Column, ListCard, ListRow, SectionHeader, Text } from '../../../components';
 import { radius, teamTones, tones, useTheme } from '../../../theme';
 import { openMatch } from '../matchNavigation';
-import { formatScoreLine } from '../matchText';
+import { formatMatchTitle, formatScoreLine } from '../matchText';
 import { LiveBadge } from './LiveBadge';
 
 /** The match's number on a shield in the winner's colour. */
@@ -41,10 +41,10 @@ export function GameMatchList({ game }) {
           <ListRow
             key={match.id}
             leading={<MatchNumber number={index + 1} winner={match.winner} />}
-            title={match.resultText || formatFixture(match)}
+            title={formatMatchTitle(match)}
             caption={formatScoreLine(match)}
             trailing={match.status === 'live' && <LiveBadge />}
-            hasChevron
+            hasChevron={match.status !== 'live'}
             onPress={() => openMatch(navigation, game.id, match)}
           />
         ))}

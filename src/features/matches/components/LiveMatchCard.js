@@ -36,24 +36,25 @@ function canUseOneLine({ teamA, teamB, scores: { A, B } }) {
 /** A live match's current score. It opens the match. */
 export function LiveMatchCard({ game, match }) {
   const navigation = useNavigation();
+  const isOneLine = canUseOneLine(match);
   return (
     <Card
       aria-label={`Live: ${formatFixture(match)}. ${formatScoreLine(match)}`}
-      style={styles.card}
+      style={isOneLine && styles.oneLineCard}
       onPress={() => openScorer(navigation, game.id, match.id)}
     >
       <Row>
         <LiveBadge icon={sportIcons[match.sport]} />
         <Column isFlexible>
-          {canUseOneLine(match) ? <OneLineScore match={match} /> : <MatchScoreRows match={match} />}
+          {isOneLine ? <OneLineScore match={match} /> : <MatchScoreRows match={match} />}
         </Column>
-        <Icon name="chevron-right" size={22} color="textSubtle" />
+        {isOneLine && <Icon name="chevron-right" size={22} color="textSubtle" />}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingRight: spacing.sm },
+  oneLineCard: { paddingRight: spacing.sm },
   teamName: { flexShrink: 1 },
 });

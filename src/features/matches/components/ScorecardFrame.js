@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { formatDay } from '../../../utils/dates';
 import { openScorer } from '../matchNavigation';
+import { formatMatchTitle } from '../matchText';
 import { useCaptainMenuItems } from '../useCaptainMenuItems';
 import { useMatchSharing } from '../useMatchSharing';
 import { TabbedBody } from './TabbedBody';
@@ -61,7 +62,7 @@ export function ScorecardFrame({
     <Screen
       header={
         <AppBar
-          title={match.resultText || formatFixture(match)}
+          title={formatMatchTitle(match)}
           subtitle={`${formatDay(game.startsAt)} · ${subtitle || game.venue}`}
         >
           <ScorecardActions session={session} sportItems={menuItems} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatFixture } from '@toli/domain';
-import { AppBarButton, MenuSheet, useSheet } from '../../../components';
+import { AppBarButton, Button, MenuSheet, Row, useSheet } from '../../../components';
 import { openScorecard } from '../matchNavigation';
 import { useCaptainMenuItems } from '../useCaptainMenuItems';
 import { useMatchSharing } from '../useMatchSharing';
@@ -11,15 +11,10 @@ import { LatePlayerSheet } from './LatePlayerSheet';
 export function ScorerMenuButton({ session, sportItems }) {
   const { game, match, canScore } = session;
   const navigation = useNavigation();
-  const { openSheet } = useSheet();
+  const { openSheet, closeSheet } = useSheet();
   const { shareScorecard } = useMatchSharing(session);
   const captainItems = useCaptainMenuItems(session);
 
-  const scorecardItem = {
-    icon: 'scoreboard-outline',
-    title: 'Scorecard',
-    onPress: () => openScorecard(navigation, game.id, match.id),
-  };
   const scorerItems = [
     ...sportItems,
     {
@@ -32,24 +27,46 @@ export function ScorerMenuButton({ session, sportItems }) {
       title: 'Hand over scoring',
       onPress: () => openSheet(<HandOverSheet session={session} />),
     },
-    {
-      icon: 'flag-checkered',
-      title: 'End match',
-      onPress: () => openSheet(<EndMatchSheet session={session} />),
-    },
   ];
   const viewerItems = [
     { icon: 'share-variant-outline', title: 'Share score', onPress: shareScorecard },
   ];
-  const items = [scorecardItem, ...(canScore ? scorerItems : viewerItems), ...captainItems];
 
-  return (
-    <AppBarButton
-      icon="dots-vertical"
-      label="Match options"
-      onPress={() =>
-        openSheet(<MenuSheet title="Match options" caption={formatFixture(match)} items={items} />)
+  function handleScorecardPress() {
+    closeSheet();
+    openScorecard(navigation, game.id, match.id);
+  }
+
+  // The two most used actions are pinned, because a sport's list can be longer than the screen.
+  const menu = (
+    <MenuSheet
+      title="Match options"
+      caption={formatFixture(match)}
+      items={[...(canScore ? scorerItems : viewerItems), ...captainItems]}
+      footer={
+        <Row>
+          <Button
+            label="Scorecard"
+            icon="scoreboard-outline"
+            variant="secondary"
+            isFlexible
+            onPress={handleScorecardPress}
+          />
+          {canScore && (
+            <Button
+              label="End match"
+              icon="flag-checkered"
+              variant="inverse"
+              isFlexible
+              onPress={() => openSheet(<EndMatchSheet session={session} />)}
+            />
+          )}
+        </Row>
       }
     />
+  );
+
+  return (
+    <AppBarButton icon="dots-vertical" label="Match options" onPress={() => openSheet(menu)} />
   );
 }

@@ -45,9 +45,9 @@ export function SetupFrame({ setup, submitLabel, error, onSubmit, children }) {
     >
       <ScreenBody>
         <Card style={styles.teamsCard} onPress={openTeamPicker}>
-          <Row align="flex-start" gap="xs">
+          <Row align="flex-start" gap="none">
             <LineupHeading setup={setup} team="A" />
-            <CourtIllustration sport={sport} width={84} strokeWidth={2.5} />
+            <CourtIllustration sport={sport} width={68} strokeWidth={3} style={styles.court} />
             <LineupHeading setup={setup} team="B" />
           </Row>
         </Card>
@@ -63,4 +63,5 @@ export function SetupFrame({ setup, submitLabel, error, onSubmit, children }) {
 
 const styles = StyleSheet.create({
   teamsCard: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+  court: { marginTop: spacing.xs },
 });

@@ -4,6 +4,12 @@
   gap: 12px;
 }
 
+.hero .court {
+  top: -16px;
+  right: -84px;
+  width: 180px;
+}
+
 .hero .overline {
   max-width: 70%;
 }
@@ -40,7 +46,7 @@
 .chips {
   display: flex;
   flex-wrap: wrap;
-  gap: 6px;
+  gap: 4px;
 }
 
 .chip {
