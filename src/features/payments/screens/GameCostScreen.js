@@ -14,8 +14,8 @@ import {
   Text,
   useDiscardGuard,
 } from '../../../components';
-import { pickChangedFields } from '../../../utils/changedFields';
 import { formatDay } from '../../../utils/dates';
+import { pickGameChanges } from '../../games/gameChanges';
 import { useGameQuery } from '../../games/useGame';
 import { useGameWrite } from '../../games/useGameWrite';
 import { useRoster } from '../../groups/useRoster';
@@ -34,7 +34,7 @@ function CostForm({ game, group, playerCount, onSaved }) {
   const allowClose = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit((values) => {
-    const changes = pickChangedFields(convertCostValues(defaultValues), convertCostValues(values));
+    const changes = pickGameChanges(convertCostValues(defaultValues), convertCostValues(values));
     if (Object.keys(changes).length > 0) enqueueGameWrite('updateGame', { changes });
     allowClose();
     onSaved();
