@@ -14,7 +14,11 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // Phones do not hint fonts, and hinting distorts Outfit's spacing.
+      args: ['--font-render-hinting=none'],
+    },
     screenshot: 'only-on-failure',
   },
   projects: [

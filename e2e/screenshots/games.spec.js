@@ -105,7 +105,7 @@ test('Game detail for a captain', async ({ openPhone, server }) => {
   await recordCricketResult(sampleGroup, game, { A: 53, B: 52 });
   await recordCricketResult(sampleGroup, game, { A: 47, B: 58 });
   await recordCricketResult(sampleGroup, game, { A: 64, B: 61 });
-  await expect(getVisibleText(page, 'Chai Chargers lead 2–1')).toBeVisible();
+  await expect(getVisibleText(page, 'Chargers lead 2–1')).toBeVisible();
   await captureScreen(page, 'games-detail-matches');
 });
 

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, sizes, spacing, useTheme } from '../theme';
@@ -73,10 +73,19 @@ export function ScreenBody({ onRefresh, style, ...scrollViewProps }) {
   );
 }
 
-/** FlashList throws on a layout event that arrives after its cell has unmounted. */
+/** FlashList throws if a late layout event reaches the handler of an index that was removed. */
 function ListCell({ ref, style, onLayout, children }) {
+  const layoutHandlerRef = useRef(null);
+
+  useLayoutEffect(() => {
+    layoutHandlerRef.current = onLayout;
+    return () => {
+      layoutHandlerRef.current = null;
+    };
+  }, [onLayout]);
+
   return (
-    <View ref={ref} style={style} onLayout={(event) => ref.current && onLayout(event)}>
+    <View ref={ref} style={style} onLayout={(event) => layoutHandlerRef.current?.(event)}>
       {children}
     </View>
   );

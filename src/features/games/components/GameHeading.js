@@ -31,7 +31,7 @@ export function GameHeading({ game }) {
           color={isCancelled ? 'textSubtle' : 'textDefault'}
           style={isCancelled && styles.cancelled}
         >
-          {headline ?? `${dayText}\n${formatTime(game.startsAt)}`}
+          {headline?.replace(/ (lead|won) /, '\n$1 ') ?? `${dayText}\n${formatTime(game.startsAt)}`}
         </Text>
       </Column>
       <Row gap="xs" align="flex-start">
