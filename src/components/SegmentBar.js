@@ -1,3 +1,4 @@
+import { sumField } from '@toli/domain';
 import { View } from 'react-native';
 import { radius, useTheme } from '../theme';
 import { Row } from './Stack';
@@ -10,7 +11,7 @@ const MAX_SEGMENT_COUNT = 30;
  */
 export function SegmentBar({ parts, height = 8, style }) {
   const { colors } = useTheme();
-  const unitCount = parts.reduce((sum, part) => sum + part.count, 0);
+  const unitCount = sumField(parts, 'count');
   const segments =
     unitCount > MAX_SEGMENT_COUNT
       ? parts.filter((part) => part.count > 0)

@@ -1,3 +1,5 @@
+export * from './collections.js';
+export * from './durations.js';
 export * from './games/index.js';
 export * from './groups/index.js';
 export * from './input/index.js';

@@ -1,4 +1,4 @@
-import { EVENT_VERSION, TEAMS } from '../src/index.js';
+import { convertSidesToPlayers, EVENT_VERSION } from '../src/index.js';
 
 const START_TIME = '2027-05-02T01:30:00.000Z';
 const DEFAULT_PLAYERS = { A: ['a1', 'a2', 'a3'], B: ['b1', 'b2', 'b3'] };
@@ -10,7 +10,7 @@ export function buildMatch({ sport, rulesJson = {}, players = DEFAULT_PLAYERS })
     rulesJson,
     teamA: 'Chargers',
     teamB: 'Strikers',
-    players: TEAMS.flatMap((team) => players[team].map((membershipId) => ({ membershipId, team }))),
+    players: convertSidesToPlayers(players),
   };
 }
 

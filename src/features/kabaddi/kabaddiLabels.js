@@ -1,4 +1,4 @@
-import { sumPointsBySource } from '@toli/domain';
+import { sumPointsBySource, sumScore } from '@toli/domain';
 
 const SOURCE_LABELS = {
   raid: 'Raid',
@@ -20,5 +20,5 @@ export const PLAYER_COLUMNS = [
 export function listPointSourceRows(state) {
   return Object.entries(SOURCE_LABELS)
     .map(([source, label]) => ({ source, label, score: sumPointsBySource(state, source) }))
-    .filter(({ source, score }) => source !== 'technical' || score.A + score.B > 0);
+    .filter(({ source, score }) => source !== 'technical' || sumScore(score) > 0);
 }

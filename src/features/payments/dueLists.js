@@ -1,4 +1,4 @@
-import { sumPaise } from '@toli/domain';
+import { sumField } from '@toli/domain';
 
 /** Returns the share's status, `refund` while a refund is due, or `refunded` after a full one. */
 export function getDueState({ status, balancePaise, paidPaise, refundedPaise }) {
@@ -22,7 +22,7 @@ const AMOUNT_FIELDS = {
 
 /** Returns the amount that is owed, claimed, paid and so on, for `dues` that have one state. */
 export function sumDues(dues) {
-  return dues.length === 0 ? 0 : Math.abs(sumPaise(dues, AMOUNT_FIELDS[getDueState(dues[0])]));
+  return dues.length === 0 ? 0 : Math.abs(sumField(dues, AMOUNT_FIELDS[getDueState(dues[0])]));
 }
 
 /** Returns the dues whose payers can receive a payment request from the user. */

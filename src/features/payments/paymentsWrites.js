@@ -4,7 +4,7 @@ import {
   formatCount,
   formatRupees,
   reviewPayment,
-  sumPaise,
+  sumField,
 } from '@toli/domain';
 import { formatDay } from '../../utils/dates';
 
@@ -12,7 +12,7 @@ const RECORD_VERBS = { claimed: 'paid', paid: 'marked paid', waived: 'waived' };
 const REVIEW_VERBS = { confirm: 'confirmed', reject: 'marked not paid', undo: 'undone' };
 
 function describeEntries({ entries, payerName }, verb) {
-  const amount = formatRupees(Math.abs(sumPaise(entries, 'amountPaise')));
+  const amount = formatRupees(Math.abs(sumField(entries, 'amountPaise')));
   return { icon: 'wallet-outline', title: `${amount} ${verb}`, caption: payerName };
 }
 

@@ -1,4 +1,4 @@
-import { computeShares, isSplitEstimated, sumPaise } from '@toli/domain';
+import { computeShares, isSplitEstimated, sumField } from '@toli/domain';
 import { useSelector } from 'react-redux';
 import { selectGamesById } from '../../sync/documentSelectors';
 import { useNow } from '../../utils/useNow';
@@ -15,5 +15,5 @@ export function useMemberDues(groupId, membershipId) {
     .filter((game) => game.groupId === groupId && !isSplitEstimated(game, now))
     .flatMap(computeShares)
     .filter((share) => share.membershipId === membershipId && share.balancePaise > 0);
-  return { owedPaise: sumPaise(owedShares, 'balancePaise'), gameCount: owedShares.length };
+  return { owedPaise: sumField(owedShares, 'balancePaise'), gameCount: owedShares.length };
 }

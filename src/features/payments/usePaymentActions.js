@@ -1,4 +1,4 @@
-import { formatRupees, getFirstName, sumPaise } from '@toli/domain';
+import { formatRupees, getFirstName, sumField } from '@toli/domain';
 import { useStore } from 'react-redux';
 import { useToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
@@ -69,7 +69,7 @@ export function usePaymentActions() {
   function reviewClaims(dues, action, verb) {
     const { payer } = dues[0];
     const claims = listTransferClaims(dues, selectOpenDues(store.getState()));
-    const amount = formatRupees(sumPaise(claims, 'amountPaise'));
+    const amount = formatRupees(sumField(claims, 'amountPaise'));
     const owner = payer.isCurrentUser ? 'Your' : `${getFirstName(payer.name)}’s`;
     enqueueReview(action, payer, claims);
     announceChange(

@@ -1,11 +1,11 @@
-import { formatCount, formatSetScore } from '@toli/domain';
+import { formatCount, formatScoreline } from '@toli/domain';
 import { PointChips } from './components/PointChips';
 
 function listRunningCounts(teams) {
   const counts = { A: 0, B: 0 };
   return teams.map((team) => {
     counts[team] += 1;
-    return { team, label: formatSetScore(counts) };
+    return { team, label: formatScoreline(counts) };
   });
 }
 
@@ -13,7 +13,7 @@ function listRunningCounts(teams) {
 export function describeEvents(events) {
   const teams = events.filter((event) => event.type === 'rally').map((event) => event.payload.team);
   const setScores = events.findLast((event) => event.payload.sets)?.payload.sets;
-  const scoresText = setScores?.map((score) => formatSetScore(score)).join(', ');
+  const scoresText = setScores?.map((score) => formatScoreline(score)).join(', ');
   if (teams.length === 0)
     return { title: formatCount(events.length, 'score change'), caption: scoresText };
   return {

@@ -1,4 +1,4 @@
-import { formatSetScore, getSetName, getTeamName } from '@toli/domain';
+import { formatScoreline, getSetName, getTeamName } from '@toli/domain';
 
 /** Returns `{ rally, setIndex }` for the event that last changed the score, if that is a rally. */
 export function findLastRally({ state, events }) {
@@ -23,7 +23,7 @@ export function describeLastRally(session) {
   if (state.sets[setIndex].winner) {
     return {
       title: `${getSetName(state, setIndex)} to ${teamName}`,
-      caption: `Won ${formatSetScore(rally.score, rally.team)}`,
+      caption: `Won ${formatScoreline(rally.score, rally.team)}`,
     };
   }
   if (rally.isGameWon) return { title: `Game to ${teamName}`, caption };

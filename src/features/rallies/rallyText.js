@@ -1,14 +1,14 @@
 import {
-  formatSetScore,
+  formatScoreline,
   formatTennisPoints,
   getMaxSetCount,
   getPointStake,
   getServePlayerIds,
   getSetNoun,
   isRacketSport,
+  MINUTE_MS,
 } from '@toli/domain';
 
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
 const FORMAT_NAMES = { '1 v 1': 'Singles', '2 v 2': 'Doubles' };
 const STAKE_LABELS = {
@@ -43,7 +43,7 @@ export function formatMarginRule({ sport, rules: { gamesPerSet, pointsPerSet, po
 
 /** For example "42 min" or "1 h 42 min". */
 export function formatPlayDuration(durationMs) {
-  const minutes = Math.floor(durationMs / MS_PER_MINUTE);
+  const minutes = Math.floor(durationMs / MINUTE_MS);
   if (minutes < MINUTES_PER_HOUR) return `${minutes} min`;
   return `${Math.floor(minutes / MINUTES_PER_HOUR)} h ${minutes % MINUTES_PER_HOUR} min`;
 }
@@ -63,5 +63,5 @@ export function formatServer({ state, roster }) {
 
 /** Returns the call after a tennis `rally`, for example "30–15". */
 export function formatTennisCall(rally) {
-  return rally.isGameWon && !rally.isTiebreak ? 'Game' : formatSetScore(formatTennisPoints(rally));
+  return rally.isGameWon && !rally.isTiebreak ? 'Game' : formatScoreline(formatTennisPoints(rally));
 }

@@ -1,6 +1,6 @@
 import {
   formatCount,
-  formatSetScore,
+  formatScoreline,
   getSetName,
   getTeamName,
   listTennisGames,
@@ -24,7 +24,7 @@ function formatGameTitle(match, { isTiebreak, isGameWon, team, servingTeam }) {
 function listGameRows({ match, roster }, set) {
   return listTennisGames(set).map((rallies) => ({
     title: formatGameTitle(match, rallies.at(-1)),
-    scoreText: formatSetScore(rallies.at(-1).score),
+    scoreText: formatScoreline(rallies.at(-1).score),
     points: rallies.map((rally) => buildPoint(rally, formatTennisCall(rally), roster)),
   }));
 }
@@ -32,10 +32,10 @@ function listGameRows({ match, roster }, set) {
 function buildSetRow({ match, roster }, set) {
   return {
     title: set.winner ? `${getTeamName(match, set.winner)} won` : 'Not finished',
-    scoreText: formatSetScore(set.score),
+    scoreText: formatScoreline(set.score),
     points: set.rallies
       .filter((rally) => !rally.isScoreless)
-      .map((rally) => buildPoint(rally, formatSetScore(rally.score), roster)),
+      .map((rally) => buildPoint(rally, formatScoreline(rally.score), roster)),
   };
 }
 

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { buildTotals, findTotalsViolation, getTeamName, sumPoints, TEAMS } from '@toli/domain';
+import { buildTotals, findTotalsViolation, getTeamName, sumField, TEAMS } from '@toli/domain';
 import { useForm } from 'react-hook-form';
 import { array, object } from 'yup';
 import { pointsField } from './timedFields';
@@ -14,7 +14,7 @@ function buildTeamDefaults(team, playerIds, totals) {
   const teamTotals = totals.filter((total) => total.team === team);
   const findPoints = (scorerId) => teamTotals.find((total) => total.scorerId === scorerId)?.points;
   return {
-    points: String(sumPoints(teamTotals) || ''),
+    points: String(sumField(teamTotals, 'points') || ''),
     playerTotals: playerIds[team].map((scorerId) => ({
       scorerId,
       points: String(findPoints(scorerId) ?? ''),

@@ -1,5 +1,10 @@
-import { applyMatchEvent, getMatchOutcome, proposeDelivery, reduceMatch } from '../../src/index.js';
-import { buildMatch } from '../../test/matchFactories.js';
+import {
+  applyMatchEvent,
+  convertSidesToPlayers,
+  getMatchOutcome,
+  proposeDelivery,
+  reduceMatch,
+} from '../../src/index.js';
 
 /** A recorded delivery can carry penalty runs and a retirement, which are separate events here. */
 function convertDelivery(state, { penaltyRuns, wicketType, dismissedId, ...fields }) {
@@ -24,7 +29,11 @@ function parseMargin(marginText) {
 }
 
 export function replayMatch({ sport, rules, players, battingFirst, events }) {
-  const match = buildMatch({ sport, players, rulesJson: { ...rules, tossWinner: battingFirst } });
+  const match = {
+    sport,
+    players: convertSidesToPlayers(players),
+    rulesJson: { ...rules, tossWinner: battingFirst },
+  };
   const finalState = events.reduce(
     (state, delivery) => convertDelivery(state, delivery).reduce(applyMatchEvent, state),
     reduceMatch(match, []),

@@ -1,12 +1,5 @@
-import {
-  buildScorePayload,
-  getMatchOutcome,
-  getShootoutScore,
-  reduceMatch,
-} from '../../src/index.js';
+import { buildScorePayload, getEngine, getShootoutScore, reduceMatch } from '../../src/index.js';
 import { joinClock } from '../../src/scoring/timed/minutes.js';
-import { buildEvents, buildMatch } from '../../test/matchFactories.js';
-import { MATCH_ENDED } from '../../test/timedFactories.js';
 
 function convertEvent({ kind, team, scorerId, minute, addedMinute }) {
   if (kind.startsWith('shootout_')) {
@@ -21,15 +14,13 @@ export function replayMatch({ sport, rules, events }) {
     periodCount: rules.periodCount ?? rules.halfCount,
     periodMinutes: rules.periodMinutes ?? rules.halfMinutes,
   };
+  const state = reduceMatch({ sport, rulesJson, players: [] }, events.map(convertEvent));
+  const engine = getEngine(sport);
   // The engine has to end a shoot-out by itself.
-  const endingEvents = rules.hasShootout ? [] : [MATCH_ENDED];
-  const state = reduceMatch(
-    buildMatch({ sport, rulesJson }),
-    buildEvents([...events.map(convertEvent), ...endingEvents]),
-  );
+  const outcome = rules.hasShootout ? engine.getOutcome(state) : engine.getOutcomeByScore(state);
   return {
     score: state.score,
     shootout: getShootoutScore(state),
-    winner: getMatchOutcome(state)?.winner,
+    winner: outcome?.winner,
   };
 }

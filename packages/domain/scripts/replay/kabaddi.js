@@ -1,6 +1,4 @@
-import { getMatchOutcome, reduceMatch } from '../../src/index.js';
-import { buildEvents, buildMatch } from '../../test/matchFactories.js';
-import { MATCH_ENDED } from '../../test/timedFactories.js';
+import { getEngine, reduceMatch } from '../../src/index.js';
 
 function convertEvent({ kind, team, scorerId, points, touchPoints, hasBonus, isRaiderOut }) {
   if (kind === 'technical_point') return { type: kind, payload: { team, kind, points } };
@@ -12,9 +10,6 @@ function convertEvent({ kind, team, scorerId, points, touchPoints, hasBonus, isR
 
 export function replayMatch({ sport, rules, events }) {
   const rulesJson = { playersPerSide: rules.playersPerSide, periodCount: rules.halfCount };
-  const state = reduceMatch(
-    buildMatch({ sport, rulesJson, players: { A: [], B: [] } }),
-    buildEvents([...events.map(convertEvent), MATCH_ENDED]),
-  );
-  return { score: state.score, winner: getMatchOutcome(state).winner };
+  const state = reduceMatch({ sport, rulesJson, players: [] }, events.map(convertEvent));
+  return { score: state.score, winner: getEngine(sport).getOutcomeByScore(state).winner };
 }

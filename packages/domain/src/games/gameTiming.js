@@ -1,5 +1,7 @@
+import { HOUR_MS } from '../durations.js';
+
 // A game has no end time. Unless a captain finishes it, it is in progress for this long.
-const ASSUMED_DURATION_MS = 4 * 60 * 60_000;
+const ASSUMED_DURATION_MS = 4 * HOUR_MS;
 
 /** Returns whether `game` is neither completed nor cancelled. */
 export function isGameOpen({ status }) {

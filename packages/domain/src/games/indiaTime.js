@@ -1,5 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '../durations.js';
+
 // Asia/Kolkata is UTC+05:30 and has no daylight saving time.
-const UTC_OFFSET_MS = 330 * 60_000;
+const UTC_OFFSET_MS = 5 * HOUR_MS + 30 * MINUTE_MS;
 
 const WEEKDAY_NAMES = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ');
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');

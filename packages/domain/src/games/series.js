@@ -1,6 +1,6 @@
+import { DAY_MS } from '../durations.js';
 import { getIndiaFields, parseIndiaTime } from './indiaTime.js';
 
-const DAY_MS = 24 * 60 * 60_000;
 const WEEK_MS = 7 * DAY_MS;
 
 /**

@@ -1,11 +1,11 @@
-import { sumPaise } from './rupees.js';
+import { sumField, sumValues } from '../collections.js';
 
 function sumPositive(shares, fieldName) {
-  return shares.reduce((sum, share) => sum + Math.max(share[fieldName], 0), 0);
+  return sumValues(shares.map((share) => Math.max(share[fieldName], 0)));
 }
 
 function sumNegated(shares, fieldName) {
-  return shares.reduce((sum, share) => sum + Math.max(-share[fieldName], 0), 0);
+  return sumValues(shares.map((share) => Math.max(-share[fieldName], 0)));
 }
 
 /**
@@ -15,9 +15,9 @@ function sumNegated(shares, fieldName) {
 export function summarizeCollection(shares) {
   const countShares = (status) => shares.filter((share) => share.status === status).length;
   return {
-    paidPaise: sumPaise(shares, 'paidPaise'),
-    claimedPaise: sumPaise(shares, 'claimedPaise'),
-    waivedPaise: sumPaise(shares, 'waivedPaise'),
+    paidPaise: sumField(shares, 'paidPaise'),
+    claimedPaise: sumField(shares, 'claimedPaise'),
+    waivedPaise: sumField(shares, 'waivedPaise'),
     owedPaise: sumPositive(shares, 'balancePaise'),
     refundPaise: sumNegated(shares, 'balancePaise'),
     shortfallPaise: sumPositive(shares, 'differencePaise'),

@@ -1,5 +1,4 @@
 export * from './collection.js';
-export * from './partition.js';
 export * from './paymentAccess.js';
 export * from './payments.js';
 export * from './rupees.js';

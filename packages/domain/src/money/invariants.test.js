@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { buildAttendedRsvps, buildCostedGame, buildPlayerIds } from '../../test/moneyFactories.js';
+import { sumField } from '../collections.js';
 import { summarizeCollection } from './collection.js';
 import { addPayment, listActivePayments, reviewPayment } from './payments.js';
-import { sumPaise } from './rupees.js';
 import { applySettlements, computeShares, listSettlements } from './shares.js';
 import { computeGameSplit } from './split.js';
 
@@ -101,7 +101,7 @@ test('the shares count every rupee that moved exactly once', () => {
     const { paidPaise, claimedPaise } = summarizeCollection(shares);
     const transfers = listActivePayments(game.payments).filter(({ status }) => status !== 'waived');
 
-    expect(paidPaise + claimedPaise).toBe(sumPaise(transfers, 'amountPaise'));
+    expect(paidPaise + claimedPaise).toBe(sumField(transfers, 'amountPaise'));
   });
 });
 

@@ -12,8 +12,3 @@ export function formatRupees(amountPaise) {
   const fraction = paise === 0 ? '' : `.${String(paise).padStart(2, '0')}`;
   return `${sign}₹${groupedRupees}${fraction}`;
 }
-
-/** Returns the sum of the amounts in the field `fieldName` of `items`. */
-export function sumPaise(items, fieldName) {
-  return items.reduce((sum, item) => sum + item[fieldName], 0);
-}

@@ -1,5 +1,5 @@
+import { sumField } from '../collections.js';
 import { listActivePayments } from './payments.js';
-import { sumPaise } from './rupees.js';
 import { computeGameSplit } from './split.js';
 
 /**
@@ -20,7 +20,7 @@ import { computeGameSplit } from './split.js';
 
 function sumByStatus(payments, status) {
   const matchingPayments = payments.filter((payment) => payment.status === status);
-  return sumPaise(matchingPayments, 'amountPaise');
+  return sumField(matchingPayments, 'amountPaise');
 }
 
 function getShareStatus({ claimedPaise, balancePaise, paidPaise, waivedPaise }) {
@@ -45,7 +45,7 @@ export function computeShare({ membershipId, splitPaise, isDifferenceSettled, pa
     amountPaise,
     splitPaise,
     paidPaise,
-    refundedPaise: Math.abs(sumPaise(refunds, 'amountPaise')),
+    refundedPaise: Math.abs(sumField(refunds, 'amountPaise')),
     claimedPaise,
     waivedPaise,
     balancePaise: amountPaise - coveredPaise,

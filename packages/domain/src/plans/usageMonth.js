@@ -1,9 +1,8 @@
-// Asia/Kolkata is UTC+05:30 all year.
-const INDIA_OFFSET_MS = 330 * 60_000;
+import { getIndiaFields } from '../games/indiaTime.js';
 
 /** Returns the month of `date` in Asia/Kolkata as `YYYY-MM`. */
 export function getUsageMonth(date) {
-  return new Date(new Date(date).getTime() + INDIA_OFFSET_MS).toISOString().slice(0, 7);
+  return getIndiaFields(date).date.slice(0, 7);
 }
 
 /** Returns `storedUsage` if it is for the month of `now`, and otherwise that month with no usage. */

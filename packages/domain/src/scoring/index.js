@@ -10,5 +10,6 @@ export * from './rallies/index.js';
 export * from './scoringLock.js';
 export * from './sides.js';
 export * from './sportTable.js';
+export { formatScoreline, sumScore, ZERO_SCORE } from './teamScores.js';
 export * from './timed/index.js';
 export * from './undo.js';

@@ -1,3 +1,4 @@
+import { isGameOpen } from '../games/gameTiming.js';
 import { getShortTeamName, getTeamName, TEAMS } from './sides.js';
 
 /**
@@ -23,6 +24,6 @@ export function formatSeriesHeadline({ matches, status }) {
 
 /** Returns a game's status after its matches change. An open game is live while it has any. */
 export function getStatusForMatches(status, hasMatches) {
-  if (status === 'completed' || status === 'cancelled') return status;
+  if (!isGameOpen({ status })) return status;
   return hasMatches ? 'live' : 'scheduled';
 }

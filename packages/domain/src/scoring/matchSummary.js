@@ -1,3 +1,4 @@
+import { listPlayingIds } from '../teams/lineup.js';
 import { getMatchOutcome } from './matchState.js';
 import { getTeamName, TEAMS } from './sides.js';
 import { getEngine } from './sportTable.js';
@@ -19,11 +20,6 @@ export function summarizeMatch(match, state) {
   };
 }
 
-/** Returns the membership id of everyone who plays in the match, once each. */
-export function listMatchPlayerIds(state) {
-  return [...new Set([...state.players.A, ...state.players.B])];
-}
-
 function getPlayerTeam(state, membershipId) {
   const teams = TEAMS.filter((team) => state.players[team].includes(membershipId));
   return teams.length === 1 ? teams[0] : 'both';
@@ -42,7 +38,7 @@ function getPlayerResult(team, winner) {
 export function summarizePlayers(state) {
   const winner = getMatchOutcome(state)?.winner;
   const figuresById = getEngine(state.sport).getPlayerFigures(state);
-  return listMatchPlayerIds(state).map((membershipId) => {
+  return listPlayingIds(state.players).map((membershipId) => {
     const team = getPlayerTeam(state, membershipId);
     return {
       membershipId,

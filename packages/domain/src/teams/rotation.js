@@ -1,12 +1,9 @@
+import { sumValues } from '../collections.js';
 import { getOpponent, TEAMS } from '../scoring/sides.js';
 import { listPlayingIds } from './lineup.js';
 
 // Bounds the search at 420 doubles line-ups, for any number of players.
 const MAX_CANDIDATE_COUNT = 8;
-
-function sumValues(values) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 function listCombinations(items, size) {
   if (size === 0) return [[]];

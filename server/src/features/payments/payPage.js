@@ -5,7 +5,7 @@ import {
   formatIndiaDay,
   formatRupees,
   getFirstName,
-  sumPaise,
+  sumField,
 } from '@toli/domain';
 import QRCode from 'qrcode';
 import * as queries from './duesQueries.js';
@@ -23,7 +23,7 @@ function formatGame({ startsAt, venue }) {
 
 async function describeOwedDues(dues) {
   const [due] = dues;
-  const amountPaise = sumPaise(dues, 'balancePaise');
+  const amountPaise = sumField(dues, 'balancePaise');
   const isSingle = dues.length === 1;
   const note = isSingle ? formatIndiaDay(due.startsAt) : `${dues.length} games`;
   const upiId = due.collectorUpiId;

@@ -1,4 +1,4 @@
-import { formatIndiaDay, formatRupees, getFirstName, partitionByKey, sumPaise } from '@toli/domain';
+import { formatIndiaDay, formatRupees, getFirstName, partitionByKey, sumField } from '@toli/domain';
 import { addDuration, HOUR_MS } from '../../clock.js';
 import { runInTransaction } from '../../context.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -66,7 +66,7 @@ export async function notifyCollectors(context, games, transferId) {
 
   for (const collectorClaims of partitionByKey(claims, ({ game }) => game.collectorUserId)) {
     const { game, membershipId } = collectorClaims.at(-1);
-    const amount = formatRupees(sumPaise(collectorClaims, 'amountPaise'));
+    const amount = formatRupees(sumField(collectorClaims, 'amountPaise'));
     const gameCount = collectorClaims.length;
     await notifyUsers(context, [game.collectorUserId], {
       type: 'payment_claimed',

@@ -5,6 +5,7 @@ import {
   findShootoutScoreViolation,
   getScorerTeam,
   getTeamName,
+  sumScore,
   TEAMS,
 } from '@toli/domain';
 import { useState } from 'react';
@@ -97,7 +98,7 @@ export function GoalListForm({ setup }) {
         ))}
       </Row>
       <OptionalHeader title="Scorers and minutes" />
-      {score.A + score.B === 0 && (
+      {sumScore(score) === 0 && (
         <Text color="textSubtle">The score is enough. Each goal adds a row here.</Text>
       )}
       {TEAMS.filter((team) => score[team] > 0).map(renderGoalRows)}

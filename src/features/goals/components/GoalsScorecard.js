@@ -1,4 +1,4 @@
-import { countEntriesByKind, ENTRY_KINDS, getShootoutScore } from '@toli/domain';
+import { countEntriesByKind, ENTRY_KINDS, getShootoutScore, sumScore } from '@toli/domain';
 import { TimedScorecard } from '../../timed/components/TimedScorecard';
 import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
 import { isBasketSport, PLAYER_COLUMNS } from '../goalsLabels';
@@ -10,7 +10,7 @@ function listComparisonRows(state) {
       label: kind === 'goal' ? 'Open play' : name,
       score: countEntriesByKind(state, kind),
     }))
-    .filter(({ score }) => score.A + score.B > 0);
+    .filter(({ score }) => sumScore(score) > 0);
 }
 
 export function GoalsScorecard({ session }) {

@@ -1,4 +1,4 @@
-import { getTeamName, TEAMS } from '@toli/domain';
+import { getTeamName, TEAMS, ZERO_SCORE } from '@toli/domain';
 import { ListCard, ListRow, Switch, TeamBadge } from '../../../components';
 import { StepperRow } from '../../timed/components/StepperRow';
 
@@ -31,7 +31,7 @@ export function ShootoutScoreField({ teams, value, onChange }) {
           <Switch
             label="Decided on penalties"
             value={value !== null}
-            onChange={(isEnabled) => onChange(isEnabled ? { A: 0, B: 0 } : null)}
+            onChange={(isEnabled) => onChange(isEnabled ? ZERO_SCORE : null)}
           />
         }
       />

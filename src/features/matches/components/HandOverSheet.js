@@ -1,4 +1,4 @@
-import { listMatchPlayerIds } from '@toli/domain';
+import { listPlayingIds } from '@toli/domain';
 import { useSelector } from 'react-redux';
 import { BottomSheet, Button, Text, useSheet } from '../../../components';
 import { useEnqueueWrite } from '../../../sync/enqueueWrite';
@@ -9,7 +9,7 @@ export function HandOverSheet({ session: { game, match, state, roster, writer } 
   const { closeSheet } = useSheet();
   const enqueueWrite = useEnqueueWrite();
   const isOnline = useSelector(selectIsOnline);
-  const playingIds = listMatchPlayerIds(state);
+  const playingIds = listPlayingIds(state.players);
 
   function handleSelect(player) {
     closeSheet();

@@ -1,4 +1,4 @@
-import { sumPaise } from '@toli/domain';
+import { sumField } from '@toli/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AvatarStack, Badge, ListCardItem, ListRow, ScreenList } from '../../../components';
@@ -70,7 +70,7 @@ export function ShareList({ dues, openDues, header, onRefresh }) {
           {due ? (
             <ShareRow
               due={due}
-              transferPaise={sumPaise(listTransferClaims([due], openDues), 'amountPaise')}
+              transferPaise={sumField(listTransferClaims([due], openDues), 'amountPaise')}
             />
           ) : (
             <PaidSummaryRow

@@ -1,4 +1,4 @@
-import { formatSetScore, getLeader, TEAMS } from '@toli/domain';
+import { formatScoreline, getLeader, TEAMS } from '@toli/domain';
 import { G, Polyline } from 'react-native-svg';
 import {
   buildChartAxes,
@@ -53,9 +53,9 @@ export function PointsChart({ match, totals }) {
     <Card gap="xs">
       <SectionHeader
         title="Points won"
-        note={lastLevelTotal ? `Last level at ${formatSetScore(lastLevelTotal)}` : 'Never level'}
+        note={lastLevelTotal ? `Last level at ${formatScoreline(lastLevelTotal)}` : 'Never level'}
       />
-      <Chart axes={axes} label={`Points won, up to ${formatSetScore(finalTotal)}`}>
+      <Chart axes={axes} label={`Points won, up to ${formatScoreline(finalTotal)}`}>
         {TEAMS.map((team) => (
           <TeamLine key={team} axes={axes} totals={totals} team={team} />
         ))}

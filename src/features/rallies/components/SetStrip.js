@@ -1,4 +1,4 @@
-import { formatSetScore, getSetName } from '@toli/domain';
+import { formatScoreline, getSetName } from '@toli/domain';
 import { Column, Icon, Row, Text } from '../../../components';
 import { createStyles, radius, spacing, teamTones } from '../../../theme';
 import { EndScrollView } from './EndScrollView';
@@ -19,7 +19,7 @@ function SetTile({ name, set, isCurrent }) {
         </Text>
       </Row>
       <Text variant="title" color={color} isTabular>
-        {set ? formatSetScore(set.score) : '–'}
+        {set ? formatScoreline(set.score) : '–'}
       </Text>
     </Column>
   );

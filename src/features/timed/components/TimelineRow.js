@@ -1,4 +1,4 @@
-import { formatClock, formatScoreline } from '@toli/domain';
+import { formatClock, formatScoreline, sumScore } from '@toli/domain';
 import { StyleSheet, View } from 'react-native';
 import { Column, Divider, Row, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
@@ -22,7 +22,7 @@ export function EntryRow({ session, row: { entry, score }, onPress }) {
   const { team, entryName, playerName, caption } = describeEntry(session, entry);
   const canAddScorer = session.canCorrect && entry.kind === 'goal' && !playerName;
   const captionText = canAddScorer ? 'Add the scorer' : caption;
-  const hasScored = entry.scoreChange.A + entry.scoreChange.B > 0;
+  const hasScored = sumScore(entry.scoreChange) > 0;
   const isMirrored = team === 'A';
   const Container = onPress ? Touchable : View;
 

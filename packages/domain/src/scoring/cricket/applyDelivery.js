@@ -1,4 +1,4 @@
-import { addCounters } from './counters.js';
+import { addCounters } from '../../collections.js';
 import {
   BALLS_PER_OVER,
   getConcededRuns,

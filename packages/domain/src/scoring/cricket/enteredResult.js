@@ -1,3 +1,4 @@
+import { sumField } from '../../collections.js';
 import { formatCount } from '../../input/index.js';
 import { getOpponent } from '../sides.js';
 import { createInnings } from './innings.js';
@@ -18,7 +19,10 @@ export function applyEnteredResult(state, result) {
 function findSideViolation({ scores, playersPerSide, performances }, team) {
   const { runs, wickets = playersPerSide } = scores[team];
   const sumFigure = (side, key) =>
-    performances.filter((row) => row.team === side).reduce((sum, row) => sum + row[key], 0);
+    sumField(
+      performances.filter((row) => row.team === side),
+      key,
+    );
   if (wickets > playersPerSide) {
     return `A side of ${playersPerSide} can’t lose ${wickets} wickets.`;
   }

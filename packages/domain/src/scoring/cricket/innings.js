@@ -1,3 +1,4 @@
+import { sumValues } from '../../collections.js';
 import { BALLS_PER_OVER } from './delivery.js';
 
 const EMPTY_BATTER = {
@@ -99,5 +100,5 @@ export function findPartnership(innings, batterIds) {
 }
 
 export function sumExtras(innings) {
-  return Object.values(innings.extras).reduce((sum, runs) => sum + runs, 0);
+  return sumValues(Object.values(innings.extras));
 }

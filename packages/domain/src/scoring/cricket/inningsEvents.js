@@ -1,4 +1,4 @@
-import { addCounters } from './counters.js';
+import { addCounters } from '../../collections.js';
 import { getBatterFigures } from './innings.js';
 
 function updateBatter(innings, batterId, changes) {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { findDefaultEvent, voidEvents } from '../../../test/cricketFactories.js';
 import { buildMatch } from '../../../test/matchFactories.js';
+import { sumField } from '../../collections.js';
 import { applyMatchEvent, reduceMatch } from '../matchState.js';
 import { listUndoEventIds } from '../undo.js';
 import { listPossibleDismissals } from './delivery.js';
@@ -65,10 +66,6 @@ function playActions([rulesJson, actions]) {
 const matchArbitrary = fc
   .tuple(rulesArbitrary, fc.array(actionArbitrary, { minLength: 1, maxLength: 90, size: 'max' }))
   .map(playActions);
-
-function sumField(items, key) {
-  return items.reduce((sum, item) => sum + item[key], 0);
-}
 
 /** Returns the innings' total as each table of the scorecard implies it. */
 function listImpliedTotals(innings) {

@@ -1,4 +1,4 @@
-import { addCounters } from './counters.js';
+import { addCounters } from '../../collections.js';
 import { listBatters, listBowlers } from './innings.js';
 
 const FIELDING_COUNTERS = {

@@ -1,3 +1,4 @@
+import { sumField } from '../../collections.js';
 import { listOverDeliveries, listOvers } from './innings.js';
 
 /** A right-hander's field, clockwise from `angleDeg` 0, which is straight behind the batter. */
@@ -27,5 +28,6 @@ export function listShots(innings) {
 }
 
 export function sumLegSideRuns(shots) {
-  return shots.filter((shot) => shot.angleDeg < 180).reduce((sum, shot) => sum + shot.runs, 0);
+  const legSideShots = shots.filter((shot) => shot.angleDeg < 180);
+  return sumField(legSideShots, 'runs');
 }

@@ -1,4 +1,4 @@
-import { buildScoreOutcome } from '../timed/teamScores.js';
+import { buildScoreOutcome } from '../teamScores.js';
 import { PAUSE_EVENT_TYPES, PERIOD_EVENT_TYPES } from '../timed/timedState.js';
 import { getGoalsFigures } from './goalsFigures.js';
 import { applyGoalsEvent, createGoalsState } from './goalsState.js';

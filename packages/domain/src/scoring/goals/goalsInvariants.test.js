@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildScore, buildShootout, playMatch, TWO_PERIODS } from '../../../test/timedFactories.js';
 import { getMatchOutcome } from '../matchState.js';
-import { addScores } from '../timed/teamScores.js';
+import { addScores } from '../teamScores.js';
 import { listPeriodScores } from '../timed/timeline.js';
 import { goalsEngine } from './goalsEngine.js';
 

@@ -1,4 +1,4 @@
-import { addScores, buildTeamScore } from '../timed/teamScores.js';
+import { addScores, buildTeamScore } from '../teamScores.js';
 import {
   applyTimedEvent,
   buildEntry,

@@ -1,5 +1,5 @@
 import { getOpponent, TEAMS } from '../sides.js';
-import { addScores, buildTeamScore, ZERO_SCORE } from '../timed/teamScores.js';
+import { addScores, buildTeamScore, ZERO_SCORE } from '../teamScores.js';
 
 /** A result entered later has a `score` and no `kicks`. */
 export function createShootout({ firstTeam = 'A', score = ZERO_SCORE }) {

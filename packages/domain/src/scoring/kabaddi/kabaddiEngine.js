@@ -1,4 +1,4 @@
-import { buildScoreOutcome } from '../timed/teamScores.js';
+import { buildScoreOutcome } from '../teamScores.js';
 import { INITIAL_TIMED_STATE, PAUSE_EVENT_TYPES, PERIOD_EVENT_TYPES } from '../timed/timedState.js';
 import { getKabaddiFigures } from './kabaddiFigures.js';
 import { applyKabaddiEvent } from './kabaddiState.js';

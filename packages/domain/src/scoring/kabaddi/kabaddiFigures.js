@@ -1,3 +1,4 @@
+import { sumValues } from '../../collections.js';
 import { getOpponent } from '../sides.js';
 import { sumPlayerFigures } from '../timed/timedState.js';
 
@@ -48,6 +49,6 @@ export function getKabaddiFigures(state) {
 /** Returns each team's points from `source`: raid, tackle, bonus, allOut or technical. */
 export function sumPointsBySource({ entries }, source) {
   const sumTeamPoints = (team) =>
-    entries.reduce((sum, entry) => sum + entry.pointSources[team][source], 0);
+    sumValues(entries.map((entry) => entry.pointSources[team][source]));
   return { A: sumTeamPoints('A'), B: sumTeamPoints('B') };
 }

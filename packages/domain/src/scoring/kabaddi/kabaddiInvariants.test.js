@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildPlayers, buildRaid, playMatch } from '../../../test/timedFactories.js';
-import { addScores } from '../timed/teamScores.js';
+import { addScores } from '../teamScores.js';
 import { sumPointsBySource } from './kabaddiFigures.js';
 import { getMat } from './kabaddiState.js';
 import { countOnMat } from './raid.js';

@@ -1,5 +1,6 @@
+import { sumValues } from '../../collections.js';
 import { getOpponent } from '../sides.js';
-import { addScores, subtractScores, sumScoreChanges } from '../timed/teamScores.js';
+import { addScores, subtractScores, sumScoreChanges } from '../teamScores.js';
 import {
   applyTimedEvent,
   buildEntry,
@@ -45,7 +46,7 @@ export function getRaidingTeam({ entries, rules, timer }) {
 }
 
 function sumPointSources(pointSources) {
-  return Object.values(pointSources).reduce((sum, points) => sum + points, 0);
+  return sumValues(Object.values(pointSources));
 }
 
 function resolveEntry(entry, previousEntry) {

@@ -18,7 +18,7 @@ export { getPlayDurationMs } from './playClock.js';
 export { getPointStake, isDeuce } from './pointStatus.js';
 export { computeRallyTeamStats, listPointTotals } from './rallyFigures.js';
 export * from './rallyPresets.js';
-export { formatSetScore, listPlayedSets } from './rallyResult.js';
+export { listPlayedSets } from './rallyResult.js';
 export { getServePlayerIds } from './serve.js';
 export { formatScoreCall } from './serveRotation.js';
 export {

@@ -1,12 +1,15 @@
+import { sumValues } from '../../collections.js';
+import { isOnBothSides } from '../../teams/lineup.js';
 import { getOpponent, TEAMS } from '../sides.js';
-import { countSetsWon, incrementScore, ZERO_SCORE } from './sets.js';
+import { incrementScore, ZERO_SCORE } from '../teamScores.js';
+import { countSetsWon } from './sets.js';
 
 function countWhere(rallies, isCounted) {
   return rallies.filter(isCounted).length;
 }
 
 function sumSetScores(sets, team) {
-  return sets.reduce((sum, set) => sum + set.score[team], 0);
+  return sumValues(sets.map((set) => set.score[team]));
 }
 
 /** Set scores give the points even of a typed result, except in tennis, where they are games. */
@@ -84,11 +87,8 @@ export function getPlayerFigures(state) {
   const entries = TEAMS.flatMap((team) => {
     const teamFigures = computeTeamFigures(state, team);
     return state.players[team].map((id) => {
-      const isOnBothSides = state.players[getOpponent(team)].includes(id);
-      return [
-        id,
-        { ...(isOnBothSides ? {} : teamFigures), ...computePersonalFigures(rallies, id) },
-      ];
+      const sideFigures = isOnBothSides(state.players, id) ? {} : teamFigures;
+      return [id, { ...sideFigures, ...computePersonalFigures(rallies, id) }];
     });
   });
   return Object.fromEntries(entries);

@@ -1,3 +1,4 @@
+import { incrementScore, sumScore } from '../teamScores.js';
 import { advanceClock, INITIAL_CLOCK } from './playClock.js';
 import { FIRST_SERVE, getCourtForScore, getServePlayerIds, selectServe } from './serve.js';
 import { getServeAfterRally, getServeAfterSet, isSideOutScoring } from './serveRotation.js';
@@ -6,10 +7,8 @@ import {
   findScoreWinner,
   findWinnerBySets,
   getSetLimits,
-  incrementScore,
   isDecidingSet,
   replaceCurrentSet,
-  sumScore,
 } from './sets.js';
 import { buildSets, listSetScores } from './setScores.js';
 import { applyTennisRally } from './tennis.js';

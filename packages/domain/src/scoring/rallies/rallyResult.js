@@ -1,5 +1,6 @@
-import { getLeader, getOpponent } from '../sides.js';
-import { countSetsWon, findWinnerBySets, sumScore } from './sets.js';
+import { getLeader } from '../sides.js';
+import { formatScoreline, sumScore } from '../teamScores.js';
+import { countSetsWon, findWinnerBySets } from './sets.js';
 import { listSetScores } from './setScores.js';
 import { formatCurrentGame, isTiebreakInPlay } from './tennis.js';
 
@@ -11,11 +12,6 @@ export function isRallyMatchOver(state) {
   return state.ending !== null || findWinnerBySets(state) !== null;
 }
 
-/** For example "21–17", with the score of `firstTeam` first. */
-export function formatSetScore(score, firstTeam = 'A') {
-  return `${score[firstTeam]}–${score[getOpponent(firstTeam)]}`;
-}
-
 /** Returns `state.sets` without a later set that had not started when the match ended. */
 export function listPlayedSets(state) {
   if (!isRallyMatchOver(state)) return state.sets;
@@ -25,10 +21,10 @@ export function listPlayedSets(state) {
 function formatMargin(state, winner) {
   const setsWon = countSetsWon(state.sets);
   const setCount = listPlayedSets(state).length;
-  if (setCount > 1 && setsWon.A !== setsWon.B) return formatSetScore(setsWon, winner);
+  if (setCount > 1 && setsWon.A !== setsWon.B) return formatScoreline(setsWon, winner);
   return listSetScores(state)
     .slice(0, setCount)
-    .map((score) => formatSetScore(score, winner))
+    .map((score) => formatScoreline(score, winner))
     .join(', ');
 }
 

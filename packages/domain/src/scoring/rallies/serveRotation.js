@@ -1,4 +1,5 @@
 import { getOpponent } from '../sides.js';
+import { sumScore } from '../teamScores.js';
 import {
   getCourtForScore,
   getOtherCourt,
@@ -6,7 +7,7 @@ import {
   passServe,
   switchServiceCourt,
 } from './serve.js';
-import { getSetLimits, sumScore } from './sets.js';
+import { getSetLimits } from './sets.js';
 
 const LONG_TABLE_TENNIS_TARGET = 21;
 

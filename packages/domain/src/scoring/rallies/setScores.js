@@ -1,4 +1,5 @@
 import { getLeader } from '../sides.js';
+import { formatScoreline, incrementScore, sumScore, ZERO_SCORE } from '../teamScores.js';
 import {
   EMPTY_SET,
   findScoreWinner,
@@ -6,11 +7,8 @@ import {
   getSetLimits,
   getSetName,
   getSetNoun,
-  incrementScore,
   isMatchTiebreak,
-  sumScore,
   WINNING_MARGIN,
-  ZERO_SCORE,
 } from './sets.js';
 
 const MAX_SET_SCORE = 99;
@@ -53,7 +51,7 @@ function findScoreViolation(score, { target, cap }, setName) {
   const winningScore = Math.max(target, lowScore + WINNING_MARGIN);
   if (highScore <= winningScore) return null;
   const finalScore = { ...score, [getLeader(score)]: winningScore };
-  return `${setName} would have ended at ${finalScore.A}–${finalScore.B}.`;
+  return `${setName} would have ended at ${formatScoreline(finalScore)}.`;
 }
 
 function describeUnfinishedSet(format, setIndex) {

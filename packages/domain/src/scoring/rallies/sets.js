@@ -1,4 +1,5 @@
 import { getLeader, TEAMS } from '../sides.js';
+import { ZERO_SCORE } from '../teamScores.js';
 
 /**
  * A set, which badminton, table tennis and pickleball players call a game.
@@ -12,21 +13,12 @@ import { getLeader, TEAMS } from '../sides.js';
 
 /** @typedef {{ sport: string, rules: object }} MatchFormat A match state is also a MatchFormat. */
 
-export const ZERO_SCORE = { A: 0, B: 0 };
 export const WINNING_MARGIN = 2;
 
 /** @type {RallySet} */
 export const EMPTY_SET = { score: ZERO_SCORE, points: ZERO_SCORE, winner: null, rallies: [] };
 
 const MATCH_TIEBREAK_LIMITS = { target: 10, cap: null };
-
-export function incrementScore(score, team) {
-  return { ...score, [team]: score[team] + 1 };
-}
-
-export function sumScore(score) {
-  return score.A + score.B;
-}
 
 /** Returns the team that has reached `target` with a lead of 2, or has reached `cap`; or null. */
 export function findScoreWinner(score, { target, cap }) {

@@ -1,14 +1,7 @@
 import { getOpponent } from '../sides.js';
+import { incrementScore, sumScore, ZERO_SCORE } from '../teamScores.js';
 import { passServe } from './serve.js';
-import {
-  findScoreWinner,
-  getSetLimits,
-  incrementScore,
-  isMatchTiebreak,
-  replaceCurrentSet,
-  sumScore,
-  ZERO_SCORE,
-} from './sets.js';
+import { findScoreWinner, getSetLimits, isMatchTiebreak, replaceCurrentSet } from './sets.js';
 
 const POINT_CALLS = ['0', '15', '30', '40'];
 const POINTS_PER_GAME = 4;

@@ -1,10 +1,7 @@
+import { sumField } from '../../collections.js';
 import { formatCount } from '../../input/index.js';
 
 const MAX_ENTERED_POINTS = 300;
-
-export function sumPoints(totals) {
-  return totals.reduce((sum, total) => sum + total.points, 0);
-}
 
 /** Returns the points in typed `text`, where blank is 0, as `{ points }` or `{ violation }`. */
 export function parseEnteredPoints(text) {
@@ -19,7 +16,7 @@ export function parseEnteredPoints(text) {
 
 /** Checks one team's `playerTotals` (`[{ scorerId, points }]`) against its final `points`. */
 export function findTotalsViolation({ teamName, points, playerTotals }) {
-  const playerPoints = sumPoints(playerTotals);
+  const playerPoints = sumField(playerTotals, 'points');
   if (playerPoints <= points) return null;
   return `${teamName} scored ${points}, but their players add up to ${formatCount(playerPoints, 'point')}.`;
 }
@@ -28,6 +25,6 @@ export function findTotalsViolation({ teamName, points, playerTotals }) {
 export function buildTotals({ team, points, playerTotals }) {
   return [
     ...playerTotals.filter((total) => total.points > 0).map((total) => ({ team, ...total })),
-    { team, points: points - sumPoints(playerTotals) },
+    { team, points: points - sumField(playerTotals, 'points') },
   ];
 }

@@ -1,9 +1,4 @@
-export {
-  buildTotals,
-  findTotalsViolation,
-  parseEnteredPoints,
-  sumPoints,
-} from './enteredTotals.js';
+export { buildTotals, findTotalsViolation, parseEnteredPoints } from './enteredTotals.js';
 export { getClockAt, readTimer } from './matchTimer.js';
 export { formatClock, parseClock } from './minutes.js';
 export {
@@ -16,5 +11,4 @@ export {
   isFinalPeriod,
 } from './periods.js';
 export * from './scoreProgress.js';
-export { formatScoreline } from './teamScores.js';
 export * from './timeline.js';

@@ -1,11 +1,12 @@
 import { getLeader } from '../sides.js';
+import { sumScore } from '../teamScores.js';
 import { getClockAt } from './matchTimer.js';
 import { splitClock } from './minutes.js';
 import { listTimelineRows } from './timeline.js';
 
 function listScoringRows(state) {
   return listTimelineRows(state).filter(
-    ({ entry, score }) => entry && score && entry.scoreChange.A + entry.scoreChange.B > 0,
+    ({ entry, score }) => entry && score && sumScore(entry.scoreChange) > 0,
   );
 }
 

@@ -1,3 +1,5 @@
+import { addCounters } from '../../collections.js';
+import { listPlayingIds } from '../../teams/lineup.js';
 import {
   applyTimerEvent,
   findClockViolation,
@@ -6,7 +8,7 @@ import {
 } from './matchTimer.js';
 import { getClockSortKey, splitClock } from './minutes.js';
 import { getPeriodOfMinute } from './periods.js';
-import { addScores, buildTeamScore, ZERO_SCORE } from './teamScores.js';
+import { addScores, buildTeamScore, ZERO_SCORE } from '../teamScores.js';
 
 /**
  * A goal, basket, card or raid: its event's payload with these fields.
@@ -85,18 +87,14 @@ export function findTimedViolation(state, event) {
  * An increment is `[membershipId, { figureName: amount }]`; one without a player is skipped.
  */
 export function sumPlayerFigures(state, { zeroFigures, pointsFigureName, increments }) {
-  const playerIds = [...state.players.A, ...state.players.B];
-  const figuresById = new Map(playerIds.map((id) => [id, { ...zeroFigures }]));
+  const figuresById = new Map(listPlayingIds(state.players).map((id) => [id, zeroFigures]));
   const totalIncrements = state.totals.map((total) => [
     total.scorerId,
     { [pointsFigureName]: total.points },
   ]);
   for (const [membershipId, amounts] of [...increments, ...totalIncrements]) {
     const figures = figuresById.get(membershipId);
-    if (!figures) continue;
-    for (const [name, amount] of Object.entries(amounts)) {
-      figures[name] = (figures[name] ?? 0) + amount;
-    }
+    if (figures) figuresById.set(membershipId, addCounters(figures, amounts));
   }
   return Object.fromEntries(figuresById);
 }

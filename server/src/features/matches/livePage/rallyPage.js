@@ -1,5 +1,5 @@
 import {
-  formatSetScore,
+  formatScoreline,
   getSetName,
   getSetNoun,
   getTeamName,
@@ -36,7 +36,7 @@ function buildRecentTable({ match, getName }, set) {
       .map(({ team, scorerId, score }) => ({
         title: getTeamName(match, team),
         caption: scorerId && getName(scorerId),
-        cells: [formatSetScore(score)],
+        cells: [formatScoreline(score)],
       })),
   };
 }
@@ -55,7 +55,7 @@ export function buildRallyPage(source) {
   const countWins = (team) => sets.filter((set) => set.winner === team).length;
   const isScoredInSets = !source.isLive && sets.length > 1;
   return {
-    score: formatSetScore(
+    score: formatScoreline(
       isScoredInSets ? { A: countWins('A'), B: countWins('B') } : sets.at(-1).score,
     ),
     ...(source.isLive && describePlay(source)),

@@ -1,8 +1,7 @@
-import { getTeamName, listOvers } from '@toli/domain';
+import { getShortTeamName, getTeamName, listOvers } from '@toli/domain';
 import { Circle, G, Rect } from 'react-native-svg';
 import { buildChartAxes, Card, Chart, LegendItem, Row, Text } from '../../../../components';
 import { teamTones, useTheme } from '../../../../theme';
-import { getShortTeamName } from '../../matchText';
 
 const MAX_BAR_WIDTH = 24;
 

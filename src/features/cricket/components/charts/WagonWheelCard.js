@@ -2,6 +2,7 @@ import {
   formatCount,
   formatInningsScore,
   formatOvers,
+  getShortTeamName,
   getTeamName,
   listBatters,
   listShots,
@@ -21,7 +22,6 @@ import {
   useSheet,
 } from '../../../../components';
 import { useTheme } from '../../../../theme';
-import { getShortTeamName } from '../../matchText';
 import { BatterMark, FIELD_RADIUS, FieldMarkings, ShotLine } from '../FieldDiagram';
 
 const LEGEND_ENTRIES = [

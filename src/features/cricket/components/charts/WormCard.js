@@ -2,6 +2,7 @@ import {
   BALLS_PER_OVER,
   formatCount,
   formatInningsScore,
+  getShortTeamName,
   getTeamName,
   isOverComplete,
   listOvers,
@@ -9,7 +10,6 @@ import {
 import { Circle, G, Polyline } from 'react-native-svg';
 import { buildChartAxes, Card, Chart, ChartLabel, SectionHeader } from '../../../../components';
 import { teamTones, useTheme } from '../../../../theme';
-import { getShortTeamName } from '../../matchText';
 
 const TOTAL_LABEL_WIDTH = 26;
 

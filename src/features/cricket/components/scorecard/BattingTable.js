@@ -7,6 +7,7 @@ import {
   formatStrikeRate,
   listBatters,
   sumExtras,
+  sumField,
 } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Card, Divider, Icon, Row, Text } from '../../../../components';
@@ -22,7 +23,7 @@ const COLUMNS = [
 ];
 
 // A summary's value aligns with the runs column, and its note spans the columns after that.
-const NOTE_WIDTH = COLUMNS.slice(1).reduce((sum, column) => sum + column.width, 0);
+const NOTE_WIDTH = sumField(COLUMNS.slice(1), 'width');
 
 function BatterRow({ batter, getPlayer, isPlayerOfMatch }) {
   const { dismissal, isRetired } = batter;

@@ -3,6 +3,7 @@ import {
   formatOvers,
   getCricketPhase,
   getCurrentInnings,
+  getShortTeamName,
   listBowlers,
   listYetToBatIds,
 } from '@toli/domain';
@@ -10,7 +11,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, SegmentedControl, Text } from '../../../../components';
 import { sizes } from '../../../../theme';
-import { formatToss, getShortTeamName } from '../../matchText';
+import { formatToss } from '../../matchText';
 import { BattingTable } from './BattingTable';
 import { BowlingTable } from './BowlingTable';
 import { FallOfWickets } from './FallOfWickets';

@@ -1,4 +1,10 @@
-import { getMaxPlayersPerSide, getTeamName, MIN_PLAYERS_PER_SIDE, TEAMS } from '@toli/domain';
+import {
+  getMaxPlayersPerSide,
+  getShortTeamName,
+  getTeamName,
+  MIN_PLAYERS_PER_SIDE,
+  TEAMS,
+} from '@toli/domain';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
@@ -13,7 +19,6 @@ import {
   Text,
 } from '../../../../components';
 import { fontFamilies, typography } from '../../../../theme';
-import { getShortTeamName } from '../../matchText';
 import { PerformanceFields } from './PerformanceFields';
 
 // A past match can have had players who are not in the lineup.

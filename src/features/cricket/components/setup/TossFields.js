@@ -1,7 +1,6 @@
-import { getTeamName, TEAMS } from '@toli/domain';
+import { getShortTeamName, getTeamName, TEAMS } from '@toli/domain';
 import { Card, LinkButton, SectionHeader, SegmentedRow, useToast } from '../../../../components';
 import { useServices } from '../../../../services/ServicesContext';
-import { getShortTeamName } from '../../matchText';
 
 const DECISION_OPTIONS = [
   { value: 'bat', label: 'Bat' },

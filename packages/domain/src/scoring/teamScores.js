@@ -1,9 +1,17 @@
-import { getLeader, getOpponent } from '../sides.js';
+import { getLeader, getOpponent } from './sides.js';
 
 export const ZERO_SCORE = { A: 0, B: 0 };
 
 export function buildTeamScore(team, points) {
   return { ...ZERO_SCORE, [team]: points };
+}
+
+export function incrementScore(score, team) {
+  return { ...score, [team]: score[team] + 1 };
+}
+
+export function sumScore(score) {
+  return score.A + score.B;
 }
 
 export function addScores(first, second) {
