@@ -26,6 +26,8 @@ paths:
     $ref: './dues.yaml#/paths/~1dues'
   /groups/{groupId}/dues/{membershipId}:
     $ref: './dues.yaml#/paths/~1groups~1{groupId}~1dues~1{membershipId}'
+  /example-group:
+    $ref: './example.yaml#/paths/~1example-group'
   /groups/{groupId}/games:
     $ref: './games.yaml#/paths/~1groups~1{groupId}~1games'
   /games/{gameId}:

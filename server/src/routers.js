@@ -2,6 +2,7 @@ import { accountRouter } from './features/account/accountRoutes.js';
 import { authRouter } from './features/auth/authRoutes.js';
 import { cardsRouter } from './features/cards/cardsRoutes.js';
 import { mediaFileRouter } from './features/cards/mediaFileRoutes.js';
+import { exampleRouter } from './features/example/exampleRoutes.js';
 import { gamesRouter } from './features/games/gamesRoutes.js';
 import { groupsRouter } from './features/groups/groupsRoutes.js';
 import { healthRouter } from './features/health/healthRoutes.js';
@@ -34,6 +35,7 @@ export const API_ROUTERS = [
   accountRouter,
   authRouter,
   cardsRouter,
+  exampleRouter,
   gamesRouter,
   groupsRouter,
   historyRouter,

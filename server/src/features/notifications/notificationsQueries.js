@@ -1,10 +1,11 @@
 const MAX_UNREAD_COUNT = 100;
 
+/** Skips a user who cannot sign in, such as a player of the example group. */
 export function insertNotifications(database, userIds, notification) {
   const { groupId, type, title, body, subject, createdAt, pushDueAt } = notification;
   return database.executeStatement(
     `INSERT INTO notifications (user_id, group_id, type, title, body, subject, created_at, push_due_at)
-     SELECT unnest($1::uuid[]), $2, $3, $4, $5, $6, $7, $8`,
+     SELECT id, $2, $3, $4, $5, $6, $7, $8 FROM users WHERE id = ANY($1) AND auth_id IS NOT NULL`,
     [userIds, groupId, type, title, body, subject, createdAt, pushDueAt],
   );
 }

@@ -27,6 +27,7 @@ export function markSharesReminded(database, limits) {
        JOIN memberships payer ON payer.id = membership_id
        WHERE shares.status = 'owed' AND reminder_count < $4 AND payer.user_id IS NOT NULL
          AND games.starts_at <= $2 AND (last_reminder_at IS NULL OR last_reminder_at <= $3)
+         AND games.group_id NOT IN (SELECT id FROM groups WHERE is_example)
        LIMIT $5
        FOR NO KEY UPDATE OF shares SKIP LOCKED
      )
