@@ -14,3 +14,8 @@ export function formatNameList(names, maxCount = 2) {
   const listedNames = names.slice(0, maxCount - 1);
   return `${listedNames.join(', ')} and ${names.length - listedNames.length} more`;
 }
+
+/** `player` is a Player of useRoster. */
+export function getPlayerLabel(player) {
+  return player.isCurrentUser ? 'You' : player.shortName;
+}

@@ -28,10 +28,6 @@ export function formatShare(game) {
   return sharePaise > 0 ? formatRupees(sharePaise) : null;
 }
 
-export function getPlayerLabel(player) {
-  return player.isCurrentUser ? 'You' : player.shortName;
-}
-
 /** Returns a chat message with the game's details and a numbered list of its players. */
 export function formatPlayerListMessage(game, group, getPlayer) {
   const { goingIds, waitlistIds } = partitionGoingIds(game);

@@ -1,4 +1,4 @@
-import { formatFixture, getShortTeamName, getTeamName, TEAMS } from '@toli/domain';
+import { formatFixture, formatScoreline, getShortTeamName, getTeamName, TEAMS } from '@toli/domain';
 
 // The characters that fit in an app bar or a list row on a small phone.
 const MAX_TITLE_LENGTH = 28;
@@ -20,11 +20,11 @@ function formatTeamScore(match, team) {
 }
 
 /** For example "Chargers 53/2 · Kings 52/3", or "21–17, 18–21" for a match of several sets. */
-export function formatScoreLine(match) {
+export function formatMatchScores(match) {
   const columns = listScoreColumns(match);
   if (columns.length === 1) return TEAMS.map((team) => formatTeamScore(match, team)).join(' · ');
-  const [first, second] = match.winner === 'B' ? ['B', 'A'] : TEAMS;
-  return columns.map((column) => `${column[first]}–${column[second]}`).join(', ');
+  const firstTeam = match.winner === 'B' ? 'B' : 'A';
+  return columns.map((column) => formatScoreline(column, firstTeam)).join(', ');
 }
 
 /** Returns the result, or the fixture of a live match, with short team names where it is long. */

@@ -1,9 +1,5 @@
 import { getClockAt, getEngine } from '@toli/domain';
 
-export function listTeamPlayers({ state, roster }, team) {
-  return state.players[team].map(roster.getPlayer);
-}
-
 /** Returns the `clock` for an event that happens now, or undefined outside a period. */
 export function getCurrentClock({ state }) {
   return state.timer.status === 'break' ? undefined : getClockAt(state, new Date());

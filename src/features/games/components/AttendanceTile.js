@@ -1,6 +1,6 @@
 import { Avatar, Column, Icon, Text, Touchable } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
-import { getPlayerLabel } from '../gameText';
+import { getPlayerLabel } from '../../../utils/names';
 
 export function AttendanceTile({ player, caption, isPresent, onToggle }) {
   const styles = useStyles();

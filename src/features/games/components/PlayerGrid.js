@@ -1,6 +1,6 @@
 import { Avatar, Column, Text, Touchable } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
-import { getPlayerLabel } from '../gameText';
+import { getPlayerLabel } from '../../../utils/names';
 
 const COLUMN_COUNT = 6;
 const MAX_CELL_COUNT = 3 * COLUMN_COUNT;

@@ -2,9 +2,8 @@ import { groupIdsByRsvpStatus, isGameOpen, listAttendeeIds } from '@toli/domain'
 import { StyleSheet, View } from 'react-native';
 import { Icon, LinkButton, ListCard, Row, Text, Touchable, useSheet } from '../../../components';
 import { sizes, spacing } from '../../../theme';
-import { formatNameList } from '../../../utils/names';
+import { formatNameList, getPlayerLabel } from '../../../utils/names';
 import { useRoster } from '../../groups/useRoster';
-import { getPlayerLabel } from '../gameText';
 import { AttendanceSheet } from './AttendanceSheet';
 import { PlayerGrid } from './PlayerGrid';
 import { RepliesSheet } from './RepliesSheet';

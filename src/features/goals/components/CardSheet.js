@@ -1,8 +1,8 @@
 import { SegmentedControl } from '../../../components';
+import { listTeamPlayers } from '../../matches/matchTeams';
 import { OptionalPlayerField, TeamField } from '../../timed/components/EntryFields';
 import { EntryMarker } from '../../timed/components/EntryMarker';
 import { EntrySheet } from '../../timed/components/EntrySheet';
-import { listTeamPlayers } from '../../timed/timedSession';
 import { useFields } from '../../timed/useFields';
 import { listKindOptions } from '../goalsLabels';
 

@@ -1,8 +1,8 @@
 import { getTeamName } from '@toli/domain';
 import { SegmentedControl } from '../../../components';
+import { listTeamPlayers } from '../../matches/matchTeams';
 import { OptionalPlayerField } from '../../timed/components/EntryFields';
 import { EntrySheet } from '../../timed/components/EntrySheet';
-import { listTeamPlayers } from '../../timed/timedSession';
 import { useFields } from '../../timed/useFields';
 
 const KIND_OPTIONS = [

@@ -6,10 +6,10 @@ import {
   KINDS_BY_SPORT,
 } from '@toli/domain';
 import { SegmentedControl } from '../../../components';
+import { listTeamPlayers } from '../../matches/matchTeams';
 import { OptionalPlayerField, TeamField } from '../../timed/components/EntryFields';
 import { EntryMarker } from '../../timed/components/EntryMarker';
 import { EntrySheet } from '../../timed/components/EntrySheet';
-import { listTeamPlayers } from '../../timed/timedSession';
 import { useFields } from '../../timed/useFields';
 import { getScoreNoun, listKindOptions } from '../goalsLabels';
 

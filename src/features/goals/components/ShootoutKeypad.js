@@ -5,7 +5,7 @@ import { teamTones } from '../../../theme';
 import { Key } from '../../matches/components/Key';
 import { Keypad } from '../../matches/components/Keypad';
 import { LastEventRow } from '../../matches/components/LastEventRow';
-import { PlayerChips } from '../../timed/components/PlayerChips';
+import { PlayerChips } from '../../matches/components/PlayerChips';
 import { formatKick } from '../goalsLabels';
 
 export function ShootoutKeypad({ session }) {

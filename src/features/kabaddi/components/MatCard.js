@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Card, Column, Divider, Row, Text } from '../../../components';
 import { teamTones, useTheme } from '../../../theme';
-import { ComparisonBars } from '../../timed/components/ComparisonBars';
+import { ComparisonBars } from '../../matches/components/ComparisonBars';
 import { listPointSourceRows } from '../kabaddiLabels';
 
 const FIGURE_PATH = 'M4 5a4 4 0 1 0 8 0a4 4 0 1 0 -8 0M1 23v-5a7 6.5 0 0 1 14 0v5z';

@@ -9,13 +9,9 @@ import { Column, Row, Switch, Text } from '../../../components';
 import { createStyles, radius, sizes } from '../../../theme';
 import { Keypad } from '../../matches/components/Keypad';
 import { LastEventRow } from '../../matches/components/LastEventRow';
-import { PlayerChips } from '../../timed/components/PlayerChips';
-import {
-  findLastEntry,
-  findLastEvent,
-  getCurrentClock,
-  listTeamPlayers,
-} from '../../timed/timedSession';
+import { PlayerChips } from '../../matches/components/PlayerChips';
+import { listTeamPlayers } from '../../matches/matchTeams';
+import { findLastEntry, findLastEvent, getCurrentClock } from '../../timed/timedSession';
 import { formatLastEvent } from '../../timed/timedText';
 import { RaidKeys } from './RaidKeys';
 import { TacklerButton } from './TacklerButton';

@@ -1,9 +1,9 @@
 import { getOpponent, getRaidingTeam } from '@toli/domain';
 import { ListCard, ListRow, Switch } from '../../../components';
+import { listTeamPlayers } from '../../matches/matchTeams';
 import { OptionalPlayerField, TeamField } from '../../timed/components/EntryFields';
 import { EntrySheet } from '../../timed/components/EntrySheet';
 import { StepperRow } from '../../timed/components/StepperRow';
-import { listTeamPlayers } from '../../timed/timedSession';
 import { useFields } from '../../timed/useFields';
 
 /** Adds a raid, or edits `entry`. */

@@ -1,7 +1,7 @@
 import { getOpponent } from '@toli/domain';
 import { BottomSheet, Button, useSheet } from '../../../components';
 import { PlayerPicker } from '../../matches/components/PlayerPicker';
-import { listTeamPlayers } from '../../timed/timedSession';
+import { listTeamPlayers } from '../../matches/matchTeams';
 
 /** Credits the tackle of the raid `event` to a defender. */
 export function TacklerButton({ session, event }) {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, ListCard, ListRow, SectionHeader, Text } from '../../../components';
 import { radius, teamTones, tones, useTheme } from '../../../theme';
 import { openMatch } from '../matchNavigation';
-import { formatMatchTitle, formatScoreLine } from '../matchText';
+import { formatMatchTitle, formatMatchScores } from '../matchText';
 import { LiveBadge } from './LiveBadge';
 
 /** The match's number on a shield in the winner's colour. */
@@ -42,7 +42,7 @@ export function GameMatchList({ game }) {
             key={match.id}
             leading={<MatchNumber number={index + 1} winner={match.winner} />}
             title={formatMatchTitle(match)}
-            caption={formatScoreLine(match)}
+            caption={formatMatchScores(match)}
             trailing={match.status === 'live' && <LiveBadge />}
             hasChevron={match.status !== 'live'}
             onPress={() => openMatch(navigation, game.id, match)}

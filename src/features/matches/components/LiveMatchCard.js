@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, Row, Text } from '../../../components';
 import { spacing, sportIcons } from '../../../theme';
 import { openScorer } from '../matchNavigation';
-import { formatScoreLine } from '../matchText';
+import { formatMatchScores } from '../matchText';
 import { LiveBadge } from './LiveBadge';
 import { MatchScoreRows } from './MatchScoreRows';
 
@@ -39,7 +39,7 @@ export function LiveMatchCard({ game, match }) {
   const isOneLine = canUseOneLine(match);
   return (
     <Card
-      aria-label={`Live: ${formatFixture(match)}. ${formatScoreLine(match)}`}
+      aria-label={`Live: ${formatFixture(match)}. ${formatMatchScores(match)}`}
       style={isOneLine && styles.oneLineCard}
       onPress={() => openScorer(navigation, game.id, match.id)}
     >

@@ -2,6 +2,7 @@ import moment from 'moment';
 import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Row, Text } from '../../../components';
 import { formatDate, formatTime } from '../../../utils/dates';
+import { getPlayerLabel } from '../../../utils/names';
 
 function formatAskedDay(createdAt, now) {
   if (moment(createdAt).isSameOrAfter(now, 'day')) return 'today';
@@ -22,7 +23,7 @@ export function PollHeader({ poll, author, now }) {
       <Avatar player={author} size={28} initialCount={1} />
       <Text variant="caption" color="textSubtle" numberOfLines={2} style={styles.byline}>
         <Text color="textDefault" weight={600}>
-          {author.isCurrentUser ? 'You' : author.shortName}
+          {getPlayerLabel(author)}
         </Text>
         {` asked ${formatAskedDay(poll.createdAt, now)}`}
       </Text>

@@ -2,6 +2,7 @@ import { formatCount, isPollOpen, tallyVotes } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { BottomSheet, Button, Card, Column, Row, Text } from '../../../components';
 import { formatDayAndTime } from '../../../utils/dates';
+import { getPlayerLabel } from '../../../utils/names';
 import { useNow } from '../../../utils/useNow';
 import { useGroup } from '../../groups/useGroup';
 import { useRoster } from '../../groups/useRoster';
@@ -23,7 +24,7 @@ function VoterSection({ title, count, players, children }) {
       {children}
       {players.length > 0 && (
         <Text variant="caption" color="textSubtle">
-          {players.map((player) => (player.isCurrentUser ? 'You' : player.shortName)).join(', ')}
+          {players.map(getPlayerLabel).join(', ')}
         </Text>
       )}
     </Column>

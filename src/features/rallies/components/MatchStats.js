@@ -1,7 +1,7 @@
 import { computeRallyTeamStats } from '@toli/domain';
 import { Card, SectionHeader } from '../../../components';
-import { ComparisonBars } from '../../timed/components/ComparisonBars';
-import { PlayerTables } from '../../timed/components/PlayerTables';
+import { ComparisonBars } from '../../matches/components/ComparisonBars';
+import { PlayerTables } from '../../matches/components/PlayerTables';
 import { formatPlayDuration } from '../rallyText';
 
 const COMMON_STATS = [

@@ -4,6 +4,7 @@ import { teamTones } from '../../../theme';
 import { Key } from '../../matches/components/Key';
 import { Keypad } from '../../matches/components/Keypad';
 import { LastEventRow } from '../../matches/components/LastEventRow';
+import { listTeamPlayers } from '../../matches/matchTeams';
 import { describeLastRally, findLastRally } from '../lastRally';
 import { ScorerChips } from './ScorerChips';
 
@@ -49,7 +50,7 @@ function TossKeypad({ session }) {
 }
 
 export function RallyKeypad({ session }) {
-  const { state, roster, amendEvent } = session;
+  const { state, amendEvent } = session;
   if (state.clock.isPaused) return <PausedKeypad session={session} />;
   if (state.isTossDue) return <TossKeypad session={session} />;
 
@@ -60,7 +61,7 @@ export function RallyKeypad({ session }) {
       <LastEventRow session={session} {...describeLastRally(session)} />
       {rally && !isSingles && (
         <ScorerChips
-          players={state.players[rally.team].map(roster.getPlayer)}
+          players={listTeamPlayers(session, rally.team)}
           value={rally.scorerId}
           onChange={(scorerId) => amendEvent(rally.eventId, { team: rally.team, scorerId })}
         />

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { spacing } from '../../../theme';
-import { PlayerChips } from '../../timed/components/PlayerChips';
+import { PlayerChips } from '../../matches/components/PlayerChips';
 
 /** Selects the player who won the last rally. */
 export function ScorerChips(playerChipsProps) {

@@ -1,5 +1,6 @@
-import { DOUBLES_SIDE_SIZE, getOpponent, getTeamName, isRacketSport, TEAMS } from '@toli/domain';
+import { DOUBLES_SIDE_SIZE, getOpponent, isRacketSport } from '@toli/domain';
 import { Card, SegmentedControl, SegmentedRow } from '../../../components';
+import { listTeamOptions } from '../../matches/matchTeams';
 
 function PlayerChoice({ label, ids, roster, value = ids[0], onChange }) {
   if (ids.length < DOUBLES_SIDE_SIZE) return null;
@@ -15,7 +16,7 @@ export function ServeFields({ sport, lineup, sides, roster, value, onChange }) {
     <Card gap="sm">
       <SegmentedControl
         label="Serving side"
-        options={TEAMS.map((team) => ({ value: team, label: getTeamName(lineup, team) }))}
+        options={listTeamOptions(lineup)}
         value={value.team}
         onChange={(team) => onChange({ team })}
       />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Avatar, Chip, Column, Icon, Row, Text, Touchable } from '../../../components';
 import { createStyles, radius, sizes, spacing } from '../../../theme';
+import { getPlayerLabel } from '../../../utils/names';
 
 const PAGE_SIZE = 12;
 
@@ -26,7 +27,7 @@ export function SittingOutCard({ players, isCostShared, onSelect }) {
         >
           <Avatar player={player} size={32} />
           <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {player.isCurrentUser ? 'You' : player.shortName}
+            {getPlayerLabel(player)}
           </Text>
           <Icon name="plus" size={18} color="textSubtle" />
         </Touchable>

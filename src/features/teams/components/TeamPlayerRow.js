@@ -1,5 +1,6 @@
 import { Avatar, Column, Icon, Text, Touchable } from '../../../components';
 import { createStyles, radius, sizes, spacing } from '../../../theme';
+import { getPlayerLabel } from '../../../utils/names';
 
 const SWITCH_ICONS = { A: 'arrow-right', B: 'arrow-left' };
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'More options' }];
@@ -21,7 +22,7 @@ export function TeamPlayerRow({ player, team, teamName, isShared, onSwitchSide, 
       <Avatar player={player} size={32} />
       <Column isFlexible>
         <Text variant="bodyStrong" numberOfLines={isShared ? 1 : 2}>
-          {player.isCurrentUser ? 'You' : player.shortName}
+          {getPlayerLabel(player)}
         </Text>
         {isShared && (
           <Text variant="label" color="info">

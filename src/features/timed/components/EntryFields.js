@@ -1,14 +1,13 @@
-import { getTeamName, TEAMS } from '@toli/domain';
 import { Column, FieldLabel, SegmentedControl } from '../../../components';
 import { PlayerPicker } from '../../matches/components/PlayerPicker';
+import { listTeamOptions } from '../../matches/matchTeams';
 
 /** `teams` is a match or a lineup. */
 export function TeamField({ label, teams, ...controlProps }) {
-  const options = TEAMS.map((team) => ({ value: team, label: getTeamName(teams, team) }));
   return (
     <Column gap="xs">
       <FieldLabel>{label}</FieldLabel>
-      <SegmentedControl label={label} options={options} {...controlProps} />
+      <SegmentedControl label={label} options={listTeamOptions(teams)} {...controlProps} />
     </Column>
   );
 }

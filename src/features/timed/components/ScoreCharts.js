@@ -17,7 +17,7 @@ import {
   useChartWidth,
 } from '../../../components';
 import { spacing, teamTones, useTheme } from '../../../theme';
-import { ComparisonBars } from './ComparisonBars';
+import { ComparisonBars } from '../../matches/components/ComparisonBars';
 
 function getLead(score, team) {
   return Math.max(score[team] - score[getOpponent(team)], 0);

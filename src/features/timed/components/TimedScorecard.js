@@ -3,7 +3,7 @@ import { LinkButton, SectionHeader, useSheet } from '../../../components';
 import { FinalScoreCard } from '../../matches/components/FinalScoreCard';
 import { ScorecardFrame } from '../../matches/components/ScorecardFrame';
 import { PeriodTable } from './PeriodTable';
-import { PlayerTables } from './PlayerTables';
+import { PlayerTables } from '../../matches/components/PlayerTables';
 import { ScoreCharts } from './ScoreCharts';
 import { Scoreline } from './Scoreline';
 import { Timeline } from './Timeline';

@@ -4,7 +4,7 @@ import { spacing } from '../../../theme';
 import { ScorerFrame } from '../../matches/components/ScorerFrame';
 import { usePeriodEnd } from '../usePeriodEnd';
 import { MatchClock } from './MatchClock';
-import { PlayerTables } from './PlayerTables';
+import { PlayerTables } from '../../matches/components/PlayerTables';
 import { Scoreline } from './Scoreline';
 
 /** The scorer of a sport with a match clock. `children` are a Timeline under the fixed score. */

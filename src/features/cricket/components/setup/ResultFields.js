@@ -19,6 +19,7 @@ import {
   Text,
 } from '../../../../components';
 import { fontFamilies, typography } from '../../../../theme';
+import { listTeamOptions } from '../../../matches/matchTeams';
 import { PerformanceFields } from './PerformanceFields';
 
 // A past match can have had players who are not in the lineup.
@@ -75,7 +76,7 @@ export function ResultFields({ control, lineup, getPlayer }) {
       <Card gap="sm">
         <SegmentedRow
           label="Batted first"
-          options={TEAMS.map((team) => ({ value: team, label: getShortTeamName(lineup, team) }))}
+          options={listTeamOptions(lineup, getShortTeamName)}
           value={battingFirst.value}
           onChange={battingFirst.onChange}
         />

@@ -1,6 +1,7 @@
-import { getShortTeamName, getTeamName, TEAMS } from '@toli/domain';
+import { getShortTeamName, getTeamName } from '@toli/domain';
 import { Card, LinkButton, SectionHeader, SegmentedRow, useToast } from '../../../../components';
 import { useServices } from '../../../../services/ServicesContext';
+import { listTeamOptions } from '../../../matches/matchTeams';
 
 const DECISION_OPTIONS = [
   { value: 'bat', label: 'Bat' },
@@ -32,7 +33,7 @@ export function TossFields({ lineup, toss, onChange }) {
       <Card gap="sm">
         <SegmentedRow
           label="Won by"
-          options={TEAMS.map((team) => ({ value: team, label: getShortTeamName(lineup, team) }))}
+          options={listTeamOptions(lineup, getShortTeamName)}
           value={toss.tossWinner}
           onChange={(tossWinner) => onChange({ ...toss, tossWinner })}
         />

@@ -1,8 +1,8 @@
-import { getEngine, getTeamName, TEAMS } from '@toli/domain';
+import { getEngine, getTeamName, isOnBothSides, TEAMS } from '@toli/domain';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Divider, Icon, Row, TeamBadge, Text } from '../../../components';
 import { spacing, typography } from '../../../theme';
-import { listTeamPlayers } from '../timedSession';
+import { listTeamPlayers } from '../matchTeams';
 
 const DEFAULT_CELL_WIDTH = 36;
 const MAX_ABBREVIATION_LENGTH = 3;
@@ -20,7 +20,7 @@ function Cell({ width = DEFAULT_CELL_WIDTH, ...textProps }) {
   );
 }
 
-function PlayerRow({ player, figures, columns, isPlayerOfMatch, isOnBothSides }) {
+function PlayerRow({ player, figures, columns, isPlayerOfMatch, isShared }) {
   const figureTexts = columns.map((column) => `${column.name} ${figures[column.figureName]}`);
   return (
     <Row
@@ -33,7 +33,7 @@ function PlayerRow({ player, figures, columns, isPlayerOfMatch, isOnBothSides })
       <Row isFlexible gap="xs">
         <Text variant="bodyStrong" numberOfLines={2} style={styles.playerName}>
           {player.name}
-          {isOnBothSides && (
+          {isShared && (
             <Text variant="caption" color="info">
               {' for both sides'}
             </Text>
@@ -89,7 +89,7 @@ function TeamTable({ session, team, columns, figuresById }) {
           player={player}
           figures={figuresById[player.id]}
           columns={columns}
-          isOnBothSides={TEAMS.every((side) => session.state.players[side].includes(player.id))}
+          isShared={isOnBothSides(session.state.players, player.id)}
           isPlayerOfMatch={player.id === session.match.playerOfMatchId}
         />
       ))}

@@ -1,0 +1,10 @@
+import { getTeamName, TEAMS } from '@toli/domain';
+
+export function listTeamPlayers({ state, roster }, team) {
+  return state.players[team].map(roster.getPlayer);
+}
+
+/** Returns the options of a SegmentedControl that selects a side of `teams`, a match or a lineup. */
+export function listTeamOptions(teams, getName = getTeamName) {
+  return TEAMS.map((team) => ({ value: team, label: getName(teams, team) }));
+}
