@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { CourtMarkings } from './CourtIllustration';
 import { ScreenBody, ScreenFooter } from './Screen';
 import { Text } from './Text';
-import { useToast } from './Toast';
+import { useErrorToast } from './Toast';
 
 function BallOutIllustration() {
   const { colors } = useTheme();
@@ -35,7 +35,7 @@ function BallOutIllustration() {
 
 /** The body and footer of a Screen that has nothing to show. `onRetry` is a query's `refetch`. */
 export function ErrorState({ title, error, onRetry }) {
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function handleRetry() {
@@ -43,9 +43,8 @@ export function ErrorState({ title, error, onRetry }) {
     const result = await onRetry();
     setIsRetrying(false);
     if (result?.error) {
-      const message =
-        result.error.code === 'network_error' ? 'Still can’t connect' : 'Still not loading';
-      showToast({ message, icon: 'alert-circle-outline' });
+      const isOffline = result.error.code === 'network_error';
+      showErrorToast(isOffline ? 'Still can’t connect' : 'Still not loading');
     }
   }
 

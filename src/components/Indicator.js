@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
 import { useIsMotionReduced, useTheme } from '../theme';
+import { useTiming } from './animations';
 
 const ENTER_DURATION_MS = 180;
 
@@ -8,15 +8,7 @@ const ENTER_DURATION_MS = 180;
 export function Indicator({ isActive, width }) {
   const { colors } = useTheme();
   const isMotionReduced = useIsMotionReduced();
-  const [progress] = useState(() => new Animated.Value(Number(isActive)));
-
-  useEffect(() => {
-    Animated.timing(progress, {
-      toValue: Number(isActive),
-      duration: ENTER_DURATION_MS,
-      useNativeDriver: true,
-    }).start();
-  }, [isActive, progress]);
+  const progress = useTiming(Number(isActive), ENTER_DURATION_MS);
 
   return (
     <Animated.View

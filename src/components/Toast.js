@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, sizes, spacing } from '../theme';
@@ -52,6 +52,15 @@ export function ToastProvider({ children }) {
 /** Returns `showToast({ message, icon, action })`, where `action` is `{ label, onPress }`. */
 export function useToast() {
   return useContext(ShowToastContext);
+}
+
+/** Returns `showErrorToast(message)`. */
+export function useErrorToast() {
+  const showToast = useToast();
+  return useCallback(
+    (message) => showToast({ message, icon: 'alert-circle-outline' }),
+    [showToast],
+  );
 }
 
 /** Returns the `onLayout` of a panel at the bottom of a screen, which keeps toasts above it. */

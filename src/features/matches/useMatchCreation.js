@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { useToast } from '../../components';
+import { useErrorToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { selectMatch } from './matchSelectors';
 import { enqueueMatch } from './matchThunks';
@@ -15,7 +15,7 @@ export function useMatchCreation({ game, roster, lineup, isLive }) {
   const gameId = game.id;
   const navigation = useNavigation();
   const store = useStore();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const writer = useWriter(roster);
   const [matchId] = useState(useServices().generateId);
   const selectIsCreated = (state) => Boolean(selectMatch(state, gameId, matchId));
@@ -31,7 +31,7 @@ export function useMatchCreation({ game, roster, lineup, isLive }) {
     if (selectIsCreated(store.getState())) return;
     const fields = { ...lineup, id: matchId, sport: game.sport, rulesJson, enteredLive: isLive };
     const { violation } = store.dispatch(enqueueMatch({ gameId, fields, writer }, events));
-    if (violation) showToast({ message: violation, icon: 'alert-circle-outline' });
+    if (violation) showErrorToast(violation);
   }
 
   return { createMatch, isCreated };

@@ -1,7 +1,7 @@
 import { canWriteEvents, getMatchOutcome, listUndoEventIds } from '@toli/domain';
 import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { useToast } from '../../components';
+import { useErrorToast } from '../../components';
 import { useGame } from '../games/useGame';
 import { useGroup } from '../groups/useGroup';
 import { useRoster } from '../groups/useRoster';
@@ -12,7 +12,7 @@ import { useWriter } from './useWriter';
 /** Each action reads the store when it is called, so an open sheet can keep an earlier session. */
 function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
   const store = useStore();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   return useMemo(() => {
     function recordEvents(entries) {
@@ -21,7 +21,7 @@ function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
       const result = match
         ? store.dispatch(enqueueEvents({ gameId, match, snapshot, writer }, entries))
         : { events: [], violation: 'This match was deleted.' };
-      if (result.violation) showToast({ message: result.violation, icon: 'alert-circle-outline' });
+      if (result.violation) showErrorToast(result.violation);
       return result;
     }
 
@@ -39,7 +39,7 @@ function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
     }
 
     return { recordEvents, amendEvent, voidEvents, undoLastEvent };
-  }, [gameId, matchId, selectSnapshot, showToast, store, writer]);
+  }, [gameId, matchId, selectSnapshot, showErrorToast, store, writer]);
 }
 
 /**

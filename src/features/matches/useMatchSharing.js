@@ -1,6 +1,6 @@
 import { formatFixture } from '@toli/domain';
 import { getErrorMessage } from '../../api/errorMessages';
-import { useSheet, useToast } from '../../components';
+import { useErrorToast, useSheet, useToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { useCreateLiveLinkMutation, useRevokeLiveLinkMutation } from './matchesApi';
 import { formatScorecardMessage } from './scorecardMessage';
@@ -11,12 +11,9 @@ export function useMatchSharing(session) {
   const { share } = useServices();
   const { closeAllSheets } = useSheet();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [createLink] = useCreateLiveLinkMutation();
   const [revokeLink] = useRevokeLiveLinkMutation();
-
-  function showError(error) {
-    showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
-  }
 
   async function shareScorecard() {
     await closeAllSheets();
@@ -25,13 +22,13 @@ export function useMatchSharing(session) {
 
   async function shareLiveLink() {
     const [{ data, error }] = await Promise.all([createLink(match.id), closeAllSheets()]);
-    if (error) showError(error);
+    if (error) showErrorToast(getErrorMessage(error));
     else await share.shareText(`Follow ${formatFixture(match)} on Toli: ${data.url}`);
   }
 
   async function revokeLiveLink() {
     const { error } = await revokeLink(match.id);
-    if (error) showError(error);
+    if (error) showErrorToast(getErrorMessage(error));
     else showToast({ message: 'The live link no longer works' });
   }
 

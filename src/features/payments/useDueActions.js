@@ -1,6 +1,6 @@
 import { formatRupees } from '@toli/domain';
 import { getErrorMessage } from '../../api/errorMessages';
-import { useSheet, useToast } from '../../components';
+import { useErrorToast, useSheet, useToast } from '../../components';
 import { PaySheet } from './components/PaySheet';
 import { RequestSheet } from './components/RequestSheet';
 import { getDueState } from './dueLists';
@@ -17,15 +17,13 @@ function formatUndoTitle({ status, amountPaise, wasClaimed }) {
 
 function useRevokePayLinks() {
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [revokePayLink] = useRevokePayLinkMutation();
   return async function revokePayLinks(dues) {
     const results = await Promise.all(dues.map((due) => revokePayLink(due)));
     const error = results.find((result) => result.error)?.error;
-    showToast(
-      error
-        ? { message: getErrorMessage(error), icon: 'alert-circle-outline' }
-        : { message: 'That pay link no longer works' },
-    );
+    if (error) showErrorToast(getErrorMessage(error));
+    else showToast({ message: 'That pay link no longer works' });
   };
 }
 

@@ -1,7 +1,6 @@
 import { formatDeliverySymbol, isBoundaryShot } from '@toli/domain';
-import { useEffect, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import { Column, Text } from '../../../components';
+import { Column, Text, useTiming } from '../../../components';
 import { radius, spacing, useIsMotionReduced, useTheme } from '../../../theme';
 
 export const BALL_CHIP_SIZE = 34;
@@ -43,13 +42,8 @@ export function BallChip({ delivery, size = BALL_CHIP_SIZE }) {
 /** A BallChip that scales in when it mounts, or shakes for a wicket. */
 export function AnimatedBallChip({ delivery }) {
   const isMotionReduced = useIsMotionReduced();
-  const [progress] = useState(() => new Animated.Value(0));
   const isWicket = Boolean(delivery.wicketType);
-
-  useEffect(() => {
-    const duration = isWicket ? SHAKE_DURATION_MS : ENTER_DURATION_MS;
-    Animated.timing(progress, { toValue: 1, duration, useNativeDriver: true }).start();
-  }, [isWicket, progress]);
+  const progress = useTiming(1, isWicket ? SHAKE_DURATION_MS : ENTER_DURATION_MS, 0);
 
   const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.6, 1] });
   const translateX = progress.interpolate({

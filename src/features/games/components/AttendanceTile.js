@@ -1,4 +1,4 @@
-import { Avatar, Column, Icon, Text, Touchable } from '../../../components';
+import { Avatar, CheckboxMark, Column, Text, Touchable } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
 import { getPlayerLabel } from '../../../utils/names';
 
@@ -23,11 +23,7 @@ export function AttendanceTile({ player, caption, isPresent, onToggle }) {
           </Text>
         )}
       </Column>
-      <Icon
-        name={isPresent ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={24}
-        color={isPresent ? 'success' : 'textSubtle'}
-      />
+      <CheckboxMark isChecked={isPresent} />
     </Touchable>
   );
 }

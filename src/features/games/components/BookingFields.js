@@ -6,7 +6,7 @@ import {
   Icon,
   ListCard,
   ListRow,
-  Switch,
+  SwitchRow,
   useDatePicker,
 } from '../../../components';
 import { sizes } from '../../../theme';
@@ -15,15 +15,6 @@ import { formatRepeat } from '../gameText';
 import { DayPicker } from './DayPicker';
 import { PlayerCapRow } from './PlayerCapRow';
 import { VenueRow } from './VenueRow';
-
-function SwitchRow({ field, ...rowProps }) {
-  return (
-    <ListRow
-      {...rowProps}
-      control={<Switch label={rowProps.title} value={field.value} onChange={field.onChange} />}
-    />
-  );
-}
 
 /** The form's date, time, venue, repeat and cap. `series` is that of the game being edited. */
 export function BookingFields({ control, series }) {
@@ -60,17 +51,19 @@ export function BookingFields({ control, series }) {
         />
         <VenueRow control={control} />
         <SwitchRow
-          field={repeatField}
           icon="repeat"
           title="Repeat weekly"
           caption={series && !updateSeriesField.value ? formatRepeat(series.weekday) : scheduleText}
+          value={repeatField.value}
+          onChange={repeatField.onChange}
         />
         {series && repeatField.value && (
           <SwitchRow
-            field={updateSeriesField}
             icon="calendar-multiple"
             title="Change later weeks too"
             caption={updateSeriesField.value ? 'They follow this game' : 'Only this game changes'}
+            value={updateSeriesField.value}
+            onChange={updateSeriesField.onChange}
           />
         )}
         <PlayerCapRow control={control} />

@@ -1,4 +1,4 @@
-import { StepperRow } from '../../timed/components/StepperRow';
+import { StepperRow } from '../../../components';
 import { TimedSetupForm } from '../../timed/components/TimedSetupForm';
 import { useFields } from '../../timed/useFields';
 
@@ -10,6 +10,7 @@ export function GoalsSetupForm({ setup }) {
     <StepperRow
       title="Penalties a side"
       caption="In a shoot-out"
+      minHeight={62}
       value={rules.shootoutKickCount}
       min={1}
       max={MAX_SHOOTOUT_KICK_COUNT}

@@ -1,6 +1,5 @@
 import { getTeamName, TEAMS, ZERO_SCORE } from '@toli/domain';
-import { ListCard, ListRow, Switch, TeamBadge } from '../../../components';
-import { StepperRow } from '../../timed/components/StepperRow';
+import { ListCard, StepperRow, SwitchRow, TeamBadge } from '../../../components';
 
 const MAX_SHOOTOUT_GOAL_COUNT = 50;
 
@@ -14,6 +13,7 @@ export function ShootoutScoreField({ teams, value, onChange }) {
         leading={<TeamBadge team={team} name={teamName} />}
         title={teamName}
         label={`${teamName} penalties`}
+        minHeight={62}
         value={value[team]}
         min={0}
         max={MAX_SHOOTOUT_GOAL_COUNT}
@@ -24,16 +24,11 @@ export function ShootoutScoreField({ teams, value, onChange }) {
 
   return (
     <ListCard>
-      <ListRow
+      <SwitchRow
         icon="bullseye"
         title="Decided on penalties"
-        control={
-          <Switch
-            label="Decided on penalties"
-            value={value !== null}
-            onChange={(isEnabled) => onChange(isEnabled ? ZERO_SCORE : null)}
-          />
-        }
+        value={value !== null}
+        onChange={(isEnabled) => onChange(isEnabled ? ZERO_SCORE : null)}
       />
       {value && TEAMS.map(renderTeamRow)}
     </ListCard>

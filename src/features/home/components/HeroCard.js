@@ -1,21 +1,12 @@
-import { useEffect, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import { Column, CourtIllustration, Icon, Row, Text } from '../../../components';
+import { Column, CourtIllustration, Icon, Row, Text, useTiming } from '../../../components';
 import { createStyles, radius, spacing, sportIcons, ThemeProvider } from '../../../theme';
 
 const FADE_DURATION_MS = 200;
 
 function HeroBackground({ isPrimary }) {
   const styles = useStyles();
-  const [opacity] = useState(() => new Animated.Value(Number(isPrimary)));
-
-  useEffect(() => {
-    Animated.timing(opacity, {
-      toValue: Number(isPrimary),
-      duration: FADE_DURATION_MS,
-      useNativeDriver: true,
-    }).start();
-  }, [isPrimary, opacity]);
+  const opacity = useTiming(Number(isPrimary), FADE_DURATION_MS);
 
   return (
     <>

@@ -13,7 +13,7 @@ import {
   ScreenBody,
   ScreenFooter,
   ScreenSkeleton,
-  useToast,
+  useErrorToast,
 } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useRefetchOnChange } from '../../../sync/useRefetchOnChange';
@@ -49,7 +49,7 @@ function CodeStatus({ isMalformed, isLoading, error, onRetry }) {
 
 export function JoinGroupScreen({ navigation, route }) {
   const { clipboard } = useServices();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [typedCode, setTypedCode] = useState('');
   const linkedCode = parseInviteCode(route.params?.code ?? '');
   const code = linkedCode ?? typedCode;
@@ -68,11 +68,7 @@ export function JoinGroupScreen({ navigation, route }) {
   async function handlePaste() {
     const pastedCode = extractInviteCode(await clipboard.getText());
     if (pastedCode) handleChange(pastedCode);
-    else
-      showToast({
-        message: 'Copy the code or the invite link first',
-        icon: 'alert-circle-outline',
-      });
+    else showErrorToast('Copy the code or the invite link first');
   }
 
   return (

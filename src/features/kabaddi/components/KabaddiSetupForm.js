@@ -1,6 +1,5 @@
-import { Card } from '../../../components';
+import { Card, StepperRow } from '../../../components';
 import { TeamField } from '../../timed/components/EntryFields';
-import { StepperRow } from '../../timed/components/StepperRow';
 import { TimedSetupForm } from '../../timed/components/TimedSetupForm';
 import { useFields } from '../../timed/useFields';
 
@@ -12,6 +11,7 @@ export function KabaddiSetupForm({ setup }) {
     <StepperRow
       title="Players on the mat"
       caption="A smaller side fields all"
+      minHeight={62}
       value={rules.playersPerSide}
       min={1}
       max={MAX_PLAYERS_PER_SIDE}

@@ -1,9 +1,8 @@
 import { getOpponent, getRaidingTeam } from '@toli/domain';
-import { ListCard, ListRow, Switch } from '../../../components';
+import { ListCard, StepperRow, SwitchRow } from '../../../components';
 import { listTeamPlayers } from '../../matches/matchTeams';
 import { OptionalPlayerField, TeamField } from '../../timed/components/EntryFields';
 import { EntrySheet } from '../../timed/components/EntrySheet';
-import { StepperRow } from '../../timed/components/StepperRow';
 import { useFields } from '../../timed/useFields';
 
 /** Adds a raid, or edits `entry`. */
@@ -39,32 +38,24 @@ export function RaidSheet({ session, entry }) {
       <ListCard>
         <StepperRow
           title="Touches"
+          minHeight={62}
           value={points}
           min={0}
           max={state.rules.playersPerSide}
           onChange={(value) => changeFields({ points: value })}
         />
-        <ListRow
+        <SwitchRow
           title="Bonus +1"
           minHeight={48}
-          control={
-            <Switch
-              label="Bonus"
-              value={hasBonus}
-              onChange={(value) => changeFields({ hasBonus: value })}
-            />
-          }
+          label="Bonus"
+          value={hasBonus}
+          onChange={(value) => changeFields({ hasBonus: value })}
         />
-        <ListRow
+        <SwitchRow
           title="Raider tackled"
           minHeight={48}
-          control={
-            <Switch
-              label="Raider tackled"
-              value={isRaiderOut}
-              onChange={(value) => changeFields({ isRaiderOut: value, points: value ? 0 : points })}
-            />
-          }
+          value={isRaiderOut}
+          onChange={(value) => changeFields({ isRaiderOut: value, points: value ? 0 : points })}
         />
       </ListCard>
       {isRaiderOut && (

@@ -1,6 +1,6 @@
+import { StepperRow } from '../../../components';
 import { TeamField } from '../../timed/components/EntryFields';
 import { EntrySheet } from '../../timed/components/EntrySheet';
-import { StepperRow } from '../../timed/components/StepperRow';
 import { useFields } from '../../timed/useFields';
 
 const MAX_TECHNICAL_POINTS = 5;
@@ -26,6 +26,7 @@ export function TechnicalPointSheet({ session, entry }) {
       />
       <StepperRow
         title="Points"
+        minHeight={62}
         value={points}
         min={1}
         max={MAX_TECHNICAL_POINTS}

@@ -1,26 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@toli/domain';
-import { StyleSheet } from 'react-native';
-import { Column, ListCard, ListRow, SectionHeader, Text } from '../../../components';
-import { radius, teamTones, tones, useTheme } from '../../../theme';
+import { Column, ListCard, ListRow, SectionHeader, Shield } from '../../../components';
+import { teamTones, tones, typography } from '../../../theme';
 import { openMatch } from '../matchNavigation';
 import { formatMatchTitle, formatMatchScores } from '../matchText';
 import { LiveBadge } from './LiveBadge';
 
 /** The match's number on a shield in the winner's colour. */
 function MatchNumber({ number, winner }) {
-  const { colors } = useTheme();
-  const { fill, content } = teamTones[winner] ?? tones.neutral;
   return (
-    <Column
-      align="center"
-      justify="center"
-      style={[styles.shield, { backgroundColor: colors[fill] }]}
-    >
-      <Text color={content} weight={800} allowFontScaling={false}>
-        {number}
-      </Text>
-    </Column>
+    <Shield tone={teamTones[winner] ?? tones.neutral} size={32} fontSize={typography.body.fontSize}>
+      {number}
+    </Shield>
   );
 }
 
@@ -52,13 +43,3 @@ export function GameMatchList({ game }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  shield: {
-    width: 32,
-    height: 35,
-    borderRadius: radius.xs,
-    borderBottomLeftRadius: 16,
-    borderBottomRightRadius: 16,
-  },
-});

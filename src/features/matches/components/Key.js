@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
-import { Text } from '../../../components';
+import { Text, usePressAnimation } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles, radius, spacing, useIsMotionReduced, useTheme } from '../../../theme';
 
@@ -30,17 +29,8 @@ export function Key({
   const styles = useStyles();
   const { haptics } = useServices();
   const isMotionReduced = useIsMotionReduced();
-  const [progress] = useState(() => new Animated.Value(0));
+  const { pressHandlers, interpolatePress } = usePressAnimation(PRESS_DURATION_MS);
   const color = isDisabled ? 'textSubtle' : content;
-
-  const animateTo = (toValue) =>
-    Animated.timing(progress, {
-      toValue,
-      duration: PRESS_DURATION_MS,
-      useNativeDriver: true,
-    }).start();
-  const interpolateProgress = (outputRange) =>
-    progress.interpolate({ inputRange: [0, 1], outputRange });
 
   function handlePress() {
     haptics.triggerFeedback(hapticType);
@@ -54,8 +44,7 @@ export function Key({
       disabled={isDisabled}
       style={[styles.target, style]}
       onPress={handlePress}
-      onPressIn={() => animateTo(1)}
-      onPressOut={() => animateTo(0)}
+      {...pressHandlers}
       {...pressableProps}
     >
       <Animated.View
@@ -64,10 +53,8 @@ export function Key({
           {
             minHeight: height,
             backgroundColor: colors[isDisabled ? 'surfaceMuted' : fill],
-            opacity: interpolateProgress([1, 0.85]),
-            transform: [
-              { translateY: interpolateProgress([0, isMotionReduced ? 0 : PRESS_DISTANCE]) },
-            ],
+            opacity: interpolatePress(1, 0.85),
+            transform: [{ translateY: interpolatePress(0, isMotionReduced ? 0 : PRESS_DISTANCE) }],
           },
         ]}
       >

@@ -7,8 +7,8 @@ import {
   ConfirmSheet,
   ListRow,
   ScreenFooter,
+  useErrorToast,
   useSheet,
-  useToast,
 } from '../../../components';
 import { useNow } from '../../../utils/useNow';
 import { useTakeOverScoringMutation } from '../matchesApi';
@@ -24,7 +24,7 @@ function formatLastUpdate(events, now) {
 
 function TakeOverButton({ session: { match, writer }, scorer }) {
   const { openSheet } = useSheet();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [takeOverScoring, { isLoading }] = useTakeOverScoringMutation();
 
   async function handleConfirm() {
@@ -32,7 +32,7 @@ function TakeOverButton({ session: { match, writer }, scorer }) {
       matchId: match.id,
       installationId: writer.installationId,
     });
-    if (error) showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+    if (error) showErrorToast(getErrorMessage(error));
   }
 
   function confirmTakeover() {

@@ -1,11 +1,10 @@
 import { getEffectivePlan, PLAN_NAMES } from '@toli/domain';
 import { getErrorMessage } from '../../../api/errorMessages';
-import { LinkButton, useToast } from '../../../components';
+import { LinkButton, useErrorToast, useToast } from '../../../components';
 import { useRestorePurchasesMutation } from '../plansApi';
 
-function buildResultToast({ data, error }) {
-  if (error) return { message: getErrorMessage(error), icon: 'alert-circle-outline' };
-  const plan = data.user ? getEffectivePlan(data.user, new Date()) : 'free';
+function buildResultToast({ user }) {
+  const plan = user ? getEffectivePlan(user, new Date()) : 'free';
   if (plan === 'free')
     return { message: 'No active purchase to restore', icon: 'information-outline' };
   return { message: `Your ${PLAN_NAMES[plan]} plan is restored` };
@@ -13,13 +12,21 @@ function buildResultToast({ data, error }) {
 
 export function RestoreButton() {
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [restorePurchases, { isLoading }] = useRestorePurchasesMutation();
+
+  async function handlePress() {
+    const { data, error } = await restorePurchases();
+    if (error) showErrorToast(getErrorMessage(error));
+    else showToast(buildResultToast(data));
+  }
+
   return (
     <LinkButton
       label={isLoading ? 'Restoring' : 'Restore'}
       icon="restore"
       isDisabled={isLoading}
-      onPress={async () => showToast(buildResultToast(await restorePurchases()))}
+      onPress={handlePress}
     />
   );
 }

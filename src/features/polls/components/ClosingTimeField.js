@@ -6,9 +6,8 @@ import {
   Column,
   FieldError,
   ListCard,
-  ListRow,
   Row,
-  Switch,
+  SwitchRow,
   useDatePicker,
 } from '../../../components';
 import { sizes } from '../../../theme';
@@ -35,16 +34,11 @@ export function ClosingTimeField({ control }) {
   return (
     <Column gap="sm">
       <ListCard>
-        <ListRow
+        <SwitchRow
           title="Set a closing time"
           caption={value ? 'Voting stops by itself' : 'Or close it yourself later'}
-          control={
-            <Switch
-              label="Set a closing time"
-              value={value !== null}
-              onChange={(isEnabled) => onChange(isEnabled ? getDefaultClosingTime() : null)}
-            />
-          }
+          value={value !== null}
+          onChange={(isEnabled) => onChange(isEnabled ? getDefaultClosingTime() : null)}
         />
         {value && (
           <Row style={styles.parts}>

@@ -10,8 +10,8 @@ import {
   ScreenFooter,
   ScreenList,
   SectionHeader,
+  useErrorToast,
   useSheet,
-  useToast,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
@@ -23,16 +23,13 @@ import { PollVotesSheet } from './PollVotesSheet';
 
 function NewPollButton({ groupId, openPollCount }) {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   function handlePress() {
     if (openPollCount < POLL_LIMITS.maxOpenPollCount) {
       navigation.navigate('NewPoll', { groupId });
     } else {
-      showToast({
-        message: getErrorMessage({ code: 'poll_limit_reached' }),
-        icon: 'alert-circle-outline',
-      });
+      showErrorToast(getErrorMessage({ code: 'poll_limit_reached' }));
     }
   }
 

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
+import { useTiming } from '../../../components';
 import { createStyles, radius, useIsMotionReduced, useTheme } from '../../../theme';
 
 const RESIZE_DURATION_MS = 300;
@@ -8,15 +8,7 @@ const RESIZE_DURATION_MS = 300;
 export function VoteFill({ fraction, color, opacity = 1 }) {
   const { colors } = useTheme();
   const isMotionReduced = useIsMotionReduced();
-  const [scaleX] = useState(() => new Animated.Value(fraction));
-
-  useEffect(() => {
-    Animated.timing(scaleX, {
-      toValue: fraction,
-      duration: isMotionReduced ? 0 : RESIZE_DURATION_MS,
-      useNativeDriver: true,
-    }).start();
-  }, [fraction, isMotionReduced, scaleX]);
+  const scaleX = useTiming(fraction, isMotionReduced ? 0 : RESIZE_DURATION_MS);
 
   return (
     <Animated.View

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { ListCard, ListRow, SegmentedControl, Switch } from '../../../components';
+import { ListCard, ListRow, SegmentedControl, SwitchRow } from '../../../components';
 
 const ROW_HEIGHT = 68;
 
@@ -34,14 +34,13 @@ export function SettingsCard({ profile, theme, onEditUpiId, onThemeChange, onEma
           />
         }
       />
-      <ListRow
+      <SwitchRow
         icon="email-outline"
         title="Email reminders"
         caption="Upcoming games and dues"
         minHeight={ROW_HEIGHT}
-        control={
-          <Switch label="Email reminders" value={profile.isEmailEnabled} onChange={onEmailChange} />
-        }
+        value={profile.isEmailEnabled}
+        onChange={onEmailChange}
       />
     </ListCard>
   );

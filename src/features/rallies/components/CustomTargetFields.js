@@ -1,15 +1,9 @@
 import { changePointsPerSet, getSetNoun } from '@toli/domain';
-import { ListCard, ListRow, Stepper, Switch } from '../../../components';
+import { ListCard, StepperRow, SwitchRow } from '../../../components';
 
 const GAME_RANGE = { min: 2, max: 9 };
 const POINT_RANGE = { min: 3, max: 50 };
 const MAX_POINT_CAP = 99;
-
-function StepperRow({ title, ...stepperProps }) {
-  return (
-    <ListRow title={title} control={<Stepper label={title.toLowerCase()} {...stepperProps} />} />
-  );
-}
 
 export function CustomTargetFields({ sport, rules, onChange }) {
   if (sport === 'tennis') {
@@ -43,16 +37,11 @@ export function CustomTargetFields({ sport, rules, onChange }) {
           onChange={(finalSetPoints) => onChange({ ...rules, finalSetPoints })}
         />
       )}
-      <ListRow
+      <SwitchRow
         title="Cap the score"
         caption="At the cap, one point is enough"
-        control={
-          <Switch
-            label="Cap the score"
-            value={rules.pointCap !== null}
-            onChange={(hasCap) => changeCap(hasCap ? rules.pointsPerSet : null)}
-          />
-        }
+        value={rules.pointCap !== null}
+        onChange={(hasCap) => changeCap(hasCap ? rules.pointsPerSet : null)}
       />
       {rules.pointCap !== null && (
         <StepperRow

@@ -1,13 +1,14 @@
-import { ListCard, ListRow, Switch } from '../../../components';
+import { ListCard, SwitchRow } from '../../../components';
 
 export function EndedEarlyField({ value, onChange }) {
   return (
     <ListCard>
-      <ListRow
+      <SwitchRow
         icon="timer-sand-complete"
         title="Ended early"
         caption="Time ran out, so the leader wins"
-        control={<Switch label="Ended early" value={value} onChange={onChange} />}
+        value={value}
+        onChange={onChange}
       />
     </ListCard>
   );

@@ -1,4 +1,4 @@
-import { ListCard, ListRow, OptionSheet, Switch, Text, useSheet } from '../../../components';
+import { ListCard, ListRow, OptionSheet, SwitchRow, Text, useSheet } from '../../../components';
 
 const FINAL_SET_OPTIONS = [
   { value: 'tiebreak', title: 'Normal set', caption: 'With a tiebreak, like the others' },
@@ -23,16 +23,11 @@ export function TennisRuleFields({ rules, onChange }) {
 
   return (
     <ListCard>
-      <ListRow
+      <SwitchRow
         title="Advantage at deuce"
         caption={rules.hasAdvantage ? 'Win a game by 2 points' : 'The next point wins the game'}
-        control={
-          <Switch
-            label="Advantage at deuce"
-            value={rules.hasAdvantage}
-            onChange={(hasAdvantage) => onChange({ ...rules, hasAdvantage })}
-          />
-        }
+        value={rules.hasAdvantage}
+        onChange={(hasAdvantage) => onChange({ ...rules, hasAdvantage })}
       />
       {rules.setsToWin > 1 && (
         <ListRow

@@ -6,7 +6,7 @@ import {
   Avatar,
   BottomSheet,
   Button,
-  Icon,
+  CheckboxMark,
   ListRow,
   Row,
   Text,
@@ -30,13 +30,7 @@ function PlayerCheckbox({ player, isChecked, onPress }) {
       leading={<Avatar player={player} />}
       title={player.name}
       minHeight={sizes.control}
-      trailing={
-        <Icon
-          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={24}
-          color={isChecked ? 'success' : 'textSubtle'}
-        />
-      }
+      trailing={<CheckboxMark isChecked={isChecked} />}
       onPress={onPress}
     />
   );

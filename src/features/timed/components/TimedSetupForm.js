@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   ListCard,
-  ListRow,
   SectionHeader,
   SegmentedControl,
-  Switch,
+  StepperRow,
+  SwitchRow,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { SetupFrame } from '../../matches/components/SetupFrame';
-import { StepperRow } from './StepperRow';
 
 const PERIOD_OPTIONS = [
   { value: 1, label: 'No break' },
@@ -25,6 +24,7 @@ const PERIOD_LENGTHS = [
 function LengthRow({ minutes, onChange, ...rowProps }) {
   return (
     <StepperRow
+      minHeight={62}
       value={PERIOD_LENGTHS.findIndex((length) => length >= minutes)}
       min={0}
       max={PERIOD_LENGTHS.length - 1}
@@ -67,15 +67,10 @@ export function TimedSetupForm({ setup, rules, ruleRow, onChange, children }) {
           minutes={rules.extraPeriodMinutes}
           onChange={(extraPeriodMinutes) => onChange({ extraPeriodMinutes })}
         />
-        <ListRow
+        <SwitchRow
           title="Clock counts down"
-          control={
-            <Switch
-              label="Clock counts down"
-              value={rules.isCountdown}
-              onChange={(isCountdown) => onChange({ isCountdown })}
-            />
-          }
+          value={rules.isCountdown}
+          onChange={(isCountdown) => onChange({ isCountdown })}
         />
       </ListCard>
     </SetupFrame>

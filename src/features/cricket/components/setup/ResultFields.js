@@ -10,11 +10,10 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   FormTextField,
-  ListRow,
   Row,
   SectionHeader,
   SegmentedRow,
-  Stepper,
+  StepperRow,
   TeamBadge,
   Text,
 } from '../../../../components';
@@ -80,18 +79,13 @@ export function ResultFields({ control, lineup, getPlayer }) {
           value={battingFirst.value}
           onChange={battingFirst.onChange}
         />
-        <ListRow
+        <StepperRow
           title="Players a side"
           minHeight={0}
-          control={
-            <Stepper
-              label="players a side"
-              value={playersPerSide.value}
-              min={MIN_PLAYERS_PER_SIDE}
-              max={Math.max(getMaxPlayersPerSide(lineup), FULL_SIDE_SIZE)}
-              onChange={playersPerSide.onChange}
-            />
-          }
+          value={playersPerSide.value}
+          min={MIN_PLAYERS_PER_SIDE}
+          max={Math.max(getMaxPlayersPerSide(lineup), FULL_SIDE_SIZE)}
+          onChange={playersPerSide.onChange}
         />
       </Card>
       <PerformanceFields control={control} lineup={lineup} getPlayer={getPlayer} />

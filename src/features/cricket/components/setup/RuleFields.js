@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { ListCard, ListRow, Stepper, Switch, Text, useSheet } from '../../../../components';
+import { ListCard, ListRow, StepperRow, SwitchRow, Text, useSheet } from '../../../../components';
 import { selectShotPrompt } from '../../../../store/settingsSlice';
 import { SHOT_PROMPTS, ShotPromptSheet } from '../sheets/ShotPromptSheet';
 
@@ -8,12 +8,6 @@ const COUNT_RULES = [
   { name: 'retirementRuns', title: 'Batters retire at', max: 100, step: 5 },
   { name: 'runsLostPerWicket', title: 'Runs lost for each wicket', max: 10 },
 ];
-
-function SwitchRow({ title, caption, ...switchProps }) {
-  return (
-    <ListRow title={title} caption={caption} control={<Switch label={title} {...switchProps} />} />
-  );
-}
 
 export function RuleFields({ rules, onChange }) {
   const { openSheet } = useSheet();
@@ -51,21 +45,16 @@ export function CustomRuleFields({ rules, onChange }) {
         onChange={(isFreeHitEnabled) => onChange({ isFreeHitEnabled })}
       />
       {COUNT_RULES.map(({ name, title, max, step }) => (
-        <ListRow
+        <StepperRow
           key={name}
           title={title}
           minHeight={64}
-          control={
-            <Stepper
-              label={title.toLowerCase()}
-              value={rules[name]}
-              min={0}
-              max={max}
-              step={step}
-              formatValue={(value) => (value === 0 ? 'Off' : String(value))}
-              onChange={(value) => onChange({ [name]: value })}
-            />
-          }
+          value={rules[name]}
+          min={0}
+          max={max}
+          step={step}
+          formatValue={(value) => (value === 0 ? 'Off' : String(value))}
+          onChange={(value) => onChange({ [name]: value })}
         />
       ))}
     </ListCard>

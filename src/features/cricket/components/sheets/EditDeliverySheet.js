@@ -15,7 +15,7 @@ import {
   ListCard,
   ListRow,
   Row,
-  Switch,
+  SwitchRow,
   Text,
   useSheet,
 } from '../../../../components';
@@ -93,16 +93,11 @@ export function EditDeliverySheet({ session, entry }) {
       <RunFields delivery={delivery} onChange={handleChange} />
       <ListCard>
         {delivery.runs > 0 && <ShotRow delivery={delivery} onChange={handleChange} />}
-        <ListRow
+        <SwitchRow
           title="Wicket"
-          control={
-            <Switch
-              label="Wicket"
-              value={Boolean(delivery.wicketType)}
-              onChange={(isWicket) =>
-                handleChange({ wicketType: isWicket ? wicketTypes[0] : undefined })
-              }
-            />
+          value={Boolean(delivery.wicketType)}
+          onChange={(isWicket) =>
+            handleChange({ wicketType: isWicket ? wicketTypes[0] : undefined })
           }
         />
       </ListCard>

@@ -5,7 +5,7 @@ import {
   isBoundaryShot,
   isWideOrNoBall,
 } from '@toli/domain';
-import { ListCard, ListRow, SegmentedControl, Stepper, Switch } from '../../../../components';
+import { ListCard, SegmentedControl, StepperRow, SwitchRow } from '../../../../components';
 import { OptionGrid } from '../OptionGrid';
 
 const MAX_COMPLETED_RUNS = 8;
@@ -33,30 +33,20 @@ export function RunFields({ delivery, onChange }) {
         onChange={(extraType) => onChange({ extraType })}
       />
       <ListCard>
-        <ListRow
+        <StepperRow
           title="Runs"
           caption={isWideOrNoBall(delivery) ? 'On top of the 1 extra' : undefined}
-          control={
-            <Stepper
-              label="runs"
-              value={completedRuns}
-              min={getMinCompletedRuns(delivery)}
-              max={MAX_COMPLETED_RUNS}
-              onChange={(value) => onChange({ completedRuns: value })}
-            />
-          }
+          value={completedRuns}
+          min={getMinCompletedRuns(delivery)}
+          max={MAX_COMPLETED_RUNS}
+          onChange={(value) => onChange({ completedRuns: value })}
         />
         {isBoundaryShot({ runs: delivery.runs }) && (
-          <ListRow
+          <SwitchRow
             title="Boundary"
             caption="Switch off if they ran them all"
-            control={
-              <Switch
-                label="Boundary"
-                value={isBoundaryShot(delivery)}
-                onChange={(isBoundary) => onChange({ isBoundary })}
-              />
-            }
+            value={isBoundaryShot(delivery)}
+            onChange={(isBoundary) => onChange({ isBoundary })}
           />
         )}
       </ListCard>

@@ -1,9 +1,12 @@
-import { ListRow, Stepper } from '../../../components';
+import { ListRow } from './ListRow';
+import { Stepper } from './Stepper';
 
+/** A ListRow whose control is a Stepper. `label` replaces `title` for screen readers. */
 export function StepperRow({
   leading,
   title,
   caption,
+  minHeight,
   label = title.toLowerCase(),
   ...stepperProps
 }) {
@@ -12,7 +15,7 @@ export function StepperRow({
       leading={leading}
       title={title}
       caption={caption}
-      minHeight={62}
+      minHeight={minHeight}
       control={<Stepper label={label} {...stepperProps} />}
     />
   );
