@@ -197,6 +197,7 @@ components:
           rulesJson,
           enteredLive,
           playerOfMatchId,
+          post,
           status,
           winner,
           resultText,
@@ -216,6 +217,7 @@ components:
         rulesJson: { $ref: '#/components/schemas/MatchRules' }
         enteredLive: { type: boolean }
         playerOfMatchId: { type: [string, 'null'] }
+        post: { $ref: './cards.yaml#/components/schemas/MatchPost' }
         status: { type: string, enum: [live, completed] }
         winner: { type: [string, 'null'], enum: [A, B, draw, null] }
         resultText: { type: string, description: Empty while the match is live. }

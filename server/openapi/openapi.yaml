@@ -22,6 +22,12 @@ paths:
     $ref: './auth.yaml#/paths/~1auth~1verify'
   /auth/session:
     $ref: './auth.yaml#/paths/~1auth~1session'
+  /matches/{matchId}/player-of-match:
+    $ref: './cards.yaml#/paths/~1matches~1{matchId}~1player-of-match'
+  /matches/{matchId}/post:
+    $ref: './cards.yaml#/paths/~1matches~1{matchId}~1post'
+  /media:
+    $ref: './cards.yaml#/paths/~1media'
   /dues:
     $ref: './dues.yaml#/paths/~1dues'
   /groups/{groupId}/dues/{membershipId}:

@@ -1,3 +1,4 @@
+export * from './cards/index.js';
 export * from './collections.js';
 export * from './durations.js';
 export * from './games/index.js';

@@ -2,6 +2,7 @@ import { normalizeText, parseUpiId } from '@toli/domain';
 import { ApiError } from '../../apiError.js';
 import { announceToUsers } from '../../live/announcements.js';
 import { parseField } from '../../parseField.js';
+import { deleteMediaNamingUser } from '../cards/cardsQueries.js';
 import { announceUserChange } from '../groups/groupAccess.js';
 import { anonymizeUserMemberships } from '../members/memberArchive.js';
 import { replaceCollectorUpiId } from '../payments/collector.js';
@@ -39,6 +40,7 @@ export async function deleteUser(context) {
       groupCount,
     });
   }
+  await deleteMediaNamingUser(database, user.id);
   await anonymizeUserMemberships(context, user.id);
   await queries.anonymizeUser(database, user);
   // The user's other phones refetch the account, receive status 401 and sign out.

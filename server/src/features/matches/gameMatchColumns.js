@@ -2,7 +2,7 @@
 export const MATCH_COLUMNS = `
   matches.id, matches.sport, team_a AS "teamA", team_b AS "teamB", players,
   rules_json AS "rulesJson", entered_live AS "enteredLive",
-  player_of_match_id AS "playerOfMatchId", matches.status, winner, result_text AS "resultText",
+  player_of_match_id AS "playerOfMatchId", post, matches.status, winner, result_text AS "resultText",
   scores, last_seq AS "lastSeq", scorer_id AS "scorerId",
   scorer_installation_id AS "scorerInstallationId", live_token IS NOT NULL AS "hasLiveLink",
   format_iso(matches.created_at) AS "createdAt"`;

@@ -1,0 +1,3 @@
+export * from './candidates.js';
+export * from './cardContent.js';
+export * from './posts.js';
