@@ -121,7 +121,7 @@ export default [
   },
   { files: ['dev/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
   {
-    files: ['**/*.config.*', '**/*.cjs', '**/scripts/**', 'e2e/**'],
+    files: ['**/*.config.*', '**/*.cjs', '**/scripts/**', 'e2e/**', 'test/simulation/**'],
     languageOptions: { globals: globals.node },
   },
 ];

@@ -8,17 +8,18 @@ const ES_MODULE_PACKAGES = [
   'standard-navigation',
 ];
 
+const NATIVE_PROJECT = {
+  preset: '@react-native/jest-preset',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     { displayName: 'domain', roots: ['<rootDir>/packages/domain'] },
-    {
-      displayName: 'app',
-      preset: '@react-native/jest-preset',
-      roots: ['<rootDir>/src'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-      transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
-    },
+    { ...NATIVE_PROJECT, displayName: 'app', roots: ['<rootDir>/src'] },
+    { ...NATIVE_PROJECT, displayName: 'simulation', roots: ['<rootDir>/test/simulation'] },
   ],
 };
