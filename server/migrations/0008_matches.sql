@@ -49,7 +49,6 @@ CREATE TABLE match_players (
   FOREIGN KEY (group_id, match_id) REFERENCES matches (group_id, id) ON DELETE CASCADE,
   FOREIGN KEY (group_id, membership_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE
 );
-CREATE INDEX ON match_players (membership_id);
 
 CREATE TABLE match_events (
   match_id uuid NOT NULL REFERENCES matches ON DELETE CASCADE,

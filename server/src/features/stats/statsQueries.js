@@ -1,0 +1,87 @@
+import { COUNTER_NAMES, listLeaderboardCounterNames } from '@toli/domain';
+import { buildReaderCondition } from '../groups/groupsQueries.js';
+
+const RECENT_RESULT_COUNT = 5;
+const RECENT_FIGURES_COUNT = 10;
+
+// In every statement here, $2 is the start of the period, or null for all time.
+const PERIOD_CONDITION = `starts_at >= coalesce($2::timestamptz, '-infinity')`;
+const PERIOD_COUNTERS = `(
+  SELECT group_id, membership_id, sport, counters FROM player_totals WHERE $2::timestamptz IS NULL
+  UNION ALL
+  SELECT group_id, membership_id, sport, counters FROM match_players WHERE starts_at >= $2
+) period_counters`;
+
+const LATEST_FIRST = 'ORDER BY starts_at DESC, match_ordinal DESC';
+
+/** `counterNames` are constants of the domain, never client input. */
+function buildSumColumns(counterNames) {
+  return counterNames.map((name) => `sum(get_counter(counters, '${name}')) AS "${name}"`).join();
+}
+
+const RECENT_RESULTS = `
+  SELECT result FROM viewer, LATERAL (
+    SELECT result, starts_at, match_ordinal FROM match_players
+    WHERE membership_id = viewer.id AND result IS NOT NULL AND ${PERIOD_CONDITION}
+    ${LATEST_FIRST} LIMIT ${RECENT_RESULT_COUNT}
+  ) latest
+  ${LATEST_FIRST} LIMIT ${RECENT_RESULT_COUNT}`;
+
+// player_totals limits the search to the memberships that have played `totals.sport`.
+const RECENT_FIGURES_JSON = `
+  SELECT json_agg(figures ORDER BY starts_at, match_ordinal) FROM (
+    SELECT match_id, membership_id FROM player_totals played, LATERAL (
+      SELECT match_id, starts_at, match_ordinal FROM match_players
+      WHERE membership_id = played.membership_id AND sport = played.sport AND ${PERIOD_CONDITION}
+      ${LATEST_FIRST} LIMIT ${RECENT_FIGURES_COUNT}
+    ) latest
+    WHERE membership_id = ANY (ARRAY(SELECT id FROM viewer)) AND sport = totals.sport
+    ${LATEST_FIRST} LIMIT ${RECENT_FIGURES_COUNT}
+  ) recent JOIN match_players USING (match_id, membership_id)`;
+
+const SELECT_PERSONAL_STATS = `
+  WITH viewer AS (
+    SELECT id FROM memberships WHERE user_id = $1 AND NOT is_archived
+  ), totals AS (
+    SELECT sport, ${buildSumColumns(COUNTER_NAMES)} FROM ${PERIOD_COUNTERS}
+    WHERE membership_id = ANY (ARRAY(SELECT id FROM viewer)) GROUP BY sport
+  )
+  SELECT ARRAY(${RECENT_RESULTS}) AS "recentResults",
+    coalesce(json_agg(json_build_object(
+      'sport', sport,
+      'totals', to_jsonb(totals) - 'sport',
+      'recentFigures', (${RECENT_FIGURES_JSON})
+    ) ORDER BY "matchCount" DESC, sport), '[]') AS sports
+  FROM totals WHERE "matchCount" > 0`;
+
+/** Returns `{ recentResults, sports }` over the groups of which the user is an active member. */
+export function findPersonalStats(database, userId, startTime) {
+  return database.queryRow(SELECT_PERSONAL_STATS, [userId, startTime]);
+}
+
+/** Returns `{ isExample, sport, sports }`, or undefined if the user may not read the group. */
+export function findGroupSports(database, { groupId, startTime, userId }) {
+  return database.queryRow(
+    `SELECT is_example AS "isExample", sport, (
+       SELECT coalesce(json_agg(played ORDER BY "matchCount" DESC, sport), '[]') FROM (
+         SELECT sport, count(*) AS "matchCount" FROM matches
+         WHERE group_id = $1 AND ${PERIOD_CONDITION} GROUP BY sport
+       ) played
+     ) AS sports
+     FROM groups WHERE id = $1 AND ${buildReaderCondition('$1', '$3')}`,
+    [groupId, startTime, userId],
+  );
+}
+
+/** Returns `membershipId` and the sum of each leaderboard counter, for everyone who played `sport`. */
+export async function listPlayerTotals(database, { groupId, startTime, sport }) {
+  const { players } = await database.queryRow(
+    `SELECT coalesce(json_agg(totals), '[]') AS players FROM (
+       SELECT membership_id AS "membershipId", ${buildSumColumns(listLeaderboardCounterNames(sport))}
+       FROM ${PERIOD_COUNTERS} WHERE group_id = $1 AND sport = $3
+       GROUP BY membership_id ORDER BY membership_id
+     ) totals WHERE "matchCount" > 0`,
+    [groupId, startTime, sport],
+  );
+  return players;
+}
