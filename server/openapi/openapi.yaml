@@ -56,6 +56,8 @@ paths:
     $ref: './groups.yaml#/paths/~1groups~1{groupId}~1invite-code'
   /groups/{groupId}/transfer:
     $ref: './groups.yaml#/paths/~1groups~1{groupId}~1transfer'
+  /history:
+    $ref: './history.yaml#/paths/~1history'
   /home:
     $ref: './home.yaml#/paths/~1home'
   /groups/{groupId}/invites:
@@ -118,3 +120,9 @@ paths:
     $ref: './polls.yaml#/paths/~1groups~1{groupId}~1polls~1{pollId}~1vote'
   /groups/{groupId}/polls/{pollId}/close:
     $ref: './polls.yaml#/paths/~1groups~1{groupId}~1polls~1{pollId}~1close'
+  /stats:
+    $ref: './stats.yaml#/paths/~1stats'
+  /groups/{groupId}/stats:
+    $ref: './stats.yaml#/paths/~1groups~1{groupId}~1stats'
+  /groups/{groupId}/analytics:
+    $ref: './stats.yaml#/paths/~1groups~1{groupId}~1analytics'

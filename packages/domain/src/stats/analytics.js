@@ -1,4 +1,4 @@
-import { sumPaise } from '../money/rupees.js';
+import { partitionByKey, sumField, sumValues } from '../collections.js';
 import { getUsageMonth } from '../plans/usageMonth.js';
 import { rankEntries } from './leaderboards.js';
 
@@ -20,7 +20,7 @@ export const DEFAULT_ANALYTICS_GAME_COUNT = 8;
 
 /** `games` must not be empty. `playerCap` is null unless every game has the same one. */
 export function summarizeAttendance(games) {
-  const attendeeCount = games.reduce((sum, game) => sum + game.attendeeIds.length, 0);
+  const attendeeCount = sumValues(games.map((game) => game.attendeeIds.length));
   const fullGames = games.filter((game) => game.attendeeIds.length >= (game.playerCap ?? Infinity));
   const { playerCap } = games[0];
   return {
@@ -40,18 +40,15 @@ export function rankAttendees(games) {
 }
 
 export function sumCollection(games) {
-  const collectedPaise = sumPaise(games, 'collectedPaise');
-  const pendingPaise = sumPaise(games, 'pendingPaise');
+  const collectedPaise = sumField(games, 'collectedPaise');
+  const pendingPaise = sumField(games, 'pendingPaise');
   return { collectedPaise, pendingPaise, totalPaise: collectedPaise + pendingPaise };
 }
 
 /** Returns sumCollection with `month` (YYYY-MM in Asia/Kolkata) for each month that has shares. */
 export function listMonthlyCollections(games) {
-  const months = new Set(games.map((game) => getUsageMonth(game.startsAt)));
-  return [...months]
-    .map((month) => ({
-      month,
-      ...sumCollection(games.filter((game) => getUsageMonth(game.startsAt) === month)),
-    }))
+  const getMonth = (game) => getUsageMonth(game.startsAt);
+  return partitionByKey(games, getMonth)
+    .map((monthGames) => ({ month: getMonth(monthGames[0]), ...sumCollection(monthGames) }))
     .filter((collection) => collection.totalPaise > 0);
 }

@@ -1,12 +1,10 @@
-/** @typedef {{ winCount: number, lossCount: number, drawCount: number }} WinLossRecord */
+import { sumField } from '../collections.js';
 
-/** @returns {WinLossRecord} */
 export function sumRecords(records) {
-  const sumCounter = (name) => records.reduce((sum, record) => sum + record[name], 0);
   return {
-    winCount: sumCounter('winCount'),
-    lossCount: sumCounter('lossCount'),
-    drawCount: sumCounter('drawCount'),
+    winCount: sumField(records, 'winCount'),
+    lossCount: sumField(records, 'lossCount'),
+    drawCount: sumField(records, 'drawCount'),
   };
 }
 
