@@ -12,6 +12,8 @@ CREATE TABLE series (
   venue text NOT NULL,
   total_cost_paise integer,
   player_cap integer,
+  -- [{ membershipId, mode, amountPaise }]
+  sponsors jsonb NOT NULL DEFAULT '[]',
   -- Null selects whoever owns the group when a game is created.
   collector_id uuid,
   is_active boolean NOT NULL DEFAULT true,

@@ -10,6 +10,7 @@ import {
   setRsvp,
   updateGame,
 } from './factories/games.js';
+import { createGroup, createGuest, removeMember } from './factories/groups.js';
 import { getUsage, setUsage } from './factories/plans.js';
 import { readBody } from './support/apiClient.js';
 import { sendConcurrently } from './support/concurrency.js';
@@ -86,6 +87,36 @@ describe('the weekly job', () => {
     await runJobsAt(game.startsAt);
 
     expect(await listScheduledDays(captain, group)).toEqual(['Sun 16 May']);
+  });
+});
+
+describe('a sponsor of a series', () => {
+  async function createSponsoredSeries() {
+    const { group, captain } = await createGroup(server);
+    const sponsorId = await createGuest(captain, group);
+    const sponsors = [{ membershipId: sponsorId, mode: 'fixed', amountPaise: 40000 }];
+    const game = await createGame(captain, group, { isRepeating: true, sponsors });
+    return { group, captain, game, sponsorId };
+  }
+
+  test('sponsors the next game', async () => {
+    const { group, captain, game, sponsorId } = await createSponsoredSeries();
+
+    await runJobsAt(game.startsAt);
+
+    expect((await listGames(captain, group))[0]).toMatchObject({
+      startsAt: '2027-05-09T01:30:00.000Z',
+      sponsors: [{ membershipId: sponsorId, mode: 'fixed', amountPaise: 40000 }],
+    });
+  });
+
+  test('is omitted from the next game after removal from the group', async () => {
+    const { group, captain, game, sponsorId } = await createSponsoredSeries();
+    await removeMember(captain, group, sponsorId);
+
+    await runJobsAt(game.startsAt);
+
+    expect(await listGames(captain, group)).toMatchObject([{ sponsors: [] }, { sponsors: [] }]);
   });
 });
 

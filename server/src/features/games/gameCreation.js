@@ -7,7 +7,7 @@ import * as queries from './gamesQueries.js';
  * Stores a game under the quota of `group` (`{ id, ownerId }`), notifies the members and returns
  * the game's columns. Throws `plan_limit_reached` before it writes anything.
  */
-export async function addGame(context, group, fields) {
+export async function addGame(context, group, { sponsors = [], ...fields }) {
   const { isBonus } = await consumeGameQuota(context, group, { isBonus: Boolean(fields.isBonus) });
   const game = await queries.insertGame(context.database, {
     ...fields,
@@ -15,6 +15,7 @@ export async function addGame(context, group, fields) {
     isBonus,
     createdAt: context.now,
   });
+  if (sponsors.length > 0) await queries.insertSponsors(context.database, game, sponsors);
   announceToGroup(context, group.id, { entity: 'game', id: game.id, seq: game.version });
   await notifyGameScheduled(context, game);
   return game;

@@ -18,14 +18,13 @@ function parseGameFields(fields) {
   };
 }
 
-export async function createGame(context, groupId, { sponsors = [], isRepeating, ...fields }) {
+export async function createGame(context, groupId, { isRepeating, ...fields }) {
   const group = await lockGroup(context, groupId);
   requireCaptain(group.actor);
   const game = await addGame(context, group, {
     ...parseGameFields(fields),
     createdBy: context.user.id,
   });
-  if (sponsors.length > 0) await queries.insertSponsors(context.database, game, sponsors);
   if (isRepeating) await storeSeries(context, game);
 }
 

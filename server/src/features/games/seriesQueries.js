@@ -15,16 +15,20 @@ export function upsertSeries(database, gameId, { date, weekday, timeOfDay }) {
        WHERE id = $1 RETURNING *
      )
      INSERT INTO series (id, group_id, latest_occurrence_date, weekday, time_of_day, sport, venue,
-       total_cost_paise, player_cap, collector_id, created_by)
+       total_cost_paise, player_cap, collector_id, created_by, sponsors)
      SELECT series_id, game.group_id, $2, $3, $4, game.sport, venue, total_cost_paise, player_cap,
-       nullif(collector_id, owner.id), created_by
+       nullif(collector_id, owner.id), created_by,
+       (SELECT coalesce(jsonb_agg(jsonb_build_object(
+          'membershipId', membership_id, 'mode', mode, 'amountPaise', amount_paise)), '[]')
+        FROM sponsors WHERE game_id = game.id)
      FROM game
      JOIN groups ON groups.id = game.group_id
      JOIN memberships owner ON owner.group_id = groups.id AND owner.user_id = groups.owner_id
      ON CONFLICT (id) DO UPDATE SET is_active = true, weekday = $3, time_of_day = $4,
        latest_occurrence_date = greatest(series.latest_occurrence_date, $2),
        sport = excluded.sport, venue = excluded.venue, total_cost_paise = excluded.total_cost_paise,
-       player_cap = excluded.player_cap, collector_id = excluded.collector_id`,
+       player_cap = excluded.player_cap, collector_id = excluded.collector_id,
+       sponsors = excluded.sponsors`,
     [gameId, date, weekday, timeOfDay],
   );
 }
@@ -48,8 +52,8 @@ export function lockSeries(database, seriesId) {
 }
 
 /**
- * Returns the series if it is active and has no upcoming game. `defaults` has a collector only if
- * that player is still in the group, with the UPI ID of their latest game, which has any correction.
+ * Returns the series if it is active and has no upcoming game. `defaults` omits archived sponsors and
+ * an archived collector. The collector's UPI ID is that of their latest game, which has any correction.
  */
 export function findDueSeries(database, seriesId, now) {
   return database.queryRow(
@@ -59,7 +63,12 @@ export function findDueSeries(database, seriesId, now) {
        json_build_object(
          'sport', series.sport, 'venue', venue, 'totalCostPaise', total_cost_paise,
          'playerCap', player_cap, 'createdBy', created_by,
-         'collectorId', collector.id, 'collectorUpiId', collector.upi_id
+         'collectorId', collector.id, 'collectorUpiId', collector.upi_id,
+         'sponsors', (
+           SELECT coalesce(jsonb_agg(sponsor), '[]')
+           FROM jsonb_array_elements(series.sponsors) sponsor
+           JOIN memberships ON memberships.id = (sponsor->>'membershipId')::uuid AND NOT is_archived
+         )
        ) AS defaults
      FROM series
      JOIN groups ON groups.id = series.group_id
