@@ -5,7 +5,7 @@ paths:
     post:
       operationId: addGuest
       summary: Add a player without an account to the roster (captain)
-      description: Refused with `plan_limit_reached` when the group is full.
+      description: Refused with `plan_limit_reached` when the group is full. An archived guest's `id` and `guestName` restore that guest.
       parameters:
         - $ref: './common.yaml#/components/parameters/IdempotencyKey'
       requestBody:
@@ -19,6 +19,9 @@ paths:
               properties:
                 id: { $ref: './common.yaml#/components/schemas/Id' }
                 guestName: { $ref: './common.yaml#/components/schemas/Name' }
+                isArchived:
+                  type: boolean
+                  description: Stores the guest outside the roster and its limit, for games already played.
       responses:
         '200': { $ref: './groups.yaml#/components/responses/GroupResponse' }
         default: { $ref: './common.yaml#/components/responses/Error' }

@@ -7,6 +7,7 @@ import {
   createCoCaptain,
   createGroup,
   createGuest,
+  createGuests,
   createMember,
   removeMember,
 } from './factories/groups.js';
@@ -54,6 +55,55 @@ describe('guests', () => {
     });
 
     expect(body.code).toBe('guest_required');
+  });
+});
+
+describe('an archived guest of a full group', () => {
+  async function createArchivedGuest() {
+    const { group, captain } = await createGroup(server);
+    const [activeGuestId] = await createGuests(captain, group, 19);
+    const fields = { id: randomUUID(), guestName: 'Joel' };
+    const postGuest = (overrides) =>
+      captain.post(`/groups/${group.id}/guests`, { ...fields, ...overrides });
+    await postGuest({ isArchived: true });
+    return { group, captain, activeGuestId, guestId: fields.id, postGuest };
+  }
+
+  test('can be sent again', async () => {
+    const { guestId, postGuest } = await createArchivedGuest();
+
+    const { body } = await postGuest({ isArchived: true });
+
+    expect(findMembership(body, guestId).isArchived).toBe(true);
+  });
+
+  test('cannot be restored beyond the limit', async () => {
+    const { postGuest } = await createArchivedGuest();
+
+    const { body } = await postGuest();
+
+    expect(body.code).toBe('plan_limit_reached');
+  });
+
+  test('is restored after another guest is removed', async () => {
+    const { group, captain, activeGuestId, guestId, postGuest } = await createArchivedGuest();
+    await removeMember(captain, group, activeGuestId);
+
+    const { body } = await postGuest();
+
+    expect(findMembership(body, guestId).isArchived).toBe(false);
+  });
+
+  test('cannot be restored through another group', async () => {
+    const { guestId } = await createArchivedGuest();
+    const { group, captain } = await createGroup(server);
+
+    const { body } = await captain.post(`/groups/${group.id}/guests`, {
+      id: guestId,
+      guestName: 'Joel',
+    });
+
+    expect(body.code).toBe('already_exists');
   });
 });
 

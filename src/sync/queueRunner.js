@@ -1,5 +1,6 @@
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { sendRequest } from '../api/sendRequest';
+import { documentsReceived } from './documentsSlice';
 import {
   selectPendingWrites,
   writeEnqueued,
@@ -9,7 +10,12 @@ import {
 } from './queueSlice';
 import { removeGroups } from './removeDocuments';
 import { retryScheduled, syncRequested } from './syncStatusSlice';
-import { buildBatchRequest, buildResendRequest, groupIntoBatches } from './writeBatches';
+import {
+  buildBatchRequest,
+  buildFallbackRequest,
+  buildResendRequest,
+  groupIntoBatches,
+} from './writeBatches';
 
 const MAX_BATCH_SIZE = 100;
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -33,13 +39,25 @@ function shouldRetry(failureStatuses) {
   );
 }
 
+/** A thunk that sends any fallback request for `error`. Returns its failure, or else `{ error }`. */
+function sendFallback(batch, error) {
+  return async (dispatch) => {
+    const fallbackRequest = buildFallbackRequest(batch, error);
+    if (!fallbackRequest) return { error };
+    const fallbackResult = await dispatch(sendRequest(fallbackRequest));
+    if (fallbackResult.error) return fallbackResult;
+    dispatch(documentsReceived(fallbackResult.data));
+    return { error };
+  };
+}
+
 /** A thunk that sends `batch`, after any earlier data that the server reports as missing. */
 function sendBatch(batch) {
   return async (dispatch, getState) => {
     const result = await dispatch(sendRequest(buildBatchRequest(batch)));
-    const resendRequest =
-      result.error && buildResendRequest(batch, result.error, getState().documents);
-    if (!resendRequest) return result;
+    if (!result.error) return result;
+    const resendRequest = buildResendRequest(batch, result.error, getState().documents);
+    if (!resendRequest) return dispatch(sendFallback(batch, result.error));
     const resendResult = await dispatch(sendRequest(resendRequest));
     return resendResult.error ? resendResult : dispatch(sendBatch(batch));
   };

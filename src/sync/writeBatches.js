@@ -28,6 +28,11 @@ export function buildResendRequest([{ type, payload }], error, documents) {
   return WRITE_TYPES[type].buildResendRequest?.(payload, error, documents);
 }
 
+/** Returns the request that keeps the writes after the refused `batch` valid, if there is one. */
+export function buildFallbackRequest([{ type, payload }], error) {
+  return WRITE_TYPES[type].buildFallbackRequest?.(payload, error);
+}
+
 export function describeBatch(batch) {
   const payloads = batch.map((write) => write.payload);
   return WRITE_TYPES[batch[0].type].describeWrite(payloads[0], payloads);

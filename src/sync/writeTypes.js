@@ -19,6 +19,8 @@ import { PROFILE_WRITES } from '../features/profile/profileWrites';
  *   one request. `batch` holds their payloads, and `payload` is the first.
  * @property {(payload: object, error: object, documents: object) => object | null} [buildResendRequest]
  *   Returns a request with the earlier data whose absence on the server caused `error`.
+ * @property {(payload: object, error: object) => object | null} [buildFallbackRequest] Returns an
+ *   idempotent request that stores what later writes need. The write is still refused with `error`.
  * @property {(payload: object) => object} [buildGroup] The group `payload.groupId` that it creates.
  * @property {(payload: object) => object} [buildGame] The game `payload.gameId` that it creates.
  * @property {(group: object, payload: object) => object} [applyToGroup] Must be idempotent: after

@@ -4,17 +4,24 @@ function buildMemberUrl({ groupId, membershipId }) {
   return `/groups/${groupId}/members/${membershipId}`;
 }
 
+function buildGuestRequest({ groupId, membershipId, guestName, isArchived }) {
+  return {
+    method: 'POST',
+    url: `/groups/${groupId}/guests`,
+    data: { id: membershipId, guestName, isArchived },
+  };
+}
+
 export function updateMembership(group, membershipId, changes) {
   return { ...group, memberships: updateById(group.memberships, membershipId, changes) };
 }
 
 export const MEMBER_WRITES = {
   addGuest: {
-    buildRequest: ({ groupId, membershipId, guestName }) => ({
-      method: 'POST',
-      url: `/groups/${groupId}/guests`,
-      data: { id: membershipId, guestName },
-    }),
+    buildRequest: buildGuestRequest,
+    // The attendance, matches and payments queued after a refused guest still need its membership.
+    buildFallbackRequest: (payload, { code }) =>
+      code === 'plan_limit_reached' ? buildGuestRequest({ ...payload, isArchived: true }) : null,
     describeWrite: ({ guestName }) => ({
       icon: 'account-plus-outline',
       title: `${guestName} added as a guest`,

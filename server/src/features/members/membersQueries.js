@@ -11,12 +11,24 @@ export function findMembershipByUser(database, groupId, userId) {
   return database.queryRow(`${SELECT_MEMBERSHIP} AND user_id = $2`, [groupId, userId]);
 }
 
-export function insertMembership(database, { id, groupId, userId, guestName, role, joinedAt }) {
+export function insertMembership(database, { id, groupId, userId, role, joinedAt }) {
   return database.executeStatement(
-    `INSERT INTO memberships (id, group_id, user_id, guest_name, role, joined_at)
-     VALUES ($1, $2, $3, $4, $5, $6)`,
-    [id, groupId, userId, guestName, role, joinedAt],
+    `INSERT INTO memberships (id, group_id, user_id, role, joined_at) VALUES ($1, $2, $3, $4, $5)`,
+    [id, groupId, userId, role, joinedAt],
   );
+}
+
+/** Inserts a guest, or updates the same guest's archived row. Returns false if `id` is another row's. */
+export async function upsertGuest(database, { id, groupId, guestName, archiveReason, joinedAt }) {
+  const rowCount = await database.executeStatement(
+    `INSERT INTO memberships (id, group_id, guest_name, role, archive_reason, joined_at)
+     VALUES ($1, $2, $3, 'guest', $4, $5)
+     ON CONFLICT (id) DO UPDATE SET archive_reason = $4
+     WHERE memberships.is_archived
+       AND (memberships.group_id, memberships.guest_name, memberships.role) = ($2, $3, 'guest')`,
+    [id, groupId, guestName, archiveReason, joinedAt],
+  );
+  return rowCount === 1;
 }
 
 /** Overwrites every mutable column. The caller read the row while holding the group's lock. */

@@ -1,4 +1,5 @@
 import { normalizeText } from '@toli/domain';
+import { ApiError } from '../../apiError.js';
 import { parseField } from '../../parseField.js';
 import { lockGroup, requireCaptain, requireGroupReader } from '../groups/groupAccess.js';
 import { requireMemberCapacity } from '../plans/planLimits.js';
@@ -13,17 +14,20 @@ async function lockMembership(context, { groupId, membershipId }, action) {
   return getActionTarget(context, group, action, membershipId);
 }
 
+/** An archived guest does not count toward the member limit. */
 export async function addGuest(context, groupId, fields) {
   const group = await lockGroup(context, groupId);
   requireCaptain(group.actor);
-  await requireMemberCapacity(context, group);
-  await queries.insertMembership(context.database, {
+  if (!fields.isArchived) await requireMemberCapacity(context, group);
+  const isStored = await queries.upsertGuest(context.database, {
     id: fields.id,
     groupId,
     guestName: parseField(fields, 'guestName', normalizeText),
-    role: 'guest',
+    archiveReason: fields.isArchived ? 'removed' : null,
     joinedAt: context.now,
   });
+  if (!isStored)
+    throw new ApiError(409, 'already_exists', `membership ${fields.id} already exists`);
 }
 
 export async function renameGuest(context, ids, fields) {
