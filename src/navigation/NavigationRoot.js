@@ -3,7 +3,7 @@ import { SheetProvider } from '../components';
 import { useTheme } from '../theme';
 
 /** A themed navigation container with the sheet host. Its sheets close when it unmounts. */
-export function NavigationRoot({ linking, children }) {
+export function NavigationRoot({ linking, onReady, children }) {
   const { colors, scheme } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -11,7 +11,7 @@ export function NavigationRoot({ linking, children }) {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer theme={theme} linking={linking} onReady={onReady}>
       <SheetProvider>{children}</SheetProvider>
     </NavigationContainer>
   );

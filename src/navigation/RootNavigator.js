@@ -9,9 +9,9 @@ import { LINKING } from './linking';
 import { MainNavigator } from './MainNavigator';
 import { NavigationRoot } from './NavigationRoot';
 
-/** Returns the linking options. A link that arrives before sign-in is opened after it. */
+/** Defers the launch link, or a later one, until sign-in. `clearDeferredUrl` marks it as opened. */
 function useLinking(isSignedIn) {
-  const [deferredUrl, setDeferredUrl] = useState(null);
+  const [deferredUrl, setDeferredUrl] = useState(() => Linking.getInitialURL());
 
   useEffect(() => {
     if (isSignedIn) return undefined;
@@ -19,15 +19,13 @@ function useLinking(isSignedIn) {
     return () => subscription.remove();
   }, [isSignedIn]);
 
-  return useMemo(
-    () => ({ ...LINKING, getInitialURL: () => deferredUrl ?? Linking.getInitialURL() }),
-    [deferredUrl],
-  );
+  const linking = useMemo(() => ({ ...LINKING, getInitialURL: () => deferredUrl }), [deferredUrl]);
+  return { linking, clearDeferredUrl: () => setDeferredUrl(null) };
 }
 
 export function RootNavigator() {
   const user = useSelector(selectUser);
-  const linking = useLinking(Boolean(user?.displayName));
+  const { linking, clearDeferredUrl } = useLinking(Boolean(user?.displayName));
 
   if (!user)
     return (
@@ -38,7 +36,7 @@ export function RootNavigator() {
   if (!user.displayName) return <NameEntryScreen />;
   return (
     <SyncGate key={user.id}>
-      <NavigationRoot linking={linking}>
+      <NavigationRoot linking={linking} onReady={clearDeferredUrl}>
         <MainNavigator />
       </NavigationRoot>
     </SyncGate>

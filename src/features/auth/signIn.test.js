@@ -93,3 +93,19 @@ test('status 401 returns to Sign-in', async () => {
 
   expect(await screen.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
 });
+
+test('a link that has been opened is not opened again after the next sign-in', async () => {
+  await renderApp({
+    path: 'groups/group-1',
+    routes: {
+      'GET /groups/group-1': buildErrorReply(401, 'unauthenticated'),
+      'POST /auth/code': {},
+      'POST /auth/verify': { token: 'new-token', user: buildUser() },
+    },
+  });
+  await requestCode();
+
+  await enterCode('482917');
+
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+});
