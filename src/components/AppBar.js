@@ -1,13 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** The header of a pushed screen. `isModal` shows Close instead of Back; `children` are actions. */
-export function AppBar({ title, subtitle, isCompact = Boolean(subtitle), isModal, children }) {
+/**
+ * The header of a pushed screen. `isModal` shows Close instead of Back, `onTitlePress` makes the
+ * title a link, and `children` are actions.
+ */
+export function AppBar({
+  title,
+  subtitle,
+  isCompact = Boolean(subtitle),
+  isModal,
+  onTitlePress,
+  children,
+}) {
   const navigation = useNavigation();
+  const titleLines = (
+    <>
+      {Boolean(title) && (
+        <Row gap="none">
+          <Text
+            role="heading"
+            variant={isCompact ? 'subtitle' : 'title'}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {onTitlePress && <Icon name="chevron-right" size={20} color="textSubtle" />}
+        </Row>
+      )}
+      {Boolean(subtitle) && (
+        <Text variant="caption" color="textSubtle" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
   return (
     <Row gap="xs" style={styles.appBar}>
       <IconButton
@@ -15,18 +49,13 @@ export function AppBar({ title, subtitle, isCompact = Boolean(subtitle), isModal
         label={isModal ? 'Close' : 'Back'}
         onPress={() => navigation.goBack()}
       />
-      <Column isFlexible>
-        {Boolean(title) && (
-          <Text role="heading" variant={isCompact ? 'subtitle' : 'title'} numberOfLines={1}>
-            {title}
-          </Text>
-        )}
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textSubtle" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+      {onTitlePress ? (
+        <Touchable role="link" style={styles.titleLink} onPress={onTitlePress}>
+          {titleLines}
+        </Touchable>
+      ) : (
+        <Column isFlexible>{titleLines}</Column>
+      )}
       {children}
     </Row>
   );
@@ -52,6 +81,8 @@ export function TabHeader({ leading, title, children }) {
 
 const styles = StyleSheet.create({
   appBar: { minHeight: 56, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  title: { flexShrink: 1 },
+  titleLink: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   lastButton: { marginRight: -spacing.md },
   tabHeader: { minHeight: 60, paddingHorizontal: spacing.lg },
   tabTitle: { flexGrow: 1 },

@@ -41,6 +41,14 @@ test('a member’s reply buttons are removed at the start time', async () => {
   expect(screen.getByText('Replies are closed')).toBeOnTheScreen();
 });
 
+test('the group’s name opens the group', async () => {
+  await renderGame('user-arjun');
+
+  await userEvent.press(await screen.findByRole('link', { name: /Baner Sunday Cricket/ }));
+
+  expect(await screen.findByRole('tab', { name: 'Members' })).toBeOnTheScreen();
+});
+
 test('a refused reply is shown with its reason', async () => {
   const { api } = await renderGame('user-arjun');
   api.routes['PUT /games/game-1/rsvps/arjun'] = buildErrorReply(409, 'game_cancelled');

@@ -12,6 +12,10 @@ import { renderMatch, SCORECARD_PATH } from '../../../test/renderMatch';
 const LOG_ROUTE = 'GET /matches/match-1/events';
 const MEMBER = buildUser({ id: 'user-imran' });
 
+function buildArrival(team, membershipId) {
+  return { type: 'player_added', payload: { team, membershipId } };
+}
+
 describe('the scorer', () => {
   test('keeps the display on until it closes', async () => {
     const { device } = await renderMatch(buildMatchReply());
@@ -29,6 +33,46 @@ describe('the scorer', () => {
     await pressButton('Undo');
 
     expect(screen.getByRole('button', { name: 'Point to Chargers' })).toBeOnTheScreen();
+  });
+
+  test('a late player can join only the racket side that has one player', async () => {
+    await renderMatch(buildMatchReply({ entries: [buildArrival('A', 'imran')] }));
+    await pressButton('Match options');
+
+    await pressButton('Add a late player');
+
+    expect(screen.getByRole('radio')).toHaveTextContent('Strikers');
+  });
+
+  test('a late player is marked present with the other players', async () => {
+    const { api } = await renderMatch(buildMatchReply({ sport: 'football' }));
+    await pressButton('Match options');
+    await pressButton('Add a late player');
+
+    await pressButton('Imran Shaikh');
+
+    expect(api.listRequests('PUT /games/game-1/attendance')[0].body).toEqual({
+      attendeeIds: ['rohan', 'arjun', 'imran'],
+    });
+  });
+
+  test('its menu opens the game', async () => {
+    await renderMatch(buildMatchReply());
+    await pressButton('Match options');
+
+    await pressButton(/^Open game/);
+
+    expect(await screen.findByRole('button', { name: 'Game options' })).toBeOnTheScreen();
+  });
+
+  test('a doubles match offers no late player', async () => {
+    const entries = [buildArrival('A', 'imran'), buildArrival('B', 'omkar')];
+    await renderMatch(buildMatchReply({ entries }));
+
+    await pressButton('Match options');
+
+    expect(screen.getByRole('button', { name: 'Hand over scoring' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add a late player' })).not.toBeOnTheScreen();
   });
 
   test('a handover is not offered without signal', async () => {

@@ -10,7 +10,7 @@ import { PlayersCard } from '../components/PlayersCard';
 import { formatRepeat } from '../gameText';
 import { useGameQuery } from '../useGame';
 
-export function GameDetailScreen({ route }) {
+export function GameDetailScreen({ navigation, route }) {
   const query = useGameQuery(route.params.gameId);
   const { game, group } = query;
   const { isCaptain } = useRoster(group?.id);
@@ -24,6 +24,9 @@ export function GameDetailScreen({ route }) {
           title={group.name}
           subtitle={game.series && formatRepeat(game.series.weekday)}
           isCompact
+          onTitlePress={() =>
+            navigation.navigate('GroupDetail', { groupId: group.id }, { pop: true })
+          }
         >
           {isCaptain && <GameMenuButton game={game} group={group} />}
         </AppBar>

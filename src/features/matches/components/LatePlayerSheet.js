@@ -1,27 +1,46 @@
-import { getOpponent, getTeamName, TEAMS } from '@toli/domain';
+import {
+  getOpponent,
+  getTeamName,
+  isRacketSport,
+  listAttendeeIds,
+  listOpenTeams,
+  listPlayingIds,
+} from '@toli/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BottomSheet, Button, SegmentedControl, useSheet, useToast } from '../../../components';
 import { spacing } from '../../../theme';
+import { useGameWrite } from '../../games/useGameWrite';
 import { AddGuestSheet } from '../../members/components/AddGuestSheet';
 import { usePlanGate } from '../../plans/usePlanGate';
 import { PlayerList } from './PlayerList';
 
 /** Adds a player from the roster, or a new guest, to one side of a live match. */
-export function LatePlayerSheet({ session: { group, match, state, roster, recordEvents } }) {
+export function LatePlayerSheet({ session: { game, group, match, state, roster, recordEvents } }) {
   const { pushSheet, closeAllSheets } = useSheet();
   const showToast = useToast();
   const { guardMemberAddition } = usePlanGate();
+  const enqueueGameWrite = useGameWrite(game);
   const [team, setTeam] = useState(state.players.B.length < state.players.A.length ? 'B' : 'A');
   const teamName = getTeamName(match, team);
+  const openTeams = listOpenTeams(state.players, match.sport);
 
   const isOpponent = (player) => state.players[getOpponent(team)].includes(player.id);
   const candidates = roster.players
     .filter((player) => !state.players[team].includes(player.id))
+    .filter((player) => !isRacketSport(match.sport) || !isOpponent(player))
     .sort((a, b) => Number(isOpponent(a)) - Number(isOpponent(b)));
+
+  function markPresent(membershipId) {
+    const attendeeIds = listAttendeeIds(game);
+    if (attendeeIds.includes(membershipId)) return;
+    const presentIds = new Set([...attendeeIds, ...listPlayingIds(state.players), membershipId]);
+    enqueueGameWrite('saveAttendance', { attendeeIds: [...presentIds] });
+  }
 
   function addPlayer(membershipId) {
     closeAllSheets();
+    if (roster.isCaptain) markPresent(membershipId);
     const { violation } = recordEvents([{ type: 'player_added', payload: { team, membershipId } }]);
     if (!violation) showToast({ message: `Added to ${teamName}` });
   }
@@ -33,7 +52,11 @@ export function LatePlayerSheet({ session: { group, match, state, roster, record
   return (
     <BottomSheet
       title="Add a late player"
-      caption="Pick the side, then the player"
+      caption={
+        roster.isCaptain
+          ? 'They’re marked present and share any cost'
+          : 'Ask a captain to mark them present'
+      }
       isScrollable={false}
       footer={
         roster.isCaptain && (
@@ -48,7 +71,7 @@ export function LatePlayerSheet({ session: { group, match, state, roster, record
     >
       <SegmentedControl
         label="Side"
-        options={TEAMS.map((value) => ({ value, label: getTeamName(match, value) }))}
+        options={openTeams.map((value) => ({ value, label: getTeamName(match, value) }))}
         value={team}
         style={styles.sideControl}
         onChange={setTeam}

@@ -11,7 +11,7 @@ import {
   useSheet,
 } from '../../../components';
 import { formatDay } from '../../../utils/dates';
-import { openScorer } from '../matchNavigation';
+import { buildGameMenuItem, openScorer } from '../matchNavigation';
 import { formatMatchTitle } from '../matchText';
 import { useCaptainMenuItems } from '../useCaptainMenuItems';
 import { useMatchSharing } from '../useMatchSharing';
@@ -29,8 +29,12 @@ function ScorecardActions({ session, sportItems }) {
       caption: 'Undo the finish, or start the next match',
       onPress: () => openScorer(navigation, game.id, match.id),
     };
-  const items = [...sportItems, reopenItem, ...useCaptainMenuItems(session)].filter(Boolean);
-  const ShareButton = items.length > 0 ? IconButton : AppBarButton;
+  const items = [
+    ...sportItems,
+    reopenItem,
+    buildGameMenuItem(navigation, game.id),
+    ...useCaptainMenuItems(session),
+  ];
 
   function openMenu() {
     openSheet(<MenuSheet title="Match options" caption={formatFixture(match)} items={items} />);
@@ -38,10 +42,8 @@ function ScorecardActions({ session, sportItems }) {
 
   return (
     <>
-      <ShareButton icon="share-variant-outline" label="Share scorecard" onPress={shareScorecard} />
-      {items.length > 0 && (
-        <AppBarButton icon="dots-vertical" label="Match options" onPress={openMenu} />
-      )}
+      <IconButton icon="share-variant-outline" label="Share scorecard" onPress={shareScorecard} />
+      <AppBarButton icon="dots-vertical" label="Match options" onPress={openMenu} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatFixture } from '@toli/domain';
+import { formatFixture, listOpenTeams } from '@toli/domain';
 import { AppBarButton, Button, MenuSheet, Row, useSheet } from '../../../components';
-import { openScorecard } from '../matchNavigation';
+import { buildGameMenuItem, openScorecard } from '../matchNavigation';
 import { useCaptainMenuItems } from '../useCaptainMenuItems';
 import { useMatchSharing } from '../useMatchSharing';
 import { EndMatchSheet } from './EndMatchSheet';
@@ -9,7 +9,7 @@ import { HandOverSheet } from './HandOverSheet';
 import { LatePlayerSheet } from './LatePlayerSheet';
 
 export function ScorerMenuButton({ session, sportItems }) {
-  const { game, match, canScore } = session;
+  const { game, match, state, canScore } = session;
   const navigation = useNavigation();
   const { openSheet, closeSheet } = useSheet();
   const { shareScorecard } = useMatchSharing(session);
@@ -17,7 +17,7 @@ export function ScorerMenuButton({ session, sportItems }) {
 
   const scorerItems = [
     ...sportItems,
-    {
+    listOpenTeams(state.players, match.sport).length > 0 && {
       icon: 'account-plus-outline',
       title: 'Add a late player',
       onPress: () => openSheet(<LatePlayerSheet session={session} />),
@@ -42,7 +42,11 @@ export function ScorerMenuButton({ session, sportItems }) {
     <MenuSheet
       title="Match options"
       caption={formatFixture(match)}
-      items={[...(canScore ? scorerItems : viewerItems), ...captainItems]}
+      items={[
+        ...(canScore ? scorerItems : viewerItems),
+        buildGameMenuItem(navigation, game.id),
+        ...captainItems,
+      ]}
       footer={
         <Row>
           <Button
