@@ -83,3 +83,11 @@ test('a user without groups is offered Create and Join', async () => {
   expect(screen.getByRole('button', { name: 'Create a group' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Join with code' })).toBeOnTheScreen();
 });
+
+test('saved attendance is counted as present', async () => {
+  const rsvps = [{ membershipId: 'arjun', response: null, attended: true }];
+
+  await renderHome({ games: [buildGame({ playerCap: 14, isAttendanceSaved: true, rsvps })] });
+
+  expect(await screen.findByText('1 present')).toBeOnTheScreen();
+});

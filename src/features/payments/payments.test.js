@@ -86,3 +86,9 @@ describe('Cost and sponsors', () => {
     expect(api.listRequests('PATCH /games/game-1')[0].body).toEqual({ totalCostPaise: 180000 });
   });
 });
+
+test('a cancelled game shows how many refunds are due', async () => {
+  await renderGameScreen('', { status: 'cancelled', payments: [buildPayment('arjun')] });
+
+  expect(await screen.findByText('1 to refund')).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ function getBannerText({ state, pendingCount, failedCount }) {
     case 'offline':
       return {
         title: 'No signal.',
-        message: pendingCount > 0 ? `${pendingCount} to send.` : 'Showing what’s saved.',
+        message: pendingCount > 0 ? `${pendingCount} to send.` : 'Anything saved still works.',
       };
     default:
       return null;

@@ -15,6 +15,11 @@ export function getMaxSideSize(sport) {
   return isRacketSport(sport) ? DOUBLES_SIDE_SIZE : Infinity;
 }
 
+/** Returns the teams that are below the maximum side size of `sport`. */
+export function listOpenTeams(sides, sport) {
+  return TEAMS.filter((team) => sides[team].length < getMaxSideSize(sport));
+}
+
 /** Converts a match's `players`, `[{ membershipId, team }]`, to Sides. */
 export function convertPlayersToSides(players) {
   const listIds = (team) =>

@@ -10,6 +10,7 @@ export function TurnoutRow({ game, rsvp, isOnPrimary }) {
   const { viewer, getPlayer } = useRoster(game.groupId);
   const isNarrow = useIsNarrowScreen();
   const attendeeIds = listAttendeeIds(game);
+  const isCapShown = game.playerCap !== null && !game.isAttendanceSaved;
   const canJoin = rsvp.canReply && rsvp.status !== 'going' && !rsvp.isFull;
   const shareText = formatShare(
     canJoin ? applyRsvp(game, { membershipId: viewer.id, response: 'going' }) : game,
@@ -32,9 +33,9 @@ export function TurnoutRow({ game, rsvp, isOnPrimary }) {
       />
       <Text style={styles.count}>
         <Text weight={600}>
-          {game.playerCap ? `${attendeeIds.length} of ${game.playerCap}` : attendeeIds.length}
+          {isCapShown ? `${attendeeIds.length} of ${game.playerCap}` : attendeeIds.length}
         </Text>{' '}
-        going
+        {game.isAttendanceSaved ? 'present' : 'going'}
       </Text>
       {shareText !== null && (
         <Text>

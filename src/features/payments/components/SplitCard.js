@@ -47,8 +47,13 @@ function OwnShareRow({ due, isEstimated }) {
 }
 
 function describeSplit(game, split) {
-  if (game.status === 'cancelled')
-    return { title: 'Refunds', caption: 'Nothing is owed for this game' };
+  if (game.status === 'cancelled') {
+    return {
+      title: 'Refunds',
+      caption: 'For those who had paid',
+      trailing: <CollectionBadge game={game} />,
+    };
+  }
   if (split.costPaise === 0)
     return { title: 'Payments', caption: 'This game no longer has a cost' };
   return {
