@@ -40,6 +40,12 @@ describe('GET /example-group', () => {
     );
   });
 
+  test('has a Player of the Match in every match', async () => {
+    const { matches } = await openExample();
+
+    expect(matches.map((match) => match.playerOfMatchId)).not.toContain(null);
+  });
+
   test('has shot directions in a cricket log', async () => {
     const { visitor, matches } = await openExample();
 

@@ -86,3 +86,12 @@ test('the jobs leave the example unchanged', async () => {
 
   expect(await openExample()).toEqual(example);
 });
+
+test('the weekly series adds no game after the upcoming game starts', async () => {
+  await openExample();
+  server.clock.setNow('2027-05-03T04:30:00.000Z');
+
+  await server.runDueJobs();
+
+  expect((await openExample()).games).toHaveLength(7);
+});

@@ -1,5 +1,5 @@
 import { addDuration, DAY_MS } from '../../clock.js';
-import { getWeeklyStart, playSampleGame, scheduleSampleGame } from './sampleData/sampleGames.js';
+import { getWeeklyStart, playWeeklyGames, scheduleSampleGame } from './sampleData/sampleGames.js';
 import { createSampleGroup, createSamplePoll } from './sampleData/sampleGroups.js';
 import { createSampleUsers } from './sampleData/sampleUsers.js';
 
@@ -52,43 +52,46 @@ const PAST_GAMES = [
   {
     ...CRICKET_GAME,
     ...buildReplies(['Ritika Sen', 'Mahesh Pawar']),
-    matches: [{ ...CRICKET_MATCH, seed: 9 }],
+    match: CRICKET_MATCH,
+    matchSeeds: [9],
   },
   {
     sport: 'kabaddi',
     venue: 'Shivaji Ground, Deccan',
     totalCostPaise: 70_000,
     ...buildReplies(['Meera Iyer', 'Ananya Rao']),
-    matches: [{ ...TEAM_NAMES, rulesJson: { periodMinutes: 10 }, seed: 1 }],
+    match: { ...TEAM_NAMES, rulesJson: { periodMinutes: 10 } },
+    matchSeeds: [1],
   },
   {
     ...CRICKET_GAME,
     ...buildReplies(['Dev Malhotra', 'Ishaan Bose']),
     sponsoredPaiseByName: { 'Gurpreet Singh': 80_000 },
-    matches: [
-      { ...CRICKET_MATCH, seed: 4 },
-      { ...CRICKET_MATCH, seed: 7 },
-    ],
+    match: CRICKET_MATCH,
+    matchSeeds: [4, 7],
   },
   {
     sport: 'badminton',
     venue: 'Shuttle Hall, Karve Nagar',
     totalCostPaise: 60_000,
     goingNames: ['Sameer Deshpande', 'Meera Iyer', 'Ananya Rao', 'Kabir Sethi'],
-    matches: [{ rulesJson: { setsToWin: 2 }, seed: 5 }],
+    match: { rulesJson: { setsToWin: 2 } },
+    matchSeeds: [5],
   },
   {
     sport: 'football',
     venue: 'Riverside Turf, Kothrud',
     totalCostPaise: 180_000,
     ...buildReplies(['Kabir Sethi', 'Pranav Gokhale', 'Yash Agarwal', 'Mahesh Pawar']),
-    matches: [{ teamA: 'Kothrud United', teamB: 'Deccan Rovers', seed: 8 }],
+    match: { teamA: 'Kothrud United', teamB: 'Deccan Rovers' },
+    matchSeeds: [8],
     statusesByName: { 'Dev Malhotra': 'owed' },
   },
   {
     ...CRICKET_GAME,
     ...buildReplies(['Kunal Shetty', 'Tenzin Dorje']),
-    matches: [{ ...CRICKET_MATCH, seed: 5 }],
+    match: CRICKET_MATCH,
+    matchSeeds: [5],
     statusesByName: {
       'Dev Malhotra': 'owed',
       'Mahesh Pawar': 'owed',
@@ -121,9 +124,7 @@ export async function createExampleContent(context) {
   const group = await createSampleGroup(context, await createSampleUsers(context, users), GROUP);
   const getStart = (weekOffset) => getWeeklyStart(EXAMPLE_SLOT, context.now, weekOffset);
 
-  for (const [index, game] of PAST_GAMES.entries()) {
-    await playSampleGame(group, { ...game, startsAt: getStart(index - PAST_GAMES.length) });
-  }
+  await playWeeklyGames(group, { slot: EXAMPLE_SLOT, definitions: PAST_GAMES });
   await scheduleSampleGame(group, { ...UPCOMING_GAME, startsAt: getStart(0) });
   await createSamplePoll(group, {
     ...CLOSED_POLL,

@@ -44,18 +44,31 @@ export async function scheduleSampleGame(group, definition) {
   return { ...definition, id };
 }
 
-/** Creates a completed game with its `matches`. A share that is not in `statusesByName` is paid. */
-export async function playSampleGame(group, { matches, statusesByName, ...definition }) {
+/** Plays `match` once for each of `matchSeeds`. A share that is not in `statusesByName` is paid. */
+async function playSampleGame(group, { match, matchSeeds, statusesByName, ...definition }) {
   const game = await scheduleSampleGame(group, definition);
   const context = group.buildContext(game.startsAt);
   const attendeeIds = game.goingNames.map((name) => group.membershipIdsByName[name]);
 
   await saveAttendance(context, game.id, attendeeIds);
-  for (const [index, matchDefinition] of matches.entries()) {
+  for (const [index, seed] of matchSeeds.entries()) {
     const startsAt = addDuration(game.startsAt, index * HOUR_MS);
-    await playSampleMatch(group, game, { ...matchDefinition, startsAt });
+    await playSampleMatch(group, game, { ...match, seed, startsAt });
   }
   await finishGame(context, game.id);
   await recordSamplePayments(group, game, { statusesByName, defaultStatus: 'paid' });
   return game;
+}
+
+/**
+ * Completes one game a week for each of `definitions`, which override `defaults`, and returns the
+ * games. The last is at the latest start of `slot`.
+ */
+export async function playWeeklyGames(group, { slot, defaults, definitions }) {
+  const games = [];
+  for (const [index, definition] of definitions.entries()) {
+    const startsAt = getWeeklyStart(slot, group.now, index - definitions.length);
+    games.push(await playSampleGame(group, { ...defaults, ...definition, startsAt }));
+  }
+  return games;
 }

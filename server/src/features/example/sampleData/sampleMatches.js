@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getFirstName, TEAMS } from '@toli/domain';
+import { getFirstName, getMatchOutcome, rankCandidates, reduceMatch, TEAMS } from '@toli/domain';
+import { setPlayerOfMatch } from '../../cards/cardsService.js';
 import { appendEvents } from '../../matches/eventsService.js';
 import { createMatch } from '../../matches/matchesService.js';
 import { createRandom } from './random.js';
@@ -11,12 +12,12 @@ function pickSides(names, sideSize, random) {
 }
 
 function formatSideName(names) {
-  return names.map(getFirstName).join(' & ');
+  return names.map(getFirstName).join(' and ');
 }
 
 /**
- * Plays a match between the attendees of `game`, and returns it with its `events`. The same `seed`
- * gives the same sides and scores. The match stays live if `maxDurationMs` ends it early.
+ * Plays a match between the attendees of `game` and returns it. The same `seed` gives the same
+ * sides and scores. The match stays live if `maxDurationMs` ends it early.
  */
 export async function playSampleMatch(group, game, definition) {
   const { seed, startsAt, maxDurationMs, sideSize, ...fields } = definition;
@@ -41,5 +42,7 @@ export async function playSampleMatch(group, game, definition) {
   const context = group.buildContext(startsAt);
   await createMatch(context, game.id, match);
   await appendEvents(context, match.id, { installationId: match.installationId, events });
-  return { ...match, events };
+  const state = reduceMatch(match, events);
+  if (getMatchOutcome(state)) await setPlayerOfMatch(context, match.id, rankCandidates(state)[0]);
+  return match;
 }
