@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ExampleBannerProvider } from '../features/example/components/ExampleBannerProvider';
 import { usePlanEffects } from '../features/plans/usePlanEffects';
 import { useAccountEffects } from '../features/profile/useAccountEffects';
 import { useServices } from '../services/ServicesContext';
@@ -10,6 +11,10 @@ const Stack = createNativeStackNavigator();
 // Not `presentation: 'modal'`: iOS cannot present the sheet host over a native modal.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' };
 
+function renderScreenLayout({ route, children }) {
+  return <ExampleBannerProvider route={route}>{children}</ExampleBannerProvider>;
+}
+
 export function MainNavigator() {
   const { ads } = useServices();
   useAccountEffects();
@@ -17,7 +22,7 @@ export function MainNavigator() {
 
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {STACK_SCREENS.map(({ name, component, isModal }) => (
           <Stack.Screen

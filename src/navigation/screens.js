@@ -1,4 +1,5 @@
 import { CARD_SCREENS } from '../features/cards/cardsScreens';
+import { EXAMPLE_SCREENS } from '../features/example/exampleScreens';
 import { GAME_SCREENS } from '../features/games/gamesScreens';
 import { GROUP_SCREENS } from '../features/groups/groupsScreens';
 import { GroupsScreen } from '../features/groups/screens/GroupsScreen';
@@ -28,6 +29,7 @@ export const TAB_SCREENS = [
  */
 export const STACK_SCREENS = [
   ...CARD_SCREENS,
+  ...EXAMPLE_SCREENS,
   ...GAME_SCREENS,
   ...GROUP_SCREENS,
   ...MATCH_SCREENS,

@@ -9,6 +9,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../../components';
+import { ExampleResultCard } from '../../example/components/ExampleResultCard';
 import { useGroup } from '../../groups/useGroup';
 import { useRoster } from '../../groups/useRoster';
 import { useGroupGamesQuery } from '../useGames';
@@ -27,6 +28,7 @@ function PageSkeleton() {
 function GameList({ groupId, isCaptain }) {
   const query = useGroupGamesQuery(groupId);
   const { upcomingGames, pastGames } = query;
+  const ResultCard = useGroup(groupId)?.isExample ? ExampleResultCard : PastGameCard;
 
   if (!query.hasData && !query.error) return <ScreenSkeleton />;
   // ErrorState has its own footer, which would compete with Schedule game, and that works offline.
@@ -63,7 +65,7 @@ function GameList({ groupId, isCaptain }) {
     <ScreenList
       data={pastGames}
       keyExtractor={(game) => game.id}
-      renderItem={({ item: game }) => <PastGameCard game={game} />}
+      renderItem={({ item: game }) => <ResultCard game={game} />}
       ListHeaderComponent={<UpcomingSection upcomingGames={upcomingGames} pastGames={pastGames} />}
       ListFooterComponent={query.isLoadingPage ? PageSkeleton : null}
       onEndReached={query.fetchNextPage}

@@ -19,18 +19,13 @@ function formatPastDay(time) {
   return moment().isSame(time, 'year') ? formatDay(time) : moment(time).format('D MMM YYYY');
 }
 
-/** A played or cancelled game, with the score of its last match. It opens the game. */
-export function PastGameCard({ game }) {
-  const navigation = useNavigation();
+/** A played or cancelled game, with the score of its last match. */
+export function PastGameSummary({ game }) {
   const isCancelled = game.status === 'cancelled';
   const dayText = formatPastDay(game.startsAt);
 
   return (
-    <Card
-      gap="xs"
-      style={styles.card}
-      onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
-    >
+    <>
       <Row style={styles.header}>
         <Text variant="caption" color="textSubtle" numberOfLines={1} style={styles.flexible}>
           {isCancelled ? dayText : `${dayText} · ${formatOutcome(game)}`}
@@ -47,6 +42,19 @@ export function PastGameCard({ game }) {
           </Text>
         </Row>
       )}
+    </>
+  );
+}
+
+export function PastGameCard({ game }) {
+  const navigation = useNavigation();
+  return (
+    <Card
+      gap="xs"
+      style={styles.card}
+      onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
+    >
+      <PastGameSummary game={game} />
     </Card>
   );
 }

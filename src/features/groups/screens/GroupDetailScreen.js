@@ -1,6 +1,8 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { AppBar, Screen, Tabs } from '../../../components';
 import { AdBanner } from '../../ads/components/AdBanner';
+import { ExampleFooter } from '../../example/components/ExampleFooter';
 import { GroupGamesTab } from '../../games/components/GroupGamesTab';
 import { MembersTab } from '../../members/components/MembersTab';
 import { formatRosterSize } from '../../members/rosterItems';
@@ -20,8 +22,10 @@ const TABS = [
   { value: 'polls', label: 'Polls', Content: PollsTab },
 ];
 
-export function GroupDetailScreen({ navigation, route }) {
-  const { groupId } = route.params;
+/** A group's screen. The route's `tab` parameter selects its tab. */
+export function GroupDetail({ groupId }) {
+  const navigation = useNavigation();
+  const route = useRoute();
   const query = useGroupQuery(groupId);
   const { players, viewer } = useRoster(groupId);
   const { height } = useWindowDimensions();
@@ -29,9 +33,11 @@ export function GroupDetailScreen({ navigation, route }) {
   const { group } = query;
   if (!group) return <GroupPendingScreen query={query} />;
 
-  const tab = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
+  const tab = TABS.find(({ value }) => value === route.params?.tab) ?? TABS[0];
   const hasHero = tab.hasHero && height >= MIN_HERO_WINDOW_HEIGHT;
-  const titleProps = hasHero ? {} : { title: group.name, subtitle: formatRosterSize(players) };
+  const titleProps = hasHero
+    ? { title: group.isExample ? 'Example group' : undefined }
+    : { title: group.name, subtitle: formatRosterSize(players) };
 
   return (
     <Screen
@@ -43,8 +49,13 @@ export function GroupDetailScreen({ navigation, route }) {
         value={tab.value}
         onChange={(value) => navigation.setParams({ tab: value })}
       />
-      <AdBanner />
+      {!group.isExample && <AdBanner />}
       <tab.Content groupId={groupId} />
+      {group.isExample && <ExampleFooter />}
     </Screen>
   );
+}
+
+export function GroupDetailScreen({ route }) {
+  return <GroupDetail groupId={route.params.groupId} />;
 }

@@ -14,6 +14,7 @@ import {
 import { spacing } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
 import { AdBanner } from '../../ads/components/AdBanner';
+import { ExampleGroupLink } from '../../example/components/ExampleGroupLink';
 import { useGames } from '../../games/useGames';
 import { useHomeQuery } from '../../home/useHomeQuery';
 import { GroupCard, GroupCardSkeleton } from '../components/GroupCard';
@@ -45,6 +46,7 @@ function NoGroups({ onRefresh }) {
         />
       </ScreenBody>
       <ScreenFooter>
+        <ExampleGroupLink />
         <Button label="Start a group" icon="plus" onPress={openCreateGroup} />
       </ScreenFooter>
     </>

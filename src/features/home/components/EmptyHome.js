@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, ScreenBody, ScreenFooter, Text } from '../../../components';
 import { selectUser } from '../../auth/authSlice';
+import { ExampleGroupLink } from '../../example/components/ExampleGroupLink';
 import { useOpenCreateGroup } from '../../groups/useOpenCreateGroup';
 import { HomeDuesCard } from '../../payments/components/HomeDuesCard';
 import { EmptyPitch } from './EmptyPitch';
@@ -27,6 +28,7 @@ export function EmptyHome({ onRefresh }) {
         </Text>
       </ScreenBody>
       <ScreenFooter>
+        <ExampleGroupLink />
         <Button label="Create a group" icon="plus" onPress={openCreateGroup} />
         <Button
           label="Join with code"

@@ -1,0 +1,16 @@
+import { PendingScreen } from '../../../components';
+import { useRefetchOnChange } from '../../../sync/useRefetchOnChange';
+import { GroupDetail } from '../../groups/screens/GroupDetailScreen';
+import { useGetExampleGroupQuery } from '../exampleApi';
+
+export function ExampleGroupScreen() {
+  const query = useGetExampleGroupQuery();
+  useRefetchOnChange(query, []);
+
+  if (!query.data) {
+    return (
+      <PendingScreen title="Example group" errorTitle="Couldn’t load the example" query={query} />
+    );
+  }
+  return <GroupDetail groupId={query.data.groupId} />;
+}
