@@ -5,7 +5,7 @@ import { createPoll } from '../server/test/factories/polls.js';
 import { createUser } from '../server/test/factories/users.js';
 import { getButton, getVisibleText, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { getMorningTime } from './support/sampleGroup.js';
+import { getStartTime } from './support/games.js';
 
 async function createGroupWithMember(server) {
   const { captain, group } = await createGroup(server);
@@ -14,7 +14,7 @@ async function createGroupWithMember(server) {
 
 test('a member replies to a new game in the inbox', async ({ openPhone, server }) => {
   const { captain, group, member } = await createGroupWithMember(server);
-  const game = await createGame(captain, group, { startsAt: getMorningTime(2) });
+  const game = await createGame(captain, group, { startsAt: getStartTime(2) });
   const page = await openPhone(member);
 
   await pressButton(page, 'Notifications, 1 unread');
@@ -66,7 +66,7 @@ test('a requested payment is claimed and confirmed in the inboxes', async ({
 }) => {
   const { captain, group, member } = await createGroupWithMember(server);
   const game = await createGame(captain, group, {
-    startsAt: getMorningTime(-1),
+    startsAt: getStartTime(-1),
     totalCostPaise: 30000,
   });
   await saveAttendance(captain, game, [captain.membershipId, member.membershipId]);

@@ -1,20 +1,24 @@
 import { buildLoveGames, buildWinners } from '../packages/domain/test/rallyFactories.js';
-import { getButton, getVisibleText, openTab, pressButton } from './support/actions.js';
+import { getGame } from '../server/test/factories/games.js';
+import {
+  getButton,
+  getVisibleText,
+  openTab,
+  pressButton,
+  selectOption,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { openMatchSetup, openScorecard } from './support/matches.js';
+import { chooseMatchOption, openMatchSetup, openScorecard } from './support/matches.js';
 import {
   createRallyDay,
   createRallyMatch,
-  fetchGame,
   fillSetScore,
   openRallyScorer,
   scoreRallies,
-  selectMenuItem,
-  selectOption,
 } from './support/rallies.js';
 
 function pollResultText(captain, game) {
-  return expect.poll(async () => (await fetchGame(captain, game)).matches[0]?.resultText);
+  return expect.poll(async () => (await getGame(captain, game)).matches[0]?.resultText);
 }
 
 test('a badminton game takes one tap a rally, with an optional scorer', async ({
@@ -119,10 +123,10 @@ test('a game is paused, corrected to 14–11 and ended early for the leader', as
   await pressButton(page, 'Pause');
   await expect(getButton(page, 'Point to Rohan and Sneha')).toBeHidden();
   await pressButton(page, 'Resume play');
-  await selectMenuItem(page, 'Correct the score');
+  await chooseMatchOption(page, 'Correct the score');
   await fillSetScore(page, 'Game 1', { 'Rohan and Sneha': '14', 'Meera and Dhruv': '11' });
   await pressButton(page, 'Save score');
-  await selectMenuItem(page, 'End match');
+  await chooseMatchOption(page, 'End match');
   await pressButton(page, 'Leader wins: Rohan and Sneha');
 
   await pollResultText(captain, game).toBe('Rohan and Sneha won 14–11');
@@ -153,7 +157,7 @@ test('replacing the set scores after the game changes the result', async ({
   });
   const page = await openScorecard(openPhone, captain, match);
 
-  await selectMenuItem(page, 'Correct the score');
+  await chooseMatchOption(page, 'Correct the score');
   await fillSetScore(page, 'Game 1', { Dhruv: '15' });
   await pressButton(page, 'Save score');
   await expect(page.getByRole('alert')).toHaveText('Game 1 would have ended at 11–13.');

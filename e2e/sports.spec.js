@@ -1,4 +1,13 @@
-import { getButton, getSheet, getVisibleText, openTab, pressButton } from './support/actions.js';
+import { getGame } from '../server/test/factories/games.js';
+import {
+  getButton,
+  getSheet,
+  getVisibleText,
+  openTab,
+  pressButton,
+  pressButtons,
+  selectOption,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { openScorer } from './support/matches.js';
 import { createRallyMatch, scoreRallies } from './support/rallies.js';
@@ -12,24 +21,12 @@ const RALLY_MATCHES = [
   { sport: 'pickleball', winningRallyCount: 11 },
 ];
 
-async function pressButtons(page, names) {
-  for (const name of names) await pressButton(page, name);
-}
-
-function selectOption(page, groupName, name) {
-  return page
-    .getByRole('radiogroup', { name: groupName })
-    .getByRole('radio', { name, exact: true })
-    .click();
-}
-
 function getGroup(page, name) {
   return page.getByRole('group', { name, exact: true });
 }
 
 async function readStoredMatch({ captain, game }) {
-  const { body } = await captain.get(`/games/${game.id}`);
-  return body.game.matches.at(-1);
+  return (await getGame(captain, game)).matches.at(-1);
 }
 
 function expectStoredMatch(matchDay, expected) {
@@ -42,8 +39,8 @@ test('football is scored with a scorer and an assist, then corrected', async ({
 }) => {
   const { page, ...matchDay } = await openNextMatchForm({ openPhone, server }, 'football', 'live');
   await pressButtons(page, ['Start the clock', '+ Goal Wakad Utd']);
-  await selectOption(page, 'Scored by', 'Kabir Sethi');
-  await selectOption(page, 'Assist', 'Yash Pawar');
+  await selectOption(page, 'Kabir Sethi', 'Scored by');
+  await selectOption(page, 'Yash Pawar', 'Assist');
   await page.getByLabel('Minute', { exact: true }).fill('6');
   await pressButtons(page, ['Save goal', 'End half', 'Start 2nd half']);
   await pressButtons(page, ['End match', 'Leader wins: Wakad Utd', 'See scorecard']);
@@ -51,8 +48,8 @@ test('football is scored with a scorer and an assist, then corrected', async ({
   await expectStoredMatch(matchDay, { resultText: 'Wakad Utd won 1–0' });
 
   await pressButton(page, "Goal by Kabir, 6'");
-  await selectOption(page, 'Counts for', 'Pashan FC');
-  await selectOption(page, 'Scored by', 'Lalit Negi');
+  await selectOption(page, 'Pashan FC', 'Counts for');
+  await selectOption(page, 'Lalit Negi', 'Scored by');
   await pressButton(page, 'Save goal');
 
   await expect(getButton(page, "Goal by Lalit, 6'")).toBeVisible();
@@ -61,7 +58,7 @@ test('football is scored with a scorer and an assist, then corrected', async ({
 
 test('futsal goes through extra time to a shoot-out', async ({ openPhone, server }) => {
   const { page, ...matchDay } = await openNextMatchForm({ openPhone, server }, 'futsal', 'live');
-  await selectOption(page, 'Periods', 'No break');
+  await selectOption(page, 'No break', 'Periods');
   await pressButtons(page, ['Start the clock', 'Full-time', 'Start extra time', 'End period']);
   await pressButtons(page, ['Start extra time 2', 'Full-time', 'Start shoot-out', 'Pashan FC']);
 
@@ -76,7 +73,7 @@ test('hockey keeps a card, an own goal and its paused clock over a restart', asy
 }) => {
   const { page, ...matchDay } = await openNextMatchForm({ openPhone, server }, 'hockey', 'live');
   await pressButtons(page, ['Start the clock', 'Own goal', 'Save own goal', 'Card']);
-  await selectOption(page, 'Card', 'Green card');
+  await selectOption(page, 'Green card', 'Card');
   await pressButton(page, 'Save card');
   await expect(page.getByRole('timer')).not.toHaveText('00:00');
   await pressButton(page, 'Pause the clock');
@@ -97,7 +94,7 @@ test('basketball is scored by player and won in overtime', async ({ openPhone, s
     'basketball',
     'live',
   );
-  await selectOption(page, 'Periods', 'No break');
+  await selectOption(page, 'No break', 'Periods');
   await pressButtons(page, ['Start the clock', '+3 Hawks', 'Kabir', '+2 Bisons', '+1 Bisons']);
   await pressButtons(page, ['Pause the clock', 'Full-time', 'Start overtime', '+3 Hawks', 'Kabir']);
 

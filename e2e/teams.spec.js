@@ -1,15 +1,9 @@
 import { convertPlayersToSides, listAttendeeIds } from '../packages/domain/src/index.js';
-import { createGame } from '../server/test/factories/games.js';
+import { createGame, getGame } from '../server/test/factories/games.js';
 import { getButton, getSheet, getVisibleText, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import {
-  createRallyDay,
-  createRallyMatch,
-  fetchGame,
-  holdButton,
-  openNewMatch,
-  waitForSync,
-} from './support/rallies.js';
+import { waitForSync } from './support/matches.js';
+import { createRallyDay, createRallyMatch, holdButton, openNewMatch } from './support/rallies.js';
 
 test('a captain renames a team, moves a player, sits one out and shares one', async ({
   openPhone,
@@ -32,7 +26,7 @@ test('a captain renames a team, moves a player, sits one out and shares one', as
   await pressButton(page, 'Start 5 v 3 match');
   await waitForSync(page);
 
-  const [match] = (await fetchGame(captain, game)).matches;
+  const [match] = (await getGame(captain, game)).matches;
   expect(match.teamA).toBe('Net Ninjas');
   expect(convertPlayersToSides(match.players)).toEqual({
     A: [rohan, farhan, nikhil, arjun, imran],
@@ -60,7 +54,7 @@ test('players and a guest added to a game without replies are marked present', a
   await pressButton(page, 'Start singles match');
   await waitForSync(page);
 
-  const savedGame = await fetchGame(captain, game);
+  const savedGame = await getGame(captain, game);
   expect(savedGame.matches).toMatchObject([{ teamA: 'Sneha', teamB: 'Joel' }]);
   expect(listAttendeeIds(savedGame)).toHaveLength(2);
 });

@@ -4,8 +4,12 @@ import { advanceTime } from './renderApp';
 // Longer than a sheet's enter or exit animation.
 const SETTLE_DURATION_MS = 300;
 
-/** Waits for the button whose accessible name is `name`, presses it and lets its effects run. */
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+/** Waits for the control with `role` and the accessible `name`, presses it and lets its effects run. */
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(SETTLE_DURATION_MS);
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
 }

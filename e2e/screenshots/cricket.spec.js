@@ -1,21 +1,25 @@
 import { joinGroup } from '../../server/test/factories/groups.js';
 import { createUser } from '../../server/test/factories/users.js';
-import { getButton, getSheet, getVisibleText, openTab, pressButton } from '../support/actions.js';
 import {
-  createCricketMatch,
-  openMatchOption,
+  getButton,
+  getVisibleText,
+  openTab,
+  pressButton,
   pressButtons,
   selectOption,
-} from '../support/cricket.js';
+} from '../support/actions.js';
+import { createCricketMatch } from '../support/cricket.js';
 import { test } from '../support/fixtures.js';
 import {
+  chooseMatchOption,
   createMatchDay,
   openLiveView,
   openMatchSetup,
   openScorecard,
   openScorer,
+  waitForSync,
 } from '../support/matches.js';
-import { captureScreen } from '../support/screenshots.js';
+import { captureScreen, captureSheet } from '../support/screenshots.js';
 
 const NAMES = [
   ...['Arjun Nair', 'Karthik Iyer', 'Aditya Deshmukh', 'Farhan Qureshi', 'Pranav Shinde'],
@@ -78,12 +82,6 @@ async function createSampleMatch(server, overCount, stepCount = 0) {
   return matchDay;
 }
 
-async function captureSheet(page, name) {
-  await captureScreen(page, name);
-  await pressButton(getSheet(page), 'Close');
-  await getSheet(page).waitFor({ state: 'hidden' });
-}
-
 test('cricket setup', async ({ openPhone, server }) => {
   const { captain, game } = await createMatchDay(server, { names: NAMES });
   const page = await openMatchSetup(openPhone, captain, game);
@@ -101,14 +99,14 @@ test('cricket setup', async ({ openPhone, server }) => {
   await captureSheet(page, 'cricket-opening-bowler');
   await pressButton(page, 'Start the match');
   await captureScreen(page, 'cricket-first-ball');
-  await openMatchOption(page, 'Scorecard');
+  await chooseMatchOption(page, 'Scorecard');
   await captureScreen(page, 'cricket-scorecard-start');
   await openTab(page, 'Charts');
   await captureScreen(page, 'cricket-no-charts');
   await openTab(page, 'Ball by ball');
   await captureScreen(page, 'cricket-no-balls');
   await pressButtons(page, ['Back to scoring', '2 runs']);
-  await openMatchOption(page, 'Scorecard');
+  await chooseMatchOption(page, 'Scorecard');
   await openTab(page, 'Charts');
   await captureScreen(page, 'cricket-no-shots');
 });
@@ -124,13 +122,13 @@ test('cricket scorer', async ({ openPhone, server }) => {
   await pressButtons(page, ['Cover', /to send/]);
   await captureSheet(page, 'cricket-offline');
   await page.context().setOffline(false);
-  await getButton(page, 'Synced').waitFor();
+  await waitForSync(page);
   await captureScreen(page, 'cricket-scorer');
   await pressButton(page, 'Wicket');
-  await selectOption(page, 'How out', 'Run out');
+  await selectOption(page, 'Run out', 'How out');
   await captureScreen(page, 'cricket-run-out');
-  await selectOption(page, 'How out', 'Caught');
-  await selectOption(page, 'Caught by', 'Imran Shaikh');
+  await selectOption(page, 'Caught', 'How out');
+  await selectOption(page, 'Imran Shaikh', 'Caught by');
   await captureScreen(page, 'cricket-wicket');
   await pressButton(page, /Record wicket/);
   await captureScreen(page, 'cricket-end-of-over');
@@ -150,12 +148,12 @@ test('cricket match options', async ({ openPhone, server }) => {
     ['Revise overs or target', 'revision'],
     ['End the innings', 'end-innings'],
   ]) {
-    await openMatchOption(page, title);
+    await chooseMatchOption(page, title);
     await captureSheet(page, `cricket-${name}`);
   }
   await pressButton(page, 'Edit ball 5.5: 4');
   await captureSheet(page, 'cricket-edit-ball');
-  await openMatchOption(page, 'Retire a batter');
+  await chooseMatchOption(page, 'Retire a batter');
   await captureScreen(page, 'cricket-retire');
   await pressButton(page, /^Retire /);
   await captureScreen(page, 'cricket-next-batter');

@@ -11,8 +11,13 @@ import { buildPlayers, createMatch, postEvents } from '../../server/test/factori
 import { setUsage } from '../../server/test/factories/plans.js';
 import { getButton, getSheet, getVisibleText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import { createSampleGame, createSampleGroup, getStartTime, setReplies } from '../support/games.js';
-import { captureScreen } from '../support/screenshots.js';
+import {
+  createSampleGame,
+  createSampleRoster,
+  getStartTime,
+  setReplies,
+} from '../support/games.js';
+import { captureScreen, captureSheet } from '../support/screenshots.js';
 
 const LONG_NAMES = ['Venkatanarasimha Subramaniam', 'Lakshmi Narayanan', 'ऋषिकेश देशपांडे'];
 
@@ -27,21 +32,14 @@ async function recordCricketResult({ captain, ids }, game, runs) {
   await postEvents(captain, match, [{ type: 'result_entered', payload }]);
 }
 
-async function captureSheet(page, buttonName, name) {
-  await pressButton(page, buttonName);
-  await captureScreen(page, name);
-  await pressButton(getSheet(page), 'Close');
-  await expect(getSheet(page)).toBeHidden();
-}
-
 test('Games tab and form', async ({ openPhone, server }) => {
-  const sampleGroup = await createSampleGroup(server);
-  const { group, captain } = sampleGroup;
-  await createSampleGame(sampleGroup, { isRepeating: true });
-  await createSampleGame(sampleGroup, { startsAt: getStartTime(4, '21:00') });
-  const lastGame = await createSampleGame(sampleGroup, { startsAt: getStartTime(-6) });
-  await recordCricketResult(sampleGroup, lastGame, { A: 89, B: 86 });
-  await createSampleGame(sampleGroup, { startsAt: getStartTime(-13), totalCostPaise: null });
+  const sampleRoster = await createSampleRoster(server);
+  const { group, captain } = sampleRoster;
+  await createSampleGame(sampleRoster, { isRepeating: true });
+  await createSampleGame(sampleRoster, { startsAt: getStartTime(4, '21:00') });
+  const lastGame = await createSampleGame(sampleRoster, { startsAt: getStartTime(-6) });
+  await recordCricketResult(sampleRoster, lastGame, { A: 89, B: 86 });
+  await createSampleGame(sampleRoster, { startsAt: getStartTime(-13), totalCostPaise: null });
   const page = await openPhone(captain, { path: `/groups/${group.id}` });
   await expect(getVisibleText(page, 'Results')).toBeVisible();
   await getButton(page, /^Reply for/)
@@ -53,8 +51,10 @@ test('Games tab and form', async ({ openPhone, server }) => {
   await pressButton(page, 'Schedule game');
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await captureScreen(page, 'games-form');
-  await captureSheet(page, 'Sport: Cricket', 'games-form-sport');
-  await captureSheet(page, /^Player cap/, 'games-form-cap');
+  await pressButton(page, 'Sport: Cricket');
+  await captureSheet(page, 'games-form-sport');
+  await pressButton(page, /^Player cap/);
+  await captureSheet(page, 'games-form-cap');
 });
 
 test('a group’s first game', async ({ openPhone, server }) => {
@@ -79,22 +79,24 @@ test('a group’s first game', async ({ openPhone, server }) => {
 });
 
 test('Game detail for a captain', async ({ openPhone, server }) => {
-  const sampleGroup = await createSampleGroup(server);
-  const game = await createSampleGame(sampleGroup, { isRepeating: true });
-  const page = await openPhone(sampleGroup.captain, { path: `/games/${game.id}` });
+  const sampleRoster = await createSampleRoster(server);
+  const game = await createSampleGame(sampleRoster, { isRepeating: true });
+  const page = await openPhone(sampleRoster.captain, { path: `/games/${game.id}` });
   await pressButton(page, 'Going');
   await captureScreen(page, 'games-detail');
-  await captureSheet(page, /yet to reply/, 'games-replies');
+  await pressButton(page, /yet to reply/);
+  await captureSheet(page, 'games-replies');
   await pressButton(page, 'Game options');
   await captureScreen(page, 'games-menu');
-  await captureSheet(page, /^Skip this week/, 'games-skip');
+  await pressButton(page, /^Skip this week/);
+  await captureSheet(page, 'games-skip');
 
   await pressButton(page, 'Game options');
   await pressButton(page, 'Edit or move game');
   await captureScreen(page, 'games-edit');
   await pressButton(page, 'Close');
 
-  await setReplies(sampleGroup, game, 'going', ['Sameer', 'Tejas', 'Gaurav', 'Rahul']);
+  await setReplies(sampleRoster, game, 'going', ['Sameer', 'Tejas', 'Gaurav', 'Rahul']);
   await expect(getButton(page, /2 on the waitlist/)).toBeVisible();
   await pressButton(page, 'Mark attendance');
   await page.getByRole('checkbox', { name: 'Tejas Patil' }).click();
@@ -102,17 +104,17 @@ test('Game detail for a captain', async ({ openPhone, server }) => {
   await captureScreen(page, 'games-attendance');
   await pressButton(page, 'Save 14 present');
 
-  await recordCricketResult(sampleGroup, game, { A: 53, B: 52 });
-  await recordCricketResult(sampleGroup, game, { A: 47, B: 58 });
-  await recordCricketResult(sampleGroup, game, { A: 64, B: 61 });
+  await recordCricketResult(sampleRoster, game, { A: 53, B: 52 });
+  await recordCricketResult(sampleRoster, game, { A: 47, B: 58 });
+  await recordCricketResult(sampleRoster, game, { A: 64, B: 61 });
   await expect(getVisibleText(page, 'Chargers lead 2–1')).toBeVisible();
   await captureScreen(page, 'games-detail-matches');
 });
 
 test('Game detail for a member', async ({ openPhone, server }) => {
-  const sampleGroup = await createSampleGroup(server);
-  const { captain, members } = sampleGroup;
-  const game = await createSampleGame(sampleGroup, { playerCap: 10 });
+  const sampleRoster = await createSampleRoster(server);
+  const { captain, members } = sampleRoster;
+  const game = await createSampleGame(sampleRoster, { playerCap: 10 });
   const page = await openPhone(members.Gaurav, { path: `/games/${game.id}` });
   await expect(getButton(page, 'Join waitlist')).toBeVisible();
   await captureScreen(page, 'games-detail-full');
@@ -150,5 +152,6 @@ test('a roster of 150 with long names', async ({ openPhone, server }) => {
   const page = await openPhone(captain, { path: `/games/${game.id}` });
   await expect(getButton(page, 'Mark attendance')).toBeVisible();
   await captureScreen(page, 'games-detail-large');
-  await captureSheet(page, 'Mark attendance', 'games-attendance-large');
+  await pressButton(page, 'Mark attendance');
+  await captureSheet(page, 'games-attendance-large');
 });

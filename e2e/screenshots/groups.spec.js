@@ -8,8 +8,9 @@ import {
 import { createUser } from '../../server/test/factories/users.js';
 import { getButton, getVisibleText, openTab, pressButton, signIn } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
+import { getStartTime } from '../support/games.js';
 import { chooseQrImage } from '../support/qrImages.js';
-import { createSampleGroup, getMorningTime } from '../support/sampleGroup.js';
+import { createSampleGroup } from '../support/sampleGroup.js';
 import { captureScreen } from '../support/screenshots.js';
 
 test('creating a group', async ({ openPhone, server }) => {
@@ -52,7 +53,7 @@ test('list, detail and settings', async ({ openPhone, server }) => {
     name: 'Hinjewadi Phase 2 Saturday Night Football Sevens',
     sport: 'football',
   });
-  await createGame(shuttlers.captain, shuttlers.group, { startsAt: getMorningTime(4) });
+  await createGame(shuttlers.captain, shuttlers.group, { startsAt: getStartTime(4) });
   await createGuests(shuttlers.captain, shuttlers.group, 6);
   await createGuests(sevens.captain, sevens.group, 12);
   await joinGroup(captain, shuttlers.group);

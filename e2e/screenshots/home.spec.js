@@ -1,5 +1,4 @@
 import { addDuration, HOUR_MS } from '../../server/src/clock.js';
-import { buildGoal } from '../../server/test/factories/sampleMatch.js';
 import { createGame, saveAttendance, setRsvp } from '../../server/test/factories/games.js';
 import { createGroup, joinGroup } from '../../server/test/factories/groups.js';
 import {
@@ -9,10 +8,11 @@ import {
   postEvents,
 } from '../../server/test/factories/matches.js';
 import { createOwnedGroup } from '../../server/test/factories/plans.js';
+import { buildGoal } from '../../server/test/factories/sampleMatch.js';
 import { createUser } from '../../server/test/factories/users.js';
 import { getButton, getVisibleText, pressButton, signIn } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import { createSampleGame, createSampleGroup, getStartTime } from '../support/games.js';
+import { createSampleGame, createSampleRoster, getStartTime } from '../support/games.js';
 import { captureScreen } from '../support/screenshots.js';
 
 async function joinBadmintonGroup(server, account) {
@@ -52,10 +52,10 @@ async function joinGroupWithLiveMatch(server, account) {
 }
 
 test('Home with games', async ({ openPhone, server }) => {
-  const sampleGroup = await createSampleGroup(server);
-  const { group, captain } = sampleGroup;
-  await createSampleGame(sampleGroup);
-  await createSampleGame(sampleGroup, { startsAt: getStartTime(4, '21:00') });
+  const sampleRoster = await createSampleRoster(server);
+  const { group, captain } = sampleRoster;
+  await createSampleGame(sampleRoster);
+  await createSampleGame(sampleRoster, { startsAt: getStartTime(4, '21:00') });
   await createGame(captain, group, { startsAt: getStartTime(36) });
   await joinBadmintonGroup(server, captain);
   await joinGroupWithLiveMatch(server, captain);

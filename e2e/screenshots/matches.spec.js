@@ -21,7 +21,7 @@ import {
   openMatchSetup,
   openScorer,
 } from '../support/matches.js';
-import { captureScreen } from '../support/screenshots.js';
+import { captureScreen, captureSheet } from '../support/screenshots.js';
 
 const NAMES = [
   'Arjun Nair',
@@ -61,11 +61,6 @@ async function createChase(server) {
   const day = await createMatchDay(server, { names: NAMES });
   const member = await createMember(server, day.group, { displayName: 'Sameer Rao' });
   return { ...day, member, match: await playCricket(day, [...FIRST_INNINGS, ...CHASE]) };
-}
-
-async function captureSheet(page, name) {
-  await captureScreen(page, name);
-  await pressButton(page, 'Close');
 }
 
 test('the scorer’s menu and sheets', async ({ openPhone, server }) => {

@@ -6,12 +6,12 @@ import { createPoll } from '../../server/test/factories/polls.js';
 import { createUser } from '../../server/test/factories/users.js';
 import { getButton, getVisibleText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import { getMorningTime } from '../support/sampleGroup.js';
+import { getStartTime } from '../support/games.js';
 import { captureScreen } from '../support/screenshots.js';
 
 function createPastGame(server, roster, players) {
   const attendeeIds = players.map((player) => player.membershipId);
-  return createPlayedGame(server, { ...roster, attendeeIds }, { startsAt: getMorningTime(-6) });
+  return createPlayedGame(server, { ...roster, attendeeIds }, { startsAt: getStartTime(-6) });
 }
 
 async function createClaims(server, cricket) {
@@ -32,7 +32,7 @@ async function createInboxOwner(server) {
     owner: { displayName: 'Sneha Kale' },
   });
   const { captain: sneha, group } = badminton;
-  const cancelledGame = await createGame(sneha, group, { startsAt: getMorningTime(9) });
+  const cancelledGame = await createGame(sneha, group, { startsAt: getStartTime(9) });
   const rohan = await joinGroup(cricket.captain, group);
 
   server.clock.advanceBy(-3 * DAY_MS);
@@ -48,7 +48,7 @@ async function createInboxOwner(server) {
   await createClaims(server, cricket);
   const nextGame = await createGame(sneha, group, {
     sport: 'badminton',
-    startsAt: getMorningTime(2),
+    startsAt: getStartTime(2),
     playerCap: 6,
   });
   await setRsvp(sneha, nextGame);

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import {
   cancelGame,
   createGame,
@@ -23,6 +22,7 @@ import {
 } from '../../server/test/factories/payments.js';
 import { blockApi, getButton, getSheet, getVisibleText, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
+import { getStartTime } from '../support/games.js';
 import { captureScreen } from '../support/screenshots.js';
 
 const PAID_NAMES = [
@@ -36,10 +36,6 @@ const PAID_NAMES = [
 ];
 const CLAIMED_NAMES = ['Imran Shaikh', 'Karthik Iyer'];
 const OWING_NAMES = ['Nikhil Joshi', 'Tejas Patil'];
-
-function getStartTime(dayOffset) {
-  return moment().utcOffset('+05:30').add(dayOffset, 'days').hour(7).startOf('hour').toISOString();
-}
 
 /** Fourteen players share ₹2,100: eight paid, two claimed, three owed and one waived. */
 async function createCricketGame(server) {

@@ -1,8 +1,13 @@
 import { buildLoveGames, buildWinners } from '../../packages/domain/test/rallyFactories.js';
 import { createMember } from '../../server/test/factories/groups.js';
-import { getButton, openTab, pressButton } from '../support/actions.js';
+import { getButton, openTab, pressButton, selectOption } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
-import { openLiveView, openMatchSetup, openScorecard } from '../support/matches.js';
+import {
+  chooseMatchOption,
+  openLiveView,
+  openMatchSetup,
+  openScorecard,
+} from '../support/matches.js';
 import {
   createRallyDay,
   createRallyMatch,
@@ -10,8 +15,6 @@ import {
   openNewMatch,
   openRallyScorer,
   scoreRallies,
-  selectMenuItem,
-  selectOption,
 } from '../support/rallies.js';
 import { captureScreen } from '../support/screenshots.js';
 
@@ -57,7 +60,7 @@ test('badminton match', async ({ openPhone, server }) => {
   await pressButton(page, 'Scored by Sneha Joshi');
   await captureScreen(page, 'rallies-badminton');
 
-  await selectMenuItem(page, 'Change server');
+  await chooseMatchOption(page, 'Change server');
   await captureScreen(page, 'rallies-server-sheet');
   await pressButton(page, 'Save server');
 
@@ -75,7 +78,7 @@ test('badminton match', async ({ openPhone, server }) => {
   await openTab(page, 'Point by point');
   await captureScreen(page, 'rallies-timeline');
 
-  await selectMenuItem(page, 'Correct the score');
+  await chooseMatchOption(page, 'Correct the score');
   await captureScreen(page, 'rallies-correction');
 });
 

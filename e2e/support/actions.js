@@ -7,6 +7,17 @@ export function pressButton(scope, name) {
   return getButton(scope, name).click();
 }
 
+/** Each of `names` is one tap. */
+export async function pressButtons(scope, names) {
+  for (const name of names) await pressButton(scope, name);
+}
+
+/** Selects the radio button `name`, inside the radio group `groupName` if that is given. */
+export function selectOption(page, name, groupName) {
+  const scope = groupName ? page.getByRole('radiogroup', { name: groupName, exact: true }) : page;
+  return scope.getByRole('radio', { name, exact: true }).click();
+}
+
 /** Ignores the screens under the current one, which stay in the page. */
 export function getVisibleText(scope, text) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });

@@ -30,7 +30,7 @@ export function getStartTime(dayOffset, timeOfDay = '07:00') {
 }
 
 /** Creates 18 players. `members` (accounts) and `ids` (membership ids) are keyed by first name. */
-export async function createSampleGroup(server) {
+export async function createSampleRoster(server) {
   const { group, captain } = await createGroup(server, { owner: { plan: 'club' } });
   const members = {};
   const ids = { Rohan: captain.membershipId };
@@ -49,8 +49,8 @@ export async function setReplies({ captain, ids }, game, response, firstNames) {
 }
 
 /** Creates tomorrow's sponsored game for 14, with 11 going. The captain has not replied. */
-export async function createSampleGame(sampleGroup, overrides) {
-  const { group, captain, ids } = sampleGroup;
+export async function createSampleGame(sampleRoster, overrides) {
+  const { group, captain, ids } = sampleRoster;
   const game = await createGame(captain, group, {
     startsAt: getStartTime(1),
     playerCap: 14,
@@ -58,7 +58,7 @@ export async function createSampleGame(sampleGroup, overrides) {
     sponsors: [{ membershipId: ids.Vikram, mode: 'fixed', amountPaise: 40000 }],
     ...overrides,
   });
-  await setReplies(sampleGroup, game, 'going', GOING_NAMES);
-  await setReplies(sampleGroup, game, 'not_going', ['Sameer', 'Tejas']);
+  await setReplies(sampleRoster, game, 'going', GOING_NAMES);
+  await setReplies(sampleRoster, game, 'not_going', ['Sameer', 'Tejas']);
   return game;
 }

@@ -1,5 +1,5 @@
 import { handOverScoring } from '../../server/test/factories/matches.js';
-import { getSheet, pressButton } from './actions.js';
+import { getButton, getSheet, pressButton } from './actions.js';
 
 export { createMatchDay } from '../../server/test/factories/matches.js';
 
@@ -31,6 +31,11 @@ export function openScorecard(openPhone, account, match) {
 
 /** Presses the item `name` in the menu of a scorer or a scorecard. */
 export async function chooseMatchOption(page, name) {
+  await getSheet(page).waitFor({ state: 'hidden' });
   await pressButton(page, 'Match options');
   await pressButton(getSheet(page), name);
+}
+
+export function waitForSync(page) {
+  return getButton(page, 'Synced').waitFor();
 }

@@ -1,7 +1,7 @@
 import { createGame } from '../../server/test/factories/games.js';
 import { createGroup } from '../../server/test/factories/groups.js';
 import { createOwnedGroup } from '../../server/test/factories/plans.js';
-import { getMorningTime } from './sampleGroup.js';
+import { getStartTime } from './games.js';
 
 const OTHER_GROUPS = [
   { name: 'Aundh Shuttlers', sport: 'badminton' },
@@ -22,7 +22,7 @@ export async function createOwnerAtGroupLimit(server, owner) {
 export async function createGroupAtGameQuota(server) {
   const { captain, group } = await createGroup(server);
   for (const dayOffset of GAME_DAY_OFFSETS) {
-    await createGame(captain, group, { startsAt: getMorningTime(dayOffset) });
+    await createGame(captain, group, { startsAt: getStartTime(dayOffset) });
   }
   return { captain, group };
 }

@@ -5,7 +5,7 @@ import {
   createMatchDay,
   postEvents,
 } from '../../server/test/factories/matches.js';
-import { getButton, getSheet, getVisibleText, pressButton } from './actions.js';
+import { getButton } from './actions.js';
 import { openScorer } from './matches.js';
 
 const RALLY_INTERVAL_MS = 25_000;
@@ -85,24 +85,6 @@ export async function openRallyScorer(openPhone, server, matchFields) {
 
 export function openNewMatch(openPhone, captain, game) {
   return openPhone(captain, { path: `/games/${game.id}/new-match` });
-}
-
-export async function fetchGame(account, game) {
-  const { body } = await account.get(`/games/${game.id}`);
-  return body.game;
-}
-
-export function waitForSync(page) {
-  return getVisibleText(page, 'Synced').waitFor();
-}
-
-export function selectOption(page, name) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-export async function selectMenuItem(page, name) {
-  await pressButton(page, 'Match options');
-  await pressButton(getSheet(page), name);
 }
 
 export async function scoreRallies(page, teamName, rallyCount = 1) {

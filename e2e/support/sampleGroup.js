@@ -1,4 +1,3 @@
-import moment from 'moment';
 import {
   createGame,
   finishGame,
@@ -11,6 +10,7 @@ import {
   createGuest,
   createMember,
 } from '../../server/test/factories/groups.js';
+import { getStartTime } from './games.js';
 
 const MEMBER_NAMES = [
   'Arjun Nair',
@@ -30,11 +30,6 @@ const MEMBER_NAMES = [
 const GUEST_NAMES = ['Omkar Jadhav', 'Joel D’Souza', 'Manish Yadav'];
 const PAST_GAME_COUNT = 4;
 
-/** Returns 7:00 in India on the day that is `dayOffset` days from today. */
-export function getMorningTime(dayOffset) {
-  return moment().utcOffset('+05:30').add(dayOffset, 'days').hour(7).startOf('hour').toISOString();
-}
-
 /** Creates a group of 15 members and 3 guests, with four past games and a weekly game tomorrow. */
 export async function createSampleGroup(server, plan = 'captain') {
   const { group, captain } = await createGroup(server, { owner: { plan } });
@@ -47,14 +42,14 @@ export async function createSampleGroup(server, plan = 'captain') {
 
   for (let weekCount = 1; weekCount <= PAST_GAME_COUNT; weekCount += 1) {
     const game = await createGame(captain, group, {
-      startsAt: getMorningTime(1 - 7 * weekCount),
+      startsAt: getStartTime(1 - 7 * weekCount),
       totalCostPaise: 210000,
     });
     await saveAttendance(captain, game, playerIds.slice(0, 23 - 5 * weekCount));
     await finishGame(captain, game);
   }
   const nextGame = await createGame(captain, group, {
-    startsAt: getMorningTime(1),
+    startsAt: getStartTime(1),
     totalCostPaise: 210000,
     playerCap: 14,
     isRepeating: true,

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { getSheet, pressButton } from './actions.js';
 
 // The last size is the default, which stays set for the steps after a capture.
 const VIEWPORTS = [
@@ -21,4 +22,11 @@ export async function captureScreen(page, name) {
       });
     }
   }
+}
+
+/** Captures the open sheet, then closes it. */
+export async function captureSheet(page, name) {
+  await captureScreen(page, name);
+  await pressButton(getSheet(page), 'Close');
+  await getSheet(page).waitFor({ state: 'hidden' });
 }

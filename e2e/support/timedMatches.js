@@ -5,7 +5,8 @@ import {
   createMatchDay,
   postEvents,
 } from '../../server/test/factories/matches.js';
-import { getButton, getSheet, pressButton } from './actions.js';
+import { getButton, pressButton } from './actions.js';
+import { chooseMatchOption } from './matches.js';
 
 // The captain, Rohan Kulkarni, is the first player of team A.
 const FOOTBALL_GROUP = {
@@ -67,8 +68,7 @@ export async function openNextMatchForm({ openPhone, server }, sport, mode) {
 
 /** Ends the match from the scorer's menu with a win for the leader, and opens its scorecard. */
 export async function finishMatch(page) {
-  await pressButton(page, 'Match options');
-  await pressButton(getSheet(page), 'End match');
+  await chooseMatchOption(page, 'End match');
   await pressButton(page, /^Leader wins/);
   await pressButton(page, 'See scorecard');
   await getButton(page, 'Share scorecard').waitFor();

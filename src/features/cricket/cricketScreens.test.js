@@ -1,12 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { playCricket } from '../../../packages/domain/test/cricketFactories';
 import { buildGroup } from '../../../test/factories/groups';
 import { buildMatchReply } from '../../../test/factories/matches';
 import { buildUser } from '../../../test/factories/users';
-import { advanceTime, renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
 
 const SCORECARD_PATH = 'games/game-1/matches/match-1';
-const SHEET_ANIMATION_MS = 500;
 
 /** Rohan bats alone against Arjun. */
 function renderCricket(steps, options) {
@@ -21,16 +21,11 @@ function renderCricket(steps, options) {
   });
 }
 
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime(SHEET_ANIMATION_MS);
-}
-
 test('a four counts when its direction is skipped', async () => {
   const { device } = await renderCricket([0]);
 
-  await pressControl('4 runs');
-  await pressControl('Skip this ball');
+  await pressButton('4 runs');
+  await pressButton('Skip this ball');
 
   expect(screen.getByLabelText('4 for 0 after 0.2 overs')).toBeOnTheScreen();
   expect(device.hapticTypes).toEqual(['impactMedium']);
@@ -39,8 +34,8 @@ test('a four counts when its direction is skipped', async () => {
 test('a bye that ends the over can still take more runs', async () => {
   await renderCricket([0, 0, 0, 0, 0]);
 
-  await pressControl('Bye');
-  await pressControl('Add 3 runs');
+  await pressButton('Bye');
+  await pressButton('Add 3 runs');
 
   expect(screen.getByLabelText('4 for 0 after 1.0 overs')).toBeOnTheScreen();
   expect(screen.getByText('Who bowls next?')).toBeOnTheScreen();
@@ -49,8 +44,8 @@ test('a bye that ends the over can still take more runs', async () => {
 test('the last wicket opens the innings break', async () => {
   await renderCricket([6]);
 
-  await pressControl('Wicket');
-  await pressControl('Record wicket');
+  await pressButton('Wicket');
+  await pressButton('Record wicket');
 
   expect(screen.getByText('Strikers need')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start the chase' })).toBeOnTheScreen();
@@ -59,7 +54,7 @@ test('the last wicket opens the innings break', async () => {
 test('the charts have text for screen readers', async () => {
   await renderCricket([{ runs: 4, angleDeg: 90 }, 0, 0, 0, 0, 0, 2], { path: SCORECARD_PATH });
 
-  await pressControl('Charts', 'tab');
+  await pressControl('tab', 'Charts');
 
   expect(screen.getByLabelText('Wagon wheel, 1 shot')).toBeOnTheScreen();
   expect(screen.getByLabelText('Runs per over. Chargers: 4, 2')).toBeOnTheScreen();
@@ -68,7 +63,7 @@ test('the charts have text for screen readers', async () => {
 test('a reader without a membership cannot correct a ball', async () => {
   await renderCricket([4], { path: SCORECARD_PATH, user: buildUser({ id: 'user-visitor' }) });
 
-  await pressControl('Ball by ball', 'tab');
+  await pressControl('tab', 'Ball by ball');
 
   expect(screen.getByText('Four to Rohan')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Four to Rohan/ })).not.toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildGame } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { buildNewGameValues } from './gameForm';
 
@@ -53,7 +54,7 @@ describe('editing a weekly game', () => {
 
   /** Returns the write requests that saving sends. */
   async function saveForm(api) {
-    await userEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+    await pressButton('Save changes');
     await advanceTime();
     return api.requests
       .filter((request) => !request.route.startsWith('GET'))
@@ -71,7 +72,7 @@ describe('editing a weekly game', () => {
   test('updates the series after the game when later weeks are included', async () => {
     const api = await renderForm('Balewadi Turf');
 
-    await userEvent.press(screen.getByRole('switch', { name: 'Change later weeks too' }));
+    await pressControl('switch', 'Change later weeks too');
 
     expect(await saveForm(api)).toMatchObject([
       { route: 'PATCH /games/game-1' },
@@ -88,7 +89,7 @@ describe('editing a weekly game', () => {
   test('asks before discarding typed text', async () => {
     await renderForm('Balewadi Turf');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

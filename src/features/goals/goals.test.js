@@ -6,7 +6,7 @@ import {
 } from '../../../packages/domain/test/timedFactories';
 import { buildMatchReply } from '../../../test/factories/matches';
 import { buildUser } from '../../../test/factories/users';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime } from '../../../test/renderApp';
 import { renderMatch, SCORECARD_PATH } from '../../../test/renderMatch';
 
@@ -99,7 +99,7 @@ describe('entering a result', () => {
   test('a level shoot-out is refused', async () => {
     await renderResultForm('football');
 
-    fireEvent.press(await screen.findByRole('switch', { name: 'Decided on penalties' }));
+    await pressControl('switch', 'Decided on penalties');
     await pressButton('Save with the shoot-out');
 
     expect(screen.getByRole('alert')).toHaveTextContent(

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildGame, buildGoingRsvps } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
 import { buildUser } from '../../../test/factories/users';
+import { pressButton } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 function buildHome(overrides) {
@@ -39,7 +40,7 @@ test('a failed first load offers a retry', async () => {
   const { api } = await renderApp();
   api.routes['GET /home'] = buildHome();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Tomorrow 7:00 am')).toBeOnTheScreen();
 });
@@ -55,7 +56,7 @@ test('the share on an unanswered game includes the user', async () => {
 test('a reply shows before the server receives it', async () => {
   await renderHome();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Going' }));
+  await pressButton('Going');
 
   expect(screen.getByRole('button', { name: 'You’re going' })).toBeSelected();
 });

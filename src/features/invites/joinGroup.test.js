@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorReply } from '../../../test/fakeApi';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const PREVIEW = {
@@ -70,7 +70,7 @@ test.each([
 
 test('a guest of a full group can be claimed', async () => {
   const { api } = await renderJoin({ ...PREVIEW, isFull: true });
-  fireEvent.press(await screen.findByRole('radio', { name: /Joel/ }));
+  await pressControl('radio', /Joel/);
 
   await pressButton('Join as Joel D’Souza');
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildRaid, PERIOD_STARTED } from '../../../packages/domain/test/timedFactories';
 import { buildMatchReply } from '../../../test/factories/matches';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { renderMatch, SCORECARD_PATH } from '../../../test/renderMatch';
 
 function renderKabaddi(entries, options) {
@@ -11,7 +11,7 @@ function renderKabaddi(entries, options) {
 test('the Bonus switch scores with the raid and then resets', async () => {
   await renderKabaddi([PERIOD_STARTED]);
 
-  fireEvent.press(await screen.findByRole('switch', { name: 'Bonus' }));
+  await pressControl('switch', 'Bonus');
   await pressButton('Empty No touch');
 
   expect(screen.getByLabelText('Chargers 1, Strikers 0')).toBeOnTheScreen();
@@ -37,7 +37,7 @@ test('a tackle is credited to a defender afterwards', async () => {
   await renderKabaddi([PERIOD_STARTED, buildRaid('A', { isRaiderOut: true, clock: '3' })]);
 
   await pressButton('Who tackled?');
-  fireEvent.press(screen.getByRole('radio', { name: 'Arjun Nair' }));
+  await pressControl('radio', 'Arjun Nair');
 
   expect(await screen.findByRole('button', { name: "Tackle by Arjun, 3'" })).toBeOnTheScreen();
 });

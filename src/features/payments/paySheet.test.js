@@ -1,13 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ARJUN, buildDue, buildDuesReply } from '../../../test/factories/payments';
+import { pressButton } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const LINK_QUERY = 'pa=rohan.k@okbank&pn=Baner%20Sunday%20Cricket&am=150&cu=INR&tn=Sun%2025%20Apr';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens the sheet from the due list alone, as an archived member does. */
 async function renderPaySheet(options) {

@@ -1,14 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPayment } from '../../../packages/domain/test/moneyFactories';
 import { buildGroup } from '../../../test/factories/groups';
 import { ARJUN, buildDue, buildDuesReply, buildPlayedGame } from '../../../test/factories/payments';
 import { buildUser } from '../../../test/factories/users';
 import { buildErrorReply } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderGameScreen(screenPath, { user, ...gameOverrides } = {}) {
   const routes = {

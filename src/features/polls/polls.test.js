@@ -2,8 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGroup, buildPoll } from '../../../test/factories/groups';
 import { buildUser } from '../../../test/factories/users';
 import { buildErrorReply } from '../../../test/fakeApi';
-import { pressButton } from '../../../test/pressButton';
-import { advanceTime } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { renderGroup } from '../../../test/renderGroup';
 
 function renderPoll(pollFields, options) {
@@ -12,11 +11,6 @@ function renderPoll(pollFields, options) {
     group: buildGroup({ polls: [buildPoll(pollFields)] }),
     ...options,
   });
-}
-
-async function pressOption(name) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-  await advanceTime();
 }
 
 async function postPoll(options) {
@@ -33,7 +27,7 @@ async function postPoll(options) {
 test('a changed vote moves before the server answers', async () => {
   await renderPoll({ votes: [{ userId: 'user-rohan', optionIndex: 0 }] });
 
-  await pressOption('Leather, 0 votes');
+  await pressControl('radio', 'Leather, 0 votes');
 
   expect(screen.getByRole('radio', { name: 'Leather, 1 vote' })).toBeChecked();
   expect(screen.getByRole('radio', { name: 'Tennis ball, 0 votes' })).not.toBeChecked();
@@ -44,7 +38,7 @@ test('a refused vote shows its reason', async () => {
     {},
     { routes: { 'PUT /groups/group-1/polls/poll-1/vote': buildErrorReply(409, 'poll_closed') } },
   );
-  await pressOption('Leather, 0 votes');
+  await pressControl('radio', 'Leather, 0 votes');
 
   await pressButton(/1 change didn’t save/);
 

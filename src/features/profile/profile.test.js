@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildGroup } from '../../../test/factories/groups';
 import { buildUser } from '../../../test/factories/users';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const USAGE = { month: '2027-05', gamesCreated: 4, bonusUsed: false };
@@ -17,7 +17,7 @@ test('Home stores the usage with its one request', async () => {
   const { api } = await renderApp({ routes: { 'GET /home': HOME_REPLY } });
   const homeRoutes = api.requests.map((request) => request.route);
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+  await pressControl('tab', 'Profile');
 
   expect(await screen.findByText('4 of 5')).toBeOnTheScreen();
   expect(homeRoutes).toEqual(['GET /home']);

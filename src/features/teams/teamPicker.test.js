@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGame } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 async function renderPicker(sport, goingIds = ['rohan', 'arjun', 'imran', 'omkar']) {
@@ -22,7 +23,7 @@ async function renderPicker(sport, goingIds = ['rohan', 'arjun', 'imran', 'omkar
 test('Singles sits two of four players out', async () => {
   await renderPicker('tennis');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Singles' }));
+  await pressControl('radio', 'Singles');
 
   expect(screen.getByText('4 here · 2 playing · 2 sitting out')).toBeOnTheScreen();
 });
@@ -30,7 +31,7 @@ test('Singles sits two of four players out', async () => {
 test('Doubles with two players says how many it takes', async () => {
   await renderPicker('tennis', ['rohan', 'arjun']);
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Doubles' }));
+  await pressControl('radio', 'Doubles');
 
   expect(await screen.findByText('That takes 4 players. Add more first.')).toBeOnTheScreen();
 });
@@ -38,7 +39,7 @@ test('Doubles with two players says how many it takes', async () => {
 test('three on a badminton side disables Use these teams, with the reason', async () => {
   await renderPicker('badminton');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Arjun Nair, Arjun and Omkar' }));
+  await pressButton('Arjun Nair, Arjun and Omkar');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Two a side at most/);
   expect(screen.getByRole('button', { name: 'Use these teams' })).toBeDisabled();
