@@ -1,4 +1,5 @@
 import { formatCount } from '@toli/domain';
+import { markFirstAndLast } from '../../utils/collections';
 
 export const MIN_SEARCHABLE_PLAYER_COUNT = 10;
 
@@ -25,12 +26,6 @@ export function buildSectionItems(header, players) {
   if (players.length === 0) return [];
   return [
     { type: 'header', key: header.title, header },
-    ...players.map((player, index) => ({
-      type: 'player',
-      key: player.id,
-      player,
-      isFirst: index === 0,
-      isLast: index === players.length - 1,
-    })),
+    ...markFirstAndLast(players.map((player) => ({ type: 'player', key: player.id, player }))),
   ];
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { BottomSheet, Button, FieldLabel, Row, Text, useSheet } from '../../../components';
 import { spacing } from '../../../theme';
+import { toggleItem } from '../../../utils/collections';
 import { formatDay } from '../../../utils/dates';
 import { useGroup } from '../../groups/useGroup';
 import { useRoster } from '../../groups/useRoster';
@@ -35,9 +36,7 @@ export function AttendanceSheet({ game }) {
   const isPresent = (membershipId) => attendeeIds.includes(membershipId);
 
   function togglePlayer(membershipId) {
-    setAttendeeIds((ids) =>
-      ids.includes(membershipId) ? ids.filter((id) => id !== membershipId) : [...ids, membershipId],
-    );
+    setAttendeeIds((ids) => toggleItem(ids, membershipId));
   }
 
   function handleAddGuest() {

@@ -2,6 +2,7 @@ import { partitionByKey } from '@toli/domain';
 import { StyleSheet, View } from 'react-native';
 import { ListCardItem, ScreenList, Text } from '../../../components';
 import { spacing } from '../../../theme';
+import { markFirstAndLast } from '../../../utils/collections';
 import { filterByState, getCollectorKey, sumDues } from '../dueLists';
 import { CollectorCard } from './CollectorCard';
 import { DuesTotal } from './DuesTotal';
@@ -19,12 +20,7 @@ function buildRowItems(dues) {
   const rows = ROW_STATES.flatMap((state) =>
     partitionByKey(filterByState(dues, state), getRowKey).sort((a, b) => sumDues(b) - sumDues(a)),
   );
-  return rows.map((rowDues, index) => ({
-    type: 'row',
-    dues: rowDues,
-    isFirst: index === 0,
-    isLast: index === rows.length - 1,
-  }));
+  return markFirstAndLast(rows.map((rowDues) => ({ type: 'row', dues: rowDues })));
 }
 
 function buildItems(dues) {

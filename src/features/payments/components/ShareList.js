@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AvatarStack, Badge, ListCardItem, ListRow, ScreenList } from '../../../components';
 import { spacing } from '../../../theme';
+import { markFirstAndLast } from '../../../utils/collections';
 import { formatNameList, getPlayerLabel } from '../../../utils/names';
 import { filterByState, listTransferClaims } from '../dueLists';
 import { STATE_APPEARANCES } from '../dueText';
@@ -49,13 +50,7 @@ function buildItems(unsortedDues, isPaidExpanded) {
       ...buildDueItems(filterByState(dues, 'waived')),
     ],
   ];
-  return cards.flatMap((items) =>
-    items.map((item, index) => ({
-      ...item,
-      isFirst: index === 0,
-      isLast: index === items.length - 1,
-    })),
-  );
+  return cards.flatMap(markFirstAndLast);
 }
 
 /** The `dues` of one game under `header`. `openDues` are the user's dues in all games. */

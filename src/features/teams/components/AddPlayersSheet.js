@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { formatCount, normalizeText } from '@toli/domain';
+import { formatCount, searchMemberships } from '@toli/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -10,13 +10,14 @@ import {
   ListRow,
   Row,
   Text,
-  TextField,
   useSheet,
 } from '../../../components';
 import { sizes, spacing } from '../../../theme';
+import { toggleItem } from '../../../utils/collections';
 import { useGroup } from '../../groups/useGroup';
 import { useRoster } from '../../groups/useRoster';
 import { AddGuestSheet } from '../../members/components/AddGuestSheet';
+import { PlayerSearchField } from '../../members/components/PlayerSearch';
 import { usePlanGate } from '../../plans/usePlanGate';
 
 const MAX_VISIBLE_ROW_COUNT = 8;
@@ -44,13 +45,10 @@ export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
   const [selectedIds, setSelectedIds] = useState([]);
   const [searchText, setSearchText] = useState('');
   const players = useRoster(groupId).players.filter((player) => !excludedIds.includes(player.id));
-  const query = normalizeText(searchText).toLowerCase();
   const visibleRowCount = Math.min(Math.max(players.length, 1), MAX_VISIBLE_ROW_COUNT);
 
   function togglePlayer(id) {
-    setSelectedIds((ids) =>
-      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
-    );
+    setSelectedIds((ids) => toggleItem(ids, id));
   }
 
   async function addPlayers(ids) {
@@ -92,20 +90,11 @@ export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
       }
     >
       {players.length > MAX_VISIBLE_ROW_COUNT && (
-        <TextField
-          label="Search players"
-          isLabelHidden
-          icon="magnify"
-          placeholder="Search players"
-          autoCorrect={false}
-          value={searchText}
-          style={styles.gutter}
-          onChangeText={setSearchText}
-        />
+        <PlayerSearchField value={searchText} onChange={setSearchText} />
       )}
       <View style={[styles.list, { height: visibleRowCount * sizes.control }]}>
         <FlashList
-          data={players.filter((player) => player.name.toLowerCase().includes(query))}
+          data={searchMemberships(players, searchText)}
           keyExtractor={(player) => player.id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
@@ -119,7 +108,7 @@ export function AddPlayersSheet({ groupId, excludedIds, onAdd }) {
           )}
           ListEmptyComponent={
             <Text color="textSubtle">
-              {query ? 'Nobody else has that name.' : 'The whole group is already here.'} Add
+              {searchText ? 'Nobody else has that name.' : 'The whole group is already here.'} Add
               someone new as a guest.
             </Text>
           }

@@ -2,20 +2,14 @@ import { getTeamName, listOvers } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { EmptyState, ListCardItem, ScreenList, SectionHeader } from '../../../../components';
 import { spacing } from '../../../../theme';
+import { markFirstAndLast } from '../../../../utils/collections';
 import { useEntryEditor } from '../../useEntryEditor';
 import { CommentaryRow, listCommentaryItems } from './CommentaryRow';
 
 function listInningsItems(innings) {
   const items = listCommentaryItems(listOvers(innings));
   if (items.length === 0) return [];
-  return [
-    { id: innings.team, type: 'header', team: innings.team },
-    ...items.map((item, index) => ({
-      ...item,
-      isFirst: index === 0,
-      isLast: index === items.length - 1,
-    })),
-  ];
+  return [{ id: innings.team, type: 'header', team: innings.team }, ...markFirstAndLast(items)];
 }
 
 export function BallByBallList({ session }) {
