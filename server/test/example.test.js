@@ -81,6 +81,21 @@ describe('a visitor to the example group', () => {
     });
   });
 
+  test('has none of it in History or in personal stats', async () => {
+    const { visitor } = await openExample();
+
+    expect((await readBody(visitor.get('/history'))).matches).toEqual([]);
+    expect((await readBody(visitor.get('/stats'))).sports).toEqual([]);
+  });
+
+  test('reads its group stats on the Free plan', async () => {
+    const { visitor, group } = await openExample();
+
+    const stats = await readBody(visitor.get(`/groups/${group.id}/stats`));
+
+    expect(stats.sports).toContainEqual({ sport: 'cricket', matchCount: 4 });
+  });
+
   test('gets status 404 for each write, which changes nothing', async () => {
     const { visitor, group, games, upcomingGame, latestGame, matches } = await openExample();
     const rsvpPath = `/games/${upcomingGame.id}/rsvps/${group.memberships[0].id}`;

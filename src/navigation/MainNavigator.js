@@ -12,7 +12,11 @@ const Stack = createNativeStackNavigator();
 const MODAL_OPTIONS = { animation: 'slide_from_bottom' };
 
 function renderScreenLayout({ route, children }) {
-  return <ExampleBannerProvider route={route}>{children}</ExampleBannerProvider>;
+  return (
+    <ExampleBannerProvider groupId={route.params?.groupId} gameId={route.params?.gameId}>
+      {children}
+    </ExampleBannerProvider>
+  );
 }
 
 export function MainNavigator() {

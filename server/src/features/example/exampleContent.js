@@ -103,6 +103,7 @@ const PAST_GAMES = [
 
 const UPCOMING_GAME = {
   ...CRICKET_GAME,
+  isRepeating: true,
   goingNames: MEMBER_NAMES.slice(0, 12),
   notGoingNames: ['Kunal Shetty'],
 };

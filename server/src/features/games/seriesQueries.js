@@ -41,7 +41,11 @@ export function deactivateSeries(database, seriesId) {
 }
 
 export async function listDueSeriesIds(database, now) {
-  const rows = await database.queryRows(`SELECT id FROM series WHERE ${IS_DUE}`, [now]);
+  const rows = await database.queryRows(
+    `SELECT id FROM series
+     WHERE ${IS_DUE} AND group_id NOT IN (SELECT id FROM groups WHERE is_example)`,
+    [now],
+  );
   return rows.map((row) => row.id);
 }
 

@@ -14,11 +14,11 @@ function ReadOnlyBanner() {
   );
 }
 
-/** Gives a screen the ReadOnlyBanner if its `route` names the example group or one of its games. */
-export function ExampleBannerProvider({ route, children }) {
+/** Gives a screen the ReadOnlyBanner if `groupId` or `gameId` belongs to the example group. */
+export function ExampleBannerProvider({ groupId, gameId, children }) {
   const defaultBanner = useContext(ScreenBannerContext);
-  const game = useGame(route.params?.gameId);
-  const group = useGroup(route.params?.groupId ?? game?.groupId);
+  const game = useGame(gameId);
+  const group = useGroup(groupId ?? game?.groupId);
   return (
     <ScreenBannerContext value={group?.isExample ? <ReadOnlyBanner /> : defaultBanner}>
       {children}

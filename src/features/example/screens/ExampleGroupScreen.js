@@ -1,6 +1,7 @@
 import { PendingScreen } from '../../../components';
 import { useRefetchOnChange } from '../../../sync/useRefetchOnChange';
 import { GroupDetail } from '../../groups/screens/GroupDetailScreen';
+import { ExampleBannerProvider } from '../components/ExampleBannerProvider';
 import { useGetExampleGroupQuery } from '../exampleApi';
 
 export function ExampleGroupScreen() {
@@ -12,5 +13,10 @@ export function ExampleGroupScreen() {
       <PendingScreen title="Example group" errorTitle="Couldn’t load the example" query={query} />
     );
   }
-  return <GroupDetail groupId={query.data.groupId} />;
+  const { groupId } = query.data;
+  return (
+    <ExampleBannerProvider groupId={groupId}>
+      <GroupDetail groupId={groupId} />
+    </ExampleBannerProvider>
+  );
 }
