@@ -9,6 +9,7 @@ export function LinkButton({
   label,
   icon,
   hasChevron,
+  hasMenu,
   color = 'accentText',
   style,
   ...touchableProps
@@ -20,6 +21,7 @@ export function LinkButton({
         {label}
       </Text>
       {hasChevron && <Icon name="chevron-right" size={18} color={color} />}
+      {hasMenu && <Icon name="chevron-down" size={18} color={color} />}
     </Touchable>
   );
 }

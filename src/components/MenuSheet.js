@@ -33,7 +33,7 @@ export function OptionSheet({ options, value: selectedValue, onSelect, ...sheetP
     ...rowProps,
     role: 'radio',
     'aria-checked': value === selectedValue,
-    trailing: <RadioMark isSelected={value === selectedValue} />,
+    trailing: rowProps.trailing ?? <RadioMark isSelected={value === selectedValue} />,
     onPress: () => onSelect(value),
   }));
   return <MenuSheet items={items} {...sheetProps} />;

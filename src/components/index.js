@@ -9,6 +9,7 @@ export * from './Card';
 export * from './Chart';
 export * from './CheckboxMark';
 export * from './Chip';
+export * from './ChipRow';
 export * from './CodeInput';
 export * from './ConfirmSheet';
 export * from './CourtIllustration';

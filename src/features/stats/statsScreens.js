@@ -1,1 +1,5 @@
-export const STATS_SCREENS = [];
+import { RegularsScreen } from './screens/RegularsScreen';
+
+export const STATS_SCREENS = [
+  { name: 'Regulars', component: RegularsScreen, path: 'groups/:groupId/regulars' },
+];

@@ -15,3 +15,11 @@ export function getFirstName(fullName) {
 export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
   return `${count} ${count === 1 ? singularNoun : pluralNoun}`;
 }
+
+/**
+ * Returns `value` with Indian digit grouping, for example "1,20,000".
+ * Intl.NumberFormat is not used because its output on Hermes varies by operating system.
+ */
+export function formatInteger(value) {
+  return String(value).replace(/\B(?=(\d{2})*\d{3}$)/g, ',');
+}

@@ -7,6 +7,7 @@ import { GroupGamesTab } from '../../games/components/GroupGamesTab';
 import { MembersTab } from '../../members/components/MembersTab';
 import { formatRosterSize } from '../../members/rosterItems';
 import { PollsTab } from '../../polls/components/PollsTab';
+import { GroupStatsTab } from '../../stats/components/group/GroupStatsTab';
 import { GroupHero } from '../components/GroupHero';
 import { GroupPendingScreen } from '../components/GroupPendingScreen';
 import { GroupSettingsButton } from '../components/GroupSettingsButton';
@@ -20,6 +21,7 @@ const TABS = [
   { value: 'games', label: 'Games', Content: GroupGamesTab, hasHero: true },
   { value: 'members', label: 'Members', Content: MembersTab },
   { value: 'polls', label: 'Polls', Content: PollsTab },
+  { value: 'stats', label: 'Stats', Content: GroupStatsTab },
 ];
 
 /** A group's screen. The route's `tab` parameter selects its tab. */

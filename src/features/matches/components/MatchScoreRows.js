@@ -18,7 +18,7 @@ function getSize(isLarge, hasSets) {
   return hasSets ? LARGE_SETS_SIZE : LARGE_SIZE;
 }
 
-function TeamScoreRow({ match, team, isLarge }) {
+function TeamScoreRow({ match, team, isLarge, isCompact }) {
   const name = getTeamName(match, team);
   const opponent = getOpponent(team);
   const hasLost = match.winner === opponent;
@@ -29,7 +29,7 @@ function TeamScoreRow({ match, team, isLarge }) {
 
   return (
     <Row>
-      <TeamBadge team={team} name={name} size={badgeSize} />
+      {!isCompact && <TeamBadge team={team} name={name} size={badgeSize} />}
       <Text
         variant={nameVariant}
         weight={hasLost ? 400 : 600}
@@ -39,7 +39,7 @@ function TeamScoreRow({ match, team, isLarge }) {
       >
         {name}
       </Text>
-      {Boolean(detail) && (
+      {!isCompact && Boolean(detail) && (
         <Text variant="caption" color="textSubtle">
           {detail}
         </Text>
@@ -64,12 +64,21 @@ function TeamScoreRow({ match, team, isLarge }) {
   );
 }
 
-/** A row for each team with its score. The losing side, or the loser of each set, is subtle. */
-export function MatchScoreRows({ match, isLarge = false }) {
+/**
+ * A row for each team with its score. The losing side, or the loser of each set, is subtle.
+ * `isCompact` omits the team badges and the scores' details.
+ */
+export function MatchScoreRows({ match, isLarge = false, isCompact = false }) {
   return (
     <Column gap={isLarge ? 'md' : 'xs'}>
       {TEAMS.map((team) => (
-        <TeamScoreRow key={team} match={match} team={team} isLarge={isLarge} />
+        <TeamScoreRow
+          key={team}
+          match={match}
+          team={team}
+          isLarge={isLarge}
+          isCompact={isCompact}
+        />
       ))}
     </Column>
   );

@@ -1,16 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '../../../components';
-import { spacing } from '../../../theme';
+import { Chip, ChipRow } from '../../../components';
 
 /** A keypad's row of optional players. Pressing the selected one clears `value`. */
 export function PlayerChips({ players, value, selectedIcon, onChange }) {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow inset="md">
       {players.map(({ id, shortName }) => (
         <Chip
           key={id}
@@ -20,11 +13,6 @@ export function PlayerChips({ players, value, selectedIcon, onChange }) {
           onPress={() => onChange(id === value ? undefined : id)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.md },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.md },
-});
