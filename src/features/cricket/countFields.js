@@ -1,4 +1,4 @@
-import { parseOvers } from '@toli/domain';
+import { BALLS_PER_OVER, MAX_OVER_COUNT, parseOvers } from '@toli/domain';
 import { number } from 'yup';
 
 /** Returns a schema whose value is `parse(text)`, or undefined for blank text. */
@@ -18,6 +18,6 @@ export const wicketsField = buildNumberField(parseCount, 'Use digits only.').max
 
 /** The value is a count of balls. */
 export const oversField = buildNumberField(parseOvers, 'Overs, then 0 to 5 balls, like 7.4.').max(
-  300,
-  'At most 50.',
+  MAX_OVER_COUNT * BALLS_PER_OVER,
+  `At most ${MAX_OVER_COUNT}.`,
 );

@@ -1,4 +1,4 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeHeight } from '../../utils/useSafeHeight';
 
 const RUN_KEY_HEIGHT = { min: 56, max: 108 };
 const RUN_KEY_ROW_COUNT = 2;
@@ -10,8 +10,7 @@ const MIN_HEIGHT_WITH_LARGE_SCORE = 690;
 
 /** On a short screen the run keys shrink first, then the partnership goes, then the score shrinks. */
 export function useScorerLayout() {
-  const { top, bottom } = useSafeAreaInsets();
-  const height = useSafeAreaFrame().height - top - bottom;
+  const height = useSafeHeight();
   const rowHeight = (height - HEIGHT_WITHOUT_RUN_KEYS) / RUN_KEY_ROW_COUNT;
   return {
     runKeyHeight: Math.min(Math.max(rowHeight, RUN_KEY_HEIGHT.min), RUN_KEY_HEIGHT.max),

@@ -1,4 +1,4 @@
-import { formatCount } from '@toli/domain';
+import { formatCount, listActiveMemberships } from '@toli/domain';
 import { markFirstAndLast } from '../../utils/collections';
 
 export const MIN_SEARCHABLE_PLAYER_COUNT = 10;
@@ -28,4 +28,9 @@ export function buildSectionItems(header, players) {
     { type: 'header', key: header.title, header },
     ...markFirstAndLast(players.map((player) => ({ type: 'player', key: player.id, player }))),
   ];
+}
+
+/** For example "18 players". */
+export function formatPlayerCount(group) {
+  return formatCount(listActiveMemberships(group).length, 'player');
 }

@@ -1,4 +1,4 @@
-import { buildUpiLink, formatBalanceArithmetic, formatRupees } from '@toli/domain';
+import { buildUpiLink, formatBalanceArithmetic, formatCount, formatRupees } from '@toli/domain';
 import { formatDate, formatDay } from '../../utils/dates';
 import { formatNameList } from '../../utils/names';
 import { sumDues } from './dueLists';
@@ -53,4 +53,9 @@ export function buildDuesLink(dues, baseUrl) {
     note: formatDueGames(dues),
     baseUrl,
   });
+}
+
+/** For example "₹2,000 ÷ 13 payers". */
+export function formatPayerDivision({ remainingPaise, payerCount }) {
+  return `${formatRupees(remainingPaise)} ÷ ${formatCount(payerCount, 'payer')}`;
 }

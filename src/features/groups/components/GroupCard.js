@@ -1,7 +1,8 @@
-import { formatCount, listActiveMemberships, SPORT_NAMES } from '@toli/domain';
+import { SPORT_NAMES } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Card, CourtIllustration, SkeletonBlock, Text } from '../../../components';
 import { formatRelativeDay, formatTime } from '../../../utils/dates';
+import { formatPlayerCount } from '../../members/rosterItems';
 
 function formatGameTime({ status, startsAt }, now) {
   if (status === 'live') return 'Live now';
@@ -9,7 +10,6 @@ function formatGameTime({ status, startsAt }, now) {
 }
 
 export function GroupCard({ group, nextGame, now, onPress }) {
-  const playerText = formatCount(listActiveMemberships(group).length, 'player');
   const gameText = nextGame ? formatGameTime(nextGame, now) : SPORT_NAMES[group.sport];
   return (
     <Card gap="xxs" style={styles.card} onPress={onPress}>
@@ -24,7 +24,7 @@ export function GroupCard({ group, nextGame, now, onPress }) {
         {group.name}
       </Text>
       <Text variant="caption" color="textSubtle">
-        {playerText} · {gameText}
+        {formatPlayerCount(group)} · {gameText}
       </Text>
     </Card>
   );

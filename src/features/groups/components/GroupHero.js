@@ -1,12 +1,12 @@
-import { formatCount, listActiveMemberships, SPORT_NAMES } from '@toli/domain';
+import { formatCount, SPORT_NAMES } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Column, CourtIllustration, Icon, Row, Text } from '../../../components';
 import { spacing, sportIcons } from '../../../theme';
+import { formatPlayerCount } from '../../members/rosterItems';
 import { useGameCounts } from '../useGameCounts';
 
 export function GroupHero({ group }) {
   const gameCount = useGameCounts(group)?.gameCount;
-  const playerText = formatCount(listActiveMemberships(group).length, 'player');
   const gameText = gameCount > 0 ? formatCount(gameCount, 'game') : SPORT_NAMES[group.sport];
   return (
     <Row gap="none" style={styles.hero}>
@@ -17,7 +17,7 @@ export function GroupHero({ group }) {
         <Row gap="xs">
           <Icon name={sportIcons[group.sport]} size={16} color="textSubtle" />
           <Text color="textSubtle" style={styles.summary}>
-            {playerText} · {gameText}
+            {formatPlayerCount(group)} · {gameText}
           </Text>
         </Row>
       </Column>

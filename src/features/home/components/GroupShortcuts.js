@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCount, listActiveMemberships } from '@toli/domain';
-import { IconTile, ListCard, ListRow, SectionHeader } from '../../../components';
-import { sportIcons } from '../../../theme';
+import { ListCard, SectionHeader } from '../../../components';
+import { GroupRow } from '../../groups/components/GroupRow';
 
 const MAX_GROUP_COUNT = 3;
 
@@ -13,13 +12,10 @@ export function GroupShortcuts({ groups }) {
       <SectionHeader title="Your groups" />
       <ListCard>
         {groups.slice(0, MAX_GROUP_COUNT).map((group) => (
-          <ListRow
+          <GroupRow
             key={group.id}
-            leading={<IconTile icon={sportIcons[group.sport]} />}
-            title={group.name}
-            caption={formatCount(listActiveMemberships(group).length, 'player')}
+            group={group}
             minHeight={68}
-            hasChevron
             onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
           />
         ))}

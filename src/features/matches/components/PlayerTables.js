@@ -1,14 +1,15 @@
 import { getEngine, getTeamName, isOnBothSides, TEAMS } from '@toli/domain';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card, Divider, Icon, Row, TeamBadge, Text } from '../../../components';
-import { spacing, typography } from '../../../theme';
+import { spacing } from '../../../theme';
+import { useColumnScale } from '../../../utils/useColumnScale';
 import { listTeamPlayers } from '../matchTeams';
 
 const DEFAULT_CELL_WIDTH = 36;
 const MAX_ABBREVIATION_LENGTH = 3;
 
 function Cell({ width = DEFAULT_CELL_WIDTH, ...textProps }) {
-  const scale = Math.min(useWindowDimensions().fontScale, typography.label.maxScale);
+  const scale = useColumnScale();
   return (
     <Text
       align="right"

@@ -1,4 +1,4 @@
-import { getTeamName } from '@toli/domain';
+import { convertPlayersToSides, getTeamName } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import {
   AppBar,
@@ -18,9 +18,8 @@ import { formatNameList } from '../../../utils/names';
 import { TeamHeading } from './TeamHeading';
 
 function LineupHeading({ setup: { lineup, roster }, team }) {
-  const names = lineup.players
-    .filter((player) => player.team === team)
-    .map((player) => roster.getPlayer(player.membershipId).shortName);
+  const sides = convertPlayersToSides(lineup.players);
+  const names = sides[team].map((id) => roster.getPlayer(id).shortName);
   const teamName = getTeamName(lineup, team);
   const isNamedAfterPlayers = names.every((name) => teamName.includes(name));
   return (

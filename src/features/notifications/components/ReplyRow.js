@@ -1,4 +1,4 @@
-import { partitionGoingIds } from '@toli/domain';
+import { hasGameStarted, partitionGoingIds } from '@toli/domain';
 import { Button } from '../../../components';
 import { useNow } from '../../../utils/useNow';
 import { RsvpBadge } from '../../games/components/RsvpBadge';
@@ -46,7 +46,7 @@ function GameReplyRow({ game, onAction, ...rowProps }) {
 /** A notification about a game, with reply buttons while the game awaits the user's reply. */
 export function ReplyRow({ isRepeated, onAction, ...rowProps }) {
   const { startsAt, subject } = rowProps.notification;
-  const isUpcoming = new Date(startsAt) > useNow();
+  const isUpcoming = !hasGameStarted({ startsAt }, useNow());
   const { game } = useGameQuery(isUpcoming && !isRepeated ? subject.gameId : undefined);
   if (!game) return <NotificationRow {...rowProps} />;
   return <GameReplyRow game={game} onAction={onAction} {...rowProps} />;

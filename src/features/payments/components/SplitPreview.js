@@ -9,11 +9,12 @@ import {
 } from '@toli/domain';
 import { useWatch } from 'react-hook-form';
 import { Column, Row, Text } from '../../../components';
+import { formatPayerDivision } from '../dueText';
 import { NoPayersWarning } from './NoPayersWarning';
 import { ShareAmount } from './ShareAmount';
 
 function Arithmetic({ split }) {
-  const { costPaise, sponsoredPaise, remainingPaise, payerCount, roundingPaise } = split;
+  const { costPaise, sponsoredPaise, roundingPaise } = split;
   return (
     <Column isFlexible>
       {sponsoredPaise > 0 && (
@@ -22,7 +23,7 @@ function Arithmetic({ split }) {
         </Text>
       )}
       <Text variant="caption" weight={600} align="right">
-        {`${formatRupees(remainingPaise)} ÷ ${formatCount(payerCount, 'payer')}`}
+        {formatPayerDivision(split)}
       </Text>
       {roundingPaise > 0 && (
         <Text variant="caption" color="textSubtle" align="right">

@@ -1,7 +1,8 @@
-import { formatCount, formatRupees, isMissingPayers } from '@toli/domain';
+import { formatRupees, isMissingPayers } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { sizes, spacing } from '../../../theme';
+import { formatPayerDivision } from '../dueText';
 import { NoPayersWarning } from './NoPayersWarning';
 import { ShareAmount } from './ShareAmount';
 
@@ -16,13 +17,12 @@ function AmountLine({ label, amountPaise }) {
   );
 }
 
-function ShareLine({ split: { remainingPaise, payerCount, roundingPaise, sharePaise } }) {
+function ShareLine({ split }) {
+  const { roundingPaise, sharePaise } = split;
   return (
     <Row>
       <Column isFlexible>
-        <Text variant="bodyStrong">
-          {`${formatRupees(remainingPaise)} ÷ ${formatCount(payerCount, 'payer')}`}
-        </Text>
+        <Text variant="bodyStrong">{formatPayerDivision(split)}</Text>
         {roundingPaise > 0 && (
           <Text variant="caption" color="textSubtle">
             {`Rounded up, ${formatRupees(roundingPaise)} extra`}

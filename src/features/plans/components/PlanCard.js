@@ -3,22 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Badge, Column, RadioMark, Row, Text } from '../../../components';
 import { radius, spacing } from '../../../theme';
 import { PERIOD_UNITS, PLAN_FEATURES } from '../planText';
+import { PlanFigure } from './PlanFigure';
 import { PlanOption } from './PlanOption';
 
 function formatGameQuota({ monthlyGameCount, hasBonusGame }) {
   if (monthlyGameCount === Infinity) return 'Unlimited';
   return hasBonusGame ? `${monthlyGameCount} + 1 bonus` : monthlyGameCount;
-}
-
-function LimitFigure({ value, unit }) {
-  return (
-    <Column style={styles.figure}>
-      <Text variant="subtitle">{value}</Text>
-      <Text variant="caption" color="textSubtle">
-        {unit}
-      </Text>
-    </Column>
-  );
 }
 
 function Price({ plan, product }) {
@@ -49,9 +39,9 @@ export function PlanCard({ plan, product, isCurrent, isSelected, onPress }) {
       </Row>
       <Column gap="sm" style={styles.details}>
         <Row align="flex-start" justify="space-between">
-          <LimitFigure value={limits.groupCount} unit="groups" />
-          <LimitFigure value={limits.memberCount} unit="players a group" />
-          <LimitFigure value={formatGameQuota(limits)} unit="games a month" />
+          <PlanFigure variant="subtitle" value={limits.groupCount} caption="groups" />
+          <PlanFigure variant="subtitle" value={limits.memberCount} caption="players a group" />
+          <PlanFigure variant="subtitle" value={formatGameQuota(limits)} caption="games a month" />
         </Row>
         <Text
           variant="caption"
@@ -69,5 +59,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, borderRadius: radius.lg },
   // Aligns with the plan's name, after the radio mark.
   details: { paddingLeft: 30 },
-  figure: { flexShrink: 1 },
 });

@@ -4,18 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Row, Text } from '../../../components';
 import { radius, spacing, ThemeProvider } from '../../../theme';
 import { formatMonthName, formatResetDate, formatStatsWindow } from '../planText';
+import { PlanFigure } from './PlanFigure';
 import { QuotaBar } from './QuotaBar';
-
-function Figure({ value, caption }) {
-  return (
-    <Column style={styles.shrinkable}>
-      <Text variant="title">{value}</Text>
-      <Text variant="caption" color="textSubtle">
-        {caption}
-      </Text>
-    </Column>
-  );
-}
 
 function GameCount({ usage: { gamesCreated, month }, maxCount }) {
   const isUnlimited = maxCount === Infinity;
@@ -70,13 +60,13 @@ export function PlanUsageCard({ user, plan, usage, groupCount, onOpenPlans }) {
           {hasQuota && <QuotaBar usage={usage} limits={limits} />}
         </Column>
         <Row align="flex-start" justify="space-between">
-          <Figure value={`${groupCount} of ${limits.groupCount}`} caption="groups you run" />
+          <PlanFigure value={`${groupCount} of ${limits.groupCount}`} caption="groups you run" />
           {limits.hasBonusGame ? (
-            <Figure value={usage.bonusUsed ? 'Used' : '1 left'} caption="bonus game" />
+            <PlanFigure value={usage.bonusUsed ? 'Used' : '1 left'} caption="bonus game" />
           ) : (
-            <Figure value={limits.memberCount} caption="players a group" />
+            <PlanFigure value={limits.memberCount} caption="players a group" />
           )}
-          <Figure value={formatStatsWindow(limits.statsWindowDays)} caption="of stats" />
+          <PlanFigure value={formatStatsWindow(limits.statsWindowDays)} caption="of stats" />
         </Row>
         <PlanTerm user={user} plan={plan} />
         <Button label="See plans" onPress={onOpenPlans} />

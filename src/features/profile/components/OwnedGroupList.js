@@ -1,6 +1,5 @@
-import { formatCount, listActiveMemberships } from '@toli/domain';
-import { Column, IconTile, ListCard, ListRow, Text } from '../../../components';
-import { sportIcons } from '../../../theme';
+import { Column, ListCard, Text } from '../../../components';
+import { GroupRow } from '../../groups/components/GroupRow';
 
 /** The groups that block the deletion of their owner's account. */
 export function OwnedGroupList({ groups, onOpenGroup }) {
@@ -16,12 +15,9 @@ export function OwnedGroupList({ groups, onOpenGroup }) {
       </Column>
       <ListCard>
         {groups.map((group) => (
-          <ListRow
+          <GroupRow
             key={group.id}
-            leading={<IconTile icon={sportIcons[group.sport]} />}
-            title={group.name}
-            caption={formatCount(listActiveMemberships(group).length, 'player')}
-            hasChevron
+            group={group}
             minHeight={64}
             onPress={() => onOpenGroup(group.id)}
           />

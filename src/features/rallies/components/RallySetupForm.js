@@ -1,6 +1,7 @@
 import { convertPlayersToSides, getTeamName } from '@toli/domain';
 import { useState } from 'react';
-import { LinkButton, SectionHeader, useToast } from '../../../components';
+import { SectionHeader } from '../../../components';
+import { CoinFlipButton } from '../../matches/components/CoinFlipButton';
 import { SetupFrame } from '../../matches/components/SetupFrame';
 import { RotationCard } from '../../teams/components/RotationCard';
 import { formatSideSizes } from '../rallyText';
@@ -10,19 +11,9 @@ import { ServeFields } from './ServeFields';
 export function RallySetupForm({ setup }) {
   const { game, sport, lineup, roster, initialRules, hasLastRules, changeLineup, createMatch } =
     setup;
-  const showToast = useToast();
   const [rules, setRules] = useState(initialRules);
   const [serve, setServe] = useState({ team: 'A' });
   const sides = convertPlayersToSides(lineup.players);
-
-  function flipCoin() {
-    const team = Math.random() < 0.5 ? 'A' : 'B';
-    setServe({ team });
-    showToast({
-      icon: 'circle-multiple-outline',
-      message: `${getTeamName(lineup, team)} won the toss`,
-    });
-  }
 
   function startMatch() {
     createMatch({ rulesJson: rules, events: [{ type: 'serve_changed', payload: serve }] });
@@ -44,7 +35,10 @@ export function RallySetupForm({ setup }) {
       <SectionHeader
         title="First serve"
         action={
-          <LinkButton label="Flip a coin" icon="circle-multiple-outline" onPress={flipCoin} />
+          <CoinFlipButton
+            formatResult={(team) => `${getTeamName(lineup, team)} won the toss`}
+            onFlip={(team) => setServe({ team })}
+          />
         }
       />
       <ServeFields

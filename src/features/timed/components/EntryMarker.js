@@ -1,19 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Text } from '../../../components';
-import { radius, teamTones, useTheme } from '../../../theme';
+import { radius, teamTones, tones, useTheme } from '../../../theme';
 
 const CARD_FILLS = {
   green_card: 'deliveryFour',
   yellow_card: 'primary',
   red_card: 'deliveryWicket',
 };
-const NEUTRAL_TONE = { fill: 'surfaceMuted', content: 'textSubtle' };
 const GOAL_ICONS = { football: 'soccer', futsal: 'soccer', hockey: 'hockey-sticks' };
 
 /** A card, or a disc in the colour of `team` with the sport's goal icon or with `points`. */
 export function EntryMarker({ sport, kind, team, points, size = 24 }) {
   const { colors } = useTheme();
-  const { fill, content } = points > 0 ? teamTones[team] : NEUTRAL_TONE;
+  const { fill, content } = points > 0 ? teamTones[team] : tones.neutral;
 
   if (CARD_FILLS[kind]) {
     const shape = { width: size * 0.6, height: size * 0.8, marginHorizontal: size * 0.2 };

@@ -1,13 +1,14 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '../../../../components';
 import { spacing, typography } from '../../../../theme';
+import { useColumnScale } from '../../../../utils/useColumnScale';
 
 /**
  * `children` fill the first cell. `columns` is `[{ title, width, isEmphasized, getValue }]`, and
  * each shows `getValue(figures)`, or its title when there are no `figures`.
  */
 export function TableRow({ columns, figures, children }) {
-  const scale = Math.min(useWindowDimensions().fontScale, typography.label.maxScale);
+  const scale = useColumnScale();
   return (
     <Row role="row" accessible gap="none" style={styles.row}>
       <Column isFlexible>{children}</Column>

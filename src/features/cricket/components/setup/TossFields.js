@@ -1,6 +1,7 @@
 import { getShortTeamName, getTeamName } from '@toli/domain';
-import { Card, LinkButton, SectionHeader, SegmentedRow, useToast } from '../../../../components';
+import { Card, SectionHeader, SegmentedRow } from '../../../../components';
 import { useServices } from '../../../../services/ServicesContext';
+import { CoinFlipButton } from '../../../matches/components/CoinFlipButton';
 import { listTeamOptions } from '../../../matches/matchTeams';
 
 const DECISION_OPTIONS = [
@@ -10,16 +11,10 @@ const DECISION_OPTIONS = [
 
 export function TossFields({ lineup, toss, onChange }) {
   const { haptics } = useServices();
-  const showToast = useToast();
 
-  function flipCoin() {
-    const tossWinner = Math.random() < 0.5 ? 'A' : 'B';
+  function handleFlip(tossWinner) {
     onChange({ ...toss, tossWinner });
     haptics.triggerFeedback('impactLight');
-    showToast({
-      message: `${getTeamName(lineup, tossWinner)} win the toss`,
-      icon: 'circle-multiple-outline',
-    });
   }
 
   return (
@@ -27,7 +22,10 @@ export function TossFields({ lineup, toss, onChange }) {
       <SectionHeader
         title="Toss"
         action={
-          <LinkButton label="Flip a coin" icon="circle-multiple-outline" onPress={flipCoin} />
+          <CoinFlipButton
+            formatResult={(team) => `${getTeamName(lineup, team)} win the toss`}
+            onFlip={handleFlip}
+          />
         }
       />
       <Card gap="sm">
