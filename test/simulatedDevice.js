@@ -8,6 +8,7 @@ export function createSimulatedServices(deviceOverrides) {
     isKeptAwake: false,
     hapticTypes: [],
     openedUrls: [],
+    savedImages: [],
     sharedItems: [],
     ...deviceOverrides,
   };

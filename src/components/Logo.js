@@ -1,12 +1,13 @@
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../theme';
 
-export function Logo({ size = 32 }) {
+/** `isInverse` is for a yellow background. */
+export function Logo({ size = 32, isInverse }) {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 96 96">
-      <Rect width={96} height={96} rx={24} fill={colors.primary} />
-      <G fill={colors.onPrimary}>
+      <Rect width={96} height={96} rx={24} fill={isInverse ? colors.onPrimary : colors.primary} />
+      <G fill={isInverse ? colors.primary : colors.onPrimary}>
         <Circle cx={26} cy={29} r={7.5} />
         <Circle cx={48} cy={25} r={9} />
         <Circle cx={70} cy={29} r={7.5} />

@@ -1,4 +1,5 @@
 import { ACCOUNT_MESSAGES } from './account';
+import { CARD_MESSAGES } from './cards';
 import { COMMON_MESSAGES } from './common';
 import { GAME_MESSAGES } from './games';
 import { GROUP_MESSAGES } from './groups';
@@ -9,6 +10,7 @@ import { PLAN_MESSAGES } from './plans';
 /** By error code: the user's text, or a function from the error's `details` to that text. */
 const MESSAGES = {
   ...ACCOUNT_MESSAGES,
+  ...CARD_MESSAGES,
   ...COMMON_MESSAGES,
   ...GAME_MESSAGES,
   ...GROUP_MESSAGES,

@@ -145,6 +145,7 @@ test('a shared scorecard has the result, the scores and the scorers', async () =
   const { device } = await renderMatch(reply, { path: SCORECARD_PATH });
 
   await pressButton('Share scorecard');
+  await pressButton(/^Send as a message/);
 
   expect(device.sharedItems[0].message.split('\n\n')).toEqual([
     'Chargers won 2–0\nBaner Sunday Cricket · Football · Sun 2 May',

@@ -3,13 +3,14 @@ import { useEffect, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useErrorToast } from '../../components';
 import { useServices } from '../../services/ServicesContext';
+import { enqueueWrite } from '../../sync/enqueueWrite';
 import { selectMatch } from './matchSelectors';
 import { enqueueMatch } from './matchThunks';
 import { useWriter } from './useWriter';
 
 /**
  * Returns `createMatch({ rulesJson, events })` and `isCreated`. The new match's scorer then replaces
- * the screen, or its scorecard if `isLive` is false.
+ * the screen, or its scorecard if `isLive` is false. The optional `playerOfMatch` is saved with it.
  */
 export function useMatchCreation({ game, roster, lineup, isLive }) {
   const gameId = game.id;
@@ -20,11 +21,18 @@ export function useMatchCreation({ game, roster, lineup, isLive }) {
   const [matchId] = useState(useServices().generateId);
   const selectIsCreated = (state) => Boolean(selectMatch(state, gameId, matchId));
   const isCreated = useSelector(selectIsCreated);
+  const [pickedPlayer, setPlayerOfMatch] = useState(null);
+  const isPickInLineup = lineup.players.some((player) => player.membershipId === pickedPlayer?.id);
+  const playerOfMatch = isPickInLineup ? pickedPlayer : null;
 
   // In an effect, so that the form's discard guard is already off.
   useEffect(() => {
     if (isCreated) navigation.replace(isLive ? 'Scorer' : 'Scorecard', { gameId, matchId });
   }, [gameId, isCreated, isLive, matchId, navigation]);
+
+  function savePlayerOfMatch({ id: membershipId, name: playerName }) {
+    store.dispatch(enqueueWrite('setPlayerOfMatch', { gameId, matchId, membershipId, playerName }));
+  }
 
   function createMatch({ rulesJson = {}, events = [] }) {
     // A double tap calls this twice before the next render.
@@ -32,7 +40,8 @@ export function useMatchCreation({ game, roster, lineup, isLive }) {
     const fields = { ...lineup, id: matchId, sport: game.sport, rulesJson, enteredLive: isLive };
     const { violation } = store.dispatch(enqueueMatch({ gameId, fields, writer }, events));
     if (violation) showErrorToast(violation);
+    else if (playerOfMatch) savePlayerOfMatch(playerOfMatch);
   }
 
-  return { createMatch, isCreated };
+  return { createMatch, isCreated, playerOfMatch, setPlayerOfMatch };
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Card, Icon, Row, Text } from '../../../components';
 import { spacing, sportIcons } from '../../../theme';
 import { formatDay } from '../../../utils/dates';
+import { LatestPostRow } from '../../cards/components/LatestPostRow';
 import { MatchScoreRows } from '../../matches/components/MatchScoreRows';
 import { CollectionBadge } from '../../payments/components/CollectionBadge';
 
@@ -55,6 +56,7 @@ export function PastGameCard({ game }) {
       onPress={() => navigation.navigate('GameDetail', { gameId: game.id })}
     >
       <PastGameSummary game={game} />
+      <LatestPostRow game={game} />
     </Card>
   );
 }

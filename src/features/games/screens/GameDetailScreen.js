@@ -1,4 +1,5 @@
 import { AppBar, PendingScreen, Screen, ScreenBody } from '../../../components';
+import { GamePosts } from '../../cards/components/GamePosts';
 import { useRoster } from '../../groups/useRoster';
 import { GameMatchList } from '../../matches/components/GameMatchList';
 import { SplitCard } from '../../payments/components/SplitCard';
@@ -38,6 +39,7 @@ export function GameDetailScreen({ navigation, route }) {
         {game.matches.length > 0 ? (
           <>
             <GameMatchList game={game} />
+            <GamePosts game={game} />
             <SplitCard game={game} isCompact />
             <PlayersCard game={game} />
           </>

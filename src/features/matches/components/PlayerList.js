@@ -8,7 +8,7 @@ import { PlayerSearchField } from '../../members/components/PlayerSearch';
 const MAX_UNSEARCHED_COUNT = 12;
 
 /** The list in a sheet that picks one of `players`. A long list has a search field. */
-export function PlayerList({ players, emptyMessage, getCaption, onSelect }) {
+export function PlayerList({ players, emptyMessage, getCaption, getRowProps, onSelect }) {
   const [searchText, setSearchText] = useState('');
 
   return (
@@ -34,6 +34,7 @@ export function PlayerList({ players, emptyMessage, getCaption, onSelect }) {
             caption={getCaption(player)}
             hasChevron
             onPress={() => onSelect(player)}
+            {...getRowProps?.(player)}
           />
         )}
       />

@@ -9,6 +9,7 @@ import {
   useDiscardGuard,
 } from '../../../components';
 import { formatDay } from '../../../utils/dates';
+import { PlayerOfMatchField } from '../../cards/components/PlayerOfMatchField';
 
 /** The frame of every sport's form for a result that is entered after the match. */
 export function ResultFrame({ setup, submitLabel, error, isDirty = false, onSubmit, children }) {
@@ -23,7 +24,15 @@ export function ResultFrame({ setup, submitLabel, error, isDirty = false, onSubm
         </AppBar>
       }
     >
-      <ScreenBody>{children}</ScreenBody>
+      <ScreenBody>
+        {children}
+        <PlayerOfMatchField
+          lineup={setup.lineup}
+          roster={setup.roster}
+          player={setup.playerOfMatch}
+          onChange={setup.setPlayerOfMatch}
+        />
+      </ScreenBody>
       <ScreenFooter>
         <FieldError message={error} />
         <Button label={submitLabel} onPress={onSubmit} />

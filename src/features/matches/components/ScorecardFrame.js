@@ -18,7 +18,7 @@ import { useMatchSharing } from '../useMatchSharing';
 import { TabbedBody } from './TabbedBody';
 
 function ScorecardActions({ session, sportItems }) {
-  const { game, match, outcome, canUndo } = session;
+  const { game, match, roster, outcome, canUndo } = session;
   const navigation = useNavigation();
   const { openSheet } = useSheet();
   const { shareScorecard } = useMatchSharing(session);
@@ -36,13 +36,20 @@ function ScorecardActions({ session, sportItems }) {
     ...useCaptainMenuItems(session),
   ];
 
+  function handleShare() {
+    const canPost = outcome && roster.viewer && !match.post;
+    if (canPost)
+      openSheet(<ShareScorecardSheet session={session} onSendMessage={shareScorecard} />);
+    else shareScorecard();
+  }
+
   function openMenu() {
     openSheet(<MenuSheet title="Match options" caption={formatFixture(match)} items={items} />);
   }
 
   return (
     <>
-      <IconButton icon="share-variant-outline" label="Share scorecard" onPress={shareScorecard} />
+      <IconButton icon="share-variant-outline" label="Share scorecard" onPress={handleShare} />
       <AppBarButton icon="dots-vertical" label="Match options" onPress={openMenu} />
     </>
   );
@@ -80,6 +87,7 @@ export function ScorecardFrame({
           />
         </ScreenFooter>
       )}
+      {match.status === 'completed' && <PlayerOfMatchFooter session={session} />}
     </Screen>
   );
 }
