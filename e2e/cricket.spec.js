@@ -5,16 +5,13 @@ import {
   getVisibleText,
   openTab,
   pressButton,
-} from './support/actions.js';
-import {
-  createCricketMatch,
-  getScore,
-  openMatchOption,
   pressButtons,
   selectOption,
-} from './support/cricket.js';
+} from './support/actions.js';
+import { createCricketMatch, getScore } from './support/cricket.js';
 import { expect, test } from './support/fixtures.js';
 import {
+  chooseMatchOption,
   createMatchDay,
   openLiveView,
   openMatchSetup,
@@ -48,7 +45,7 @@ test('a match is set up, scored and finished offline, across a restart', async (
   const restoreApi = await blockApi(page, server);
 
   await pressButtons(page, Array(7).fill('Decrease overs'));
-  await selectOption(page, 'Chose to', 'Bowl');
+  await selectOption(page, 'Bowl', 'Chose to');
   await pressButtons(page, [
     'Pick openers and start',
     'Start the match',
@@ -91,16 +88,16 @@ test('a run out takes the completed runs, either batter and who faces next', asy
   const page = await openCricketScorer(openPhone, server);
 
   await pressButton(page, 'Wicket');
-  await selectOption(page, 'How out', 'Run out');
-  await selectOption(page, 'Who’s out', 'Arjun');
-  await selectOption(page, 'Run out by', 'Imran Shaikh');
-  await selectOption(page, 'Runs taken', '1');
-  await selectOption(page, 'Faces next', 'Rohan');
+  await selectOption(page, 'Run out', 'How out');
+  await selectOption(page, 'Arjun', 'Who’s out');
+  await selectOption(page, 'Imran Shaikh', 'Run out by');
+  await selectOption(page, '1', 'Runs taken');
+  await selectOption(page, 'Rohan', 'Faces next');
   await pressButton(page, 'Record wicket, Karthik in');
 
   await expect(getButton(page, 'Rohan, 1 off 2, on strike')).toBeVisible();
   await expect(getButton(page, 'Vikram, 0 for 1, bowling')).toBeVisible();
-  await openMatchOption(page, 'Scorecard');
+  await chooseMatchOption(page, 'Scorecard');
   await expect(getVisibleText(page, 'run out (Imran)')).toBeVisible();
 });
 
@@ -113,7 +110,7 @@ test('a wide offers only its own dismissals, and undo removes it whole', async (
   await pressButtons(page, ['Wide', 'Wicket off this ball']);
   const dismissals = page.getByRole('radiogroup', { name: 'How out' }).getByRole('radio');
   await expect(dismissals).toHaveText(['Run out', 'Stumped', 'Hit wicket', 'Other']);
-  await selectOption(page, 'How out', 'Stumped');
+  await selectOption(page, 'Stumped', 'How out');
   await pressButton(page, 'Record wicket, Karthik in');
   await expect(getScore(page, '1 for 1 after 0.1 overs')).toBeVisible();
 
@@ -142,23 +139,23 @@ test('the scorer swaps strike, changes bowler, retires, penalizes and revises', 
   const page = await openCricketScorer(openPhone, server, { steps: [2] });
 
   await pressButtons(page, ['Arjun, 0 off 0, not out', /Vikram.*bowling/, 'Harpreet Gill']);
-  await openMatchOption(page, 'Retire a batter');
-  await selectOption(page, 'Batter', 'Rohan');
+  await chooseMatchOption(page, 'Retire a batter');
+  await selectOption(page, 'Rohan', 'Batter');
   await pressButtons(page, ['Retire Rohan', /Karthik Iyer/, 'Wicket', 'Record wicket, Rohan in']);
   await expect(getButton(page, 'Rohan, 2 off 1, on strike')).toBeVisible();
   await expect(getButton(page, 'Harpreet, 1 for 0, bowling')).toBeVisible();
 
-  await openMatchOption(page, 'Penalty runs');
+  await chooseMatchOption(page, 'Penalty runs');
   await pressButton(page, 'Add 5 penalty runs');
   await expect(getScore(page, '7 for 1 after 0.2 overs')).toBeVisible();
-  await openMatchOption(page, 'End the innings');
+  await chooseMatchOption(page, 'End the innings');
   await pressButton(page, 'End the innings');
-  await openMatchOption(page, 'Revise overs or target');
+  await chooseMatchOption(page, 'Revise overs or target');
   await page.getByLabel('Runs to win').fill(' 6 ');
   await pressButtons(page, ['Decrease overs', 'Save changes', 'Start the chase']);
   await expect(getVisibleText(page, 'Need 6 off 6')).toBeVisible();
 
-  await openMatchOption(page, 'End match');
+  await chooseMatchOption(page, 'End match');
   await pressButton(page, 'No result');
   await expect(page.getByRole('heading', { name: 'No result' })).toBeVisible();
   await expect(getButton(page, 'Synced')).toBeVisible();
@@ -170,7 +167,7 @@ test('a late player on both sides comes in to bat and hands the over on', async 
 }) => {
   const page = await openCricketScorer(openPhone, server, { steps: [{ wicketType: 'bowled' }, 0] });
 
-  await openMatchOption(page, 'Add a late player');
+  await chooseMatchOption(page, 'Add a late player');
   await pressButtons(page, ['Vikram Rathore', 'Wicket', 'Record wicket, Vikram in']);
   await expect(getVisibleText(page, 'Batting right now')).toBeVisible();
   await pressButtons(page, ['Imran Shaikh', '2 runs']);
@@ -189,7 +186,7 @@ test('a tap on the field adds a counted shot to the wagon wheel', async ({ openP
   await pressButtons(page, ['6 runs', 'Stop asking', '6 runs']);
   await expect(getScore(page, '16 for 0 after 0.4 overs')).toBeVisible();
 
-  await openMatchOption(page, 'Scorecard');
+  await chooseMatchOption(page, 'Scorecard');
   await openTab(page, 'Charts');
   await expect(page.getByRole('img', { name: 'Wagon wheel, 1 shot' })).toBeVisible();
   await expect(getVisibleText(page, '4 on the leg side')).toBeVisible();
@@ -247,7 +244,7 @@ test('a result entered later refuses an impossible chase, and can be edited', as
   await page.getByLabel('Falcons runs').fill('62');
   await pressButton(page, 'Save result');
   await expect(page.getByText('The chase ends at 41, so it can’t reach 62.')).toBeVisible();
-  await selectOption(page, 'Batted first', 'Falcons');
+  await selectOption(page, 'Falcons', 'Batted first');
   await pressButton(page, 'Save result');
   await expect(getVisibleText(page, 'Falcons won by 22 runs')).toBeVisible();
 

@@ -5,7 +5,6 @@ import {
   createMatchDay,
   postEvents,
 } from '../../server/test/factories/matches.js';
-import { getSheet, pressButton } from './actions.js';
 
 /**
  * Creates a match day with a cricket match after `steps` (see buildCricketEntries). The first half
@@ -21,21 +20,6 @@ export async function createCricketMatch(server, { names, rules, steps = [], bui
   });
   const entries = buildCricketEntries(match, buildSteps?.(playerIds) ?? steps);
   return { ...matchDay, match: await postEvents(captain, match, entries) };
-}
-
-/** Each of `names` is one tap. */
-export async function pressButtons(scope, names) {
-  for (const name of names) await pressButton(scope, name);
-}
-
-export function selectOption(page, groupName, optionName) {
-  const group = page.getByRole('radiogroup', { name: groupName, exact: true });
-  return group.getByRole('radio', { name: optionName, exact: true }).click();
-}
-
-export async function openMatchOption(page, title) {
-  await getSheet(page).waitFor({ state: 'hidden' });
-  await pressButtons(page, ['Match options', title]);
 }
 
 /** `text` is how a screen reader says the score, for example "61 for 2 after 5.5 overs". */

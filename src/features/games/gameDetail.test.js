@@ -3,6 +3,7 @@ import { buildGame, buildGoingRsvps } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
 import { buildUser } from '../../../test/factories/users';
 import { buildErrorReply } from '../../../test/fakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const LIVE_MATCH = {
@@ -26,10 +27,6 @@ function renderGame(userId, overrides) {
       'GET /groups/group-1': { group: buildGroup() },
     },
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a member’s reply buttons are removed at the start time', async () => {

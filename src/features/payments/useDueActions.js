@@ -46,30 +46,36 @@ export function useDueActions(dues) {
     openSheet(<RequestSheet dues={dues} />);
   }
 
-  const pay = {
+  const payItem = {
     icon: 'wallet-outline',
     title: 'Pay',
     onPress: () => openSheet(<PaySheet gameIds={dues.map(({ gameId }) => gameId)} />),
   };
-  const reject = {
+  const rejectItem = {
     icon: 'close',
     title: payer.isCurrentUser ? 'I haven’t paid yet' : 'The money hasn’t arrived',
     onPress: () => actions.rejectClaims(dues),
   };
   if (!isManaged) {
-    const payerActions = { owed: [pay], claimed: [reject] };
+    const payerActions = { owed: [payItem], claimed: [rejectItem] };
     return (payer.isCurrentUser && payerActions[getDueState(due)]) || [];
   }
 
-  const request = { icon: 'qrcode', title: 'Request', onPress: openRequest };
-  const markPaid = { icon: 'check', title: 'Mark paid', onPress: () => actions.markPaid(dues) };
-  const waive = { icon: 'gift-outline', title: 'Waive', onPress: () => actions.waiveDues(dues) };
-  const collect = payer.isCurrentUser ? pay : request;
+  const requestItem = { icon: 'qrcode', title: 'Request', onPress: openRequest };
+  const markPaidItem = { icon: 'check', title: 'Mark paid', onPress: () => actions.markPaid(dues) };
+  const waiveItem = {
+    icon: 'gift-outline',
+    title: 'Waive',
+    onPress: () => actions.waiveDues(dues),
+  };
+  const collectItem = payer.isCurrentUser ? payItem : requestItem;
   const managerActions = {
-    owed: payer.isGuest ? [markPaid, request, waive] : [collect, markPaid, waive],
+    owed: payer.isGuest
+      ? [markPaidItem, requestItem, waiveItem]
+      : [collectItem, markPaidItem, waiveItem],
     claimed: [
       { icon: 'check', title: 'Confirm', onPress: () => actions.confirmClaims(dues) },
-      reject,
+      rejectItem,
     ],
     refund: [{ icon: 'check', title: 'Mark refunded', onPress: () => actions.markRefunded(dues) }],
   };

@@ -16,8 +16,8 @@ export function describeEntry({ state, roster }, entry) {
 /** For example "Goal by Kabir, 36'", or "Goal for Wakad Utd" without a player and a minute. */
 export function formatEntry(session, entry) {
   const { team, entryName, playerName } = describeEntry(session, entry);
-  const subject = playerName ?? getTeamName(session.match, team);
-  const text = `${entryName} ${playerName && entry.type !== 'card' ? 'by' : 'for'} ${subject}`;
+  const creditedName = playerName ?? getTeamName(session.match, team);
+  const text = `${entryName} ${playerName && entry.type !== 'card' ? 'by' : 'for'} ${creditedName}`;
   return entry.clock ? `${text}, ${formatClock(entry.clock)}` : text;
 }
 

@@ -1,20 +1,15 @@
+import { convertPlayersToSides } from '../teams/lineup.js';
 import { resolveEvents } from './eventLog.js';
 import { getEngine, SPORTS } from './sportTable.js';
 
 const NO_RESULT = { winner: null, marginText: null };
 const COMMON_EVENT_TYPES = ['amend', 'void', 'player_added', 'match_ended'];
 
-function listTeamIds(match, team) {
-  return match.players
-    .filter((player) => player.team === team)
-    .map((player) => player.membershipId);
-}
-
 /** Returns the state of `match` (`{ sport, rulesJson, players }`) before its first event. */
 export function createMatchState(match) {
   const { engine, defaultRules } = SPORTS[match.sport];
   const rules = { ...defaultRules, ...match.rulesJson };
-  const players = { A: listTeamIds(match, 'A'), B: listTeamIds(match, 'B') };
+  const players = convertPlayersToSides(match.players);
   return {
     sport: match.sport,
     rules,

@@ -51,11 +51,16 @@ export function assignPlayer(sides, membershipId, teams) {
   return { A: buildSide('A'), B: buildSide('B') };
 }
 
+/** Returns the team with fewer players, or `A` if the sides are equal. */
+export function getSmallerTeam(sides) {
+  return sides.B.length < sides.A.length ? 'B' : 'A';
+}
+
 /** Adds each of `membershipIds` to the smaller side, and omits those for whom `sport` has no room. */
 export function fillSides(sides, membershipIds, sport) {
   const maxSideSize = getMaxSideSize(sport);
   return membershipIds.reduce((current, membershipId) => {
-    const team = current.B.length < current.A.length ? 'B' : 'A';
+    const team = getSmallerTeam(current);
     return current[team].length < maxSideSize
       ? assignPlayer(current, membershipId, [team])
       : current;

@@ -1,5 +1,6 @@
 import {
   getOpponent,
+  getSmallerTeam,
   getTeamName,
   isRacketSport,
   listAttendeeIds,
@@ -21,7 +22,7 @@ export function LatePlayerSheet({ session: { game, group, match, state, roster, 
   const showToast = useToast();
   const { guardMemberAddition } = usePlanGate();
   const enqueueGameWrite = useGameWrite(game);
-  const [team, setTeam] = useState(state.players.B.length < state.players.A.length ? 'B' : 'A');
+  const [team, setTeam] = useState(getSmallerTeam(state.players));
   const teamName = getTeamName(match, team);
   const openTeams = listOpenTeams(state.players, match.sport);
 

@@ -39,29 +39,29 @@ function useScreenActions(game, dues) {
   const collectionActions = useCollectionActions(dues);
   const ownDue = dues.find((due) => due.payer.isCurrentUser && due.status === 'owed');
 
-  const pay = ownDue && {
+  const payItem = ownDue && {
     title: `Pay ${formatDuesAmount([ownDue])}`,
     onPress: () => openSheet(<PaySheet gameIds={[game.id]} />),
   };
   const isCostEditable = isCaptain && game.status !== 'cancelled';
-  const editCost = isCostEditable && {
+  const editCostItem = isCostEditable && {
     icon: 'pencil-outline',
     title: game.totalCostPaise ? 'Edit cost and sponsors' : 'Add cost',
     onPress: () => navigation.navigate('GameCost', { gameId: game.id }),
   };
-  const openGame = {
+  const openGameItem = {
     icon: 'calendar-outline',
     title: 'Open the game',
     onPress: () => navigation.navigate('GameDetail', { gameId: game.id }, { pop: true }),
   };
-  const openDues = {
+  const openDuesItem = {
     icon: 'wallet-outline',
     title: 'All your dues',
     onPress: () => navigation.navigate('Dues', undefined, { pop: true }),
   };
   return {
-    primaryAction: dues.length === 0 ? editCost : (pay ?? collectionActions[0]),
-    menuItems: [...collectionActions, editCost, openGame, openDues],
+    primaryAction: dues.length === 0 ? editCostItem : (payItem ?? collectionActions[0]),
+    menuItems: [...collectionActions, editCostItem, openGameItem, openDuesItem],
   };
 }
 

@@ -50,8 +50,8 @@ function sumPointSources(pointSources) {
 }
 
 function resolveEntry(entry, previousEntry) {
-  const resolve = entry.type === 'raid' ? resolveRaid : resolveTechnicalPoint;
-  const result = resolve(buildMat(entry.sideSizes, previousEntry), entry);
+  const resolveOnMat = entry.type === 'raid' ? resolveRaid : resolveTechnicalPoint;
+  const result = resolveOnMat(buildMat(entry.sideSizes, previousEntry), entry);
   const { A, B } = result.pointSources;
   return { ...entry, ...result, scoreChange: { A: sumPointSources(A), B: sumPointSources(B) } };
 }

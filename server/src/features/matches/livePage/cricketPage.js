@@ -103,7 +103,9 @@ export function buildCricketPage(source) {
   const { match, state, isLive } = source;
   const innings = getCurrentInnings(state);
   const opponent = getOpponent(innings.team);
-  const scorecardTables = state.innings.flatMap((each) => listInningsTables(source, each));
+  const scorecardTables = state.innings.flatMap((tableInnings) =>
+    listInningsTables(source, tableInnings),
+  );
   const page = {
     teamName: getTeamName(match, innings.team),
     score: formatInningsScore(innings),

@@ -34,7 +34,7 @@ const LEGEND_ENTRIES = [
 ];
 
 /** Returns the side and each of its batters, with their shots. */
-function listSubjects({ match, roster }, innings) {
+function listShotGroups({ match, roster }, innings) {
   const shots = listShots(innings);
   const side = {
     value: innings.team,
@@ -55,7 +55,7 @@ function listSubjects({ match, roster }, innings) {
   return [side, ...batters];
 }
 
-function ShotSummary({ subject: { score, scoreDetail, shots } }) {
+function ShotSummary({ shotGroup: { score, scoreDetail, shots } }) {
   const entries = LEGEND_ENTRIES.map((entry) => ({
     ...entry,
     count: shots.filter((shot) => shot.runs === entry.runs).length,
@@ -86,16 +86,16 @@ export function WagonWheelCard({ session, width }) {
   const { colors } = useTheme();
   const { openSheet } = useSheet();
   const [selectedValue, setSelectedValue] = useState();
-  const subjects = [...session.state.innings]
+  const shotGroups = [...session.state.innings]
     .reverse()
-    .flatMap((innings) => listSubjects(session, innings))
+    .flatMap((innings) => listShotGroups(session, innings))
     .filter((candidate) => candidate.shots.length > 0);
-  const subject = subjects.find(({ value }) => value === selectedValue) ?? subjects[0];
-  const shots = subject?.shots ?? [];
+  const shotGroup = shotGroups.find(({ value }) => value === selectedValue) ?? shotGroups[0];
+  const shots = shotGroup?.shots ?? [];
   const fieldSize = Math.min(width * 0.62, 260);
 
-  function openSubjectSheet() {
-    const options = subjects.map(({ value, title, score, scoreDetail }) => ({
+  function openShotGroupSheet() {
+    const options = shotGroups.map(({ value, title, score, scoreDetail }) => ({
       value,
       title,
       caption: `${score} (${scoreDetail})`,
@@ -104,7 +104,7 @@ export function WagonWheelCard({ session, width }) {
       <OptionSheet
         title="Whose shots?"
         options={options}
-        value={subject.value}
+        value={shotGroup.value}
         onSelect={setSelectedValue}
       />,
     );
@@ -117,10 +117,10 @@ export function WagonWheelCard({ session, width }) {
           <Text role="heading" variant="subtitle">
             Wagon wheel
           </Text>
-          {subject ? (
+          {shotGroup ? (
             <>
-              <Chip label={subject.shortName} hasMenu onPress={openSubjectSheet} />
-              <ShotSummary subject={subject} />
+              <Chip label={shotGroup.shortName} hasMenu onPress={openShotGroupSheet} />
+              <ShotSummary shotGroup={shotGroup} />
             </>
           ) : (
             <Text variant="caption" color="textSubtle">
