@@ -17,6 +17,8 @@ export function buildTextField(requiredMessage, maxLength = MAX_NAME_LENGTH) {
   );
 }
 
+export const displayNameField = buildTextField('Enter your name.');
+
 export const emailField = buildParsedField(
   parseEmail,
   'Enter one email address, like asha@example.com.',

@@ -16,11 +16,11 @@ import {
   TabHeader,
   Text,
 } from '../../../components';
-import { buildTextField } from '../../../utils/formFields';
+import { displayNameField } from '../../../utils/formFields';
 import { useSetDisplayNameMutation } from '../authApi';
 import { userReceived } from '../authSlice';
 
-const resolver = yupResolver(object({ displayName: buildTextField('Enter your name.') }));
+const resolver = yupResolver(object({ displayName: displayNameField }));
 
 export function NameEntryScreen() {
   const dispatch = useDispatch();

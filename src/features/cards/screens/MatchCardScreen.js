@@ -1,6 +1,5 @@
 import { buildCardContent } from '@toli/domain';
-import { PendingScreen } from '../../../components';
-import { UnavailableScreen } from '../../matches/components/UnavailableScreen';
+import { PendingScreen, UnavailableScreen } from '../../../components';
 import { useMatchQuery } from '../../matches/useMatchQuery';
 import { CardEditor } from '../components/CardEditor';
 

@@ -1,26 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  AppBar,
-  Button,
-  EmptyState,
-  PendingScreen,
-  Screen,
-  ScreenFooter,
-} from '../../../components';
+import { PendingScreen, UnavailableScreen } from '../../../components';
 
 /** A group's screen that the user cannot use, with the reason and a way out. */
 export function GroupUnavailableScreen({ title, message }) {
   const navigation = useNavigation();
+  const exitAction = {
+    label: 'See your groups',
+    onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }),
+  };
   return (
-    <Screen header={<AppBar />}>
-      <EmptyState icon="lock-outline" title={title} message={message} />
-      <ScreenFooter>
-        <Button
-          label="See your groups"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Groups' })}
-        />
-      </ScreenFooter>
-    </Screen>
+    <UnavailableScreen
+      icon="lock-outline"
+      title={title}
+      message={message}
+      exitAction={exitAction}
+    />
   );
 }
 

@@ -1,6 +1,5 @@
 import { getErrorMessage } from '../../../api/errorMessages';
-import { PendingScreen } from '../../../components';
-import { UnavailableScreen } from '../components/UnavailableScreen';
+import { PendingScreen, UnavailableScreen } from '../../../components';
 import { getEngineViews } from '../engineViews';
 import { useMatchQuery } from '../useMatchQuery';
 

@@ -1,8 +1,7 @@
-import { PendingScreen } from '../../../components';
+import { PendingScreen, UnavailableScreen } from '../../../components';
 import { useGameQuery } from '../../games/useGame';
 import { useRoster } from '../../groups/useRoster';
 import { NewMatchSteps } from '../components/NewMatchSteps';
-import { UnavailableScreen } from '../components/UnavailableScreen';
 
 export function NewMatchScreen({ route }) {
   const { gameId, mode } = route.params;

@@ -1,36 +1,20 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
-import { object } from 'yup';
-import { BottomSheet, Button, FormTextField, useSheet } from '../../../components';
-import { buildTextField } from '../../../utils/formFields';
-
-const resolver = yupResolver(object({ displayName: buildTextField('Enter your name.') }));
+import { NameSheet } from '../../../components';
+import { displayNameField } from '../../../utils/formFields';
 
 export function EditNameSheet({ displayName, onSave }) {
-  const { closeSheet } = useSheet();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { displayName } });
-
-  const submitForm = handleSubmit((changes) => {
-    if (changes.displayName !== displayName) onSave(changes);
-    closeSheet();
-  });
+  function handleSubmit(name) {
+    if (name !== displayName) onSave({ displayName: name });
+  }
 
   return (
-    <BottomSheet
+    <NameSheet
       title="Change your name"
-      footer={<Button label="Save name" onPress={submitForm} />}
-    >
-      <FormTextField
-        control={control}
-        name="displayName"
-        label="Your name"
-        hint="Your groups see it on replies, scorecards and dues."
-        autoCapitalize="words"
-        autoComplete="name"
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={submitForm}
-      />
-    </BottomSheet>
+      label="Your name"
+      hint="Your groups see it on replies, scorecards and dues."
+      autoComplete="name"
+      schema={displayNameField}
+      initialName={displayName}
+      onSubmit={handleSubmit}
+    />
   );
 }
