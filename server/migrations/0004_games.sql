@@ -39,7 +39,8 @@ CREATE TABLE games (
   is_attendance_saved boolean NOT NULL DEFAULT false,
   is_bonus boolean NOT NULL DEFAULT false,
   collector_id uuid NOT NULL,
-  collector_upi_id text NOT NULL,
+  -- Null once the collector has deleted their account and nothing is owed.
+  collector_upi_id text,
   series_id uuid,
   -- The date of the series that this game fills. Moving the game does not change it.
   occurrence_date date,
@@ -81,3 +82,5 @@ CREATE TABLE rsvps (
   FOREIGN KEY (group_id, membership_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON rsvps (membership_id);
+-- Counts each player's games without reading the table.
+CREATE INDEX ON rsvps (group_id, membership_id) INCLUDE (game_id) WHERE attended;

@@ -56,3 +56,9 @@ CREATE INDEX ON shares (membership_id, is_open);
 CREATE INDEX ON shares (collector_id) WHERE is_open;
 CREATE INDEX ON shares (reminder_count) WHERE status = 'owed';
 CREATE UNIQUE INDEX ON shares (pay_token) WHERE pay_token IS NOT NULL;
+
+-- The games that still hold the UPI ID of a deleted account, because money is owed to it.
+CREATE TABLE upi_id_erasures (
+  game_id uuid PRIMARY KEY REFERENCES games ON DELETE CASCADE,
+  upi_id text NOT NULL
+);

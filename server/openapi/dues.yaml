@@ -88,7 +88,7 @@ components:
             roundingPaise: { type: integer }
         payer: { $ref: '#/components/schemas/DuePerson' }
         collector: { $ref: '#/components/schemas/DuePerson' }
-        collectorUpiId: { type: string }
+        collectorUpiId: { type: [string, 'null'], description: Never null while money is owed. }
         membershipId: { $ref: './common.yaml#/components/schemas/Id' }
         splitPaise: { type: integer, description: The payer's part of the current split. }
         isDifferenceSettled: { type: boolean }

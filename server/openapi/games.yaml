@@ -170,7 +170,9 @@ components:
         isAttendanceSaved: { type: boolean }
         isBonus: { type: boolean }
         collectorId: { $ref: './common.yaml#/components/schemas/Id' }
-        collectorUpiId: { type: string }
+        collectorUpiId:
+          description: Null once the collector has deleted their account and nothing is owed.
+          type: [string, 'null']
         createdBy: { $ref: './common.yaml#/components/schemas/Id' }
         rsvps:
           description: In reply order, which is also the order of the waitlist.

@@ -28,7 +28,7 @@ export const costFieldSchemas = {
   totalCost: amountField,
   sponsors: array(),
   collectorId: string(),
-  collectorUpiId: string(),
+  collectorUpiId: string().nullable(),
 };
 
 /** Returns the text of an amount field, which shows its own rupee sign. */
@@ -42,7 +42,8 @@ export function buildCostDefaults(game, group) {
     totalCost: formatAmountInput(game?.totalCostPaise),
     sponsors: game?.sponsors ?? [],
     collectorId: game?.collectorId ?? findUserMembership(group, group.ownerId).id,
-    collectorUpiId: game?.collectorUpiId ?? group.upiId,
+    // Null, for a collector who has deleted their account, is kept until a captain enters one.
+    collectorUpiId: game?.collectorId ? game.collectorUpiId : group.upiId,
   };
 }
 

@@ -23,7 +23,7 @@ export function formatGameDuesMessage(dues) {
     ...Object.entries(SECTION_TITLES).map(([state, title]) =>
       formatSection(title, filterByState(dues, state)),
     ),
-    `Pay ${collector.name} by UPI: ${collectorUpiId}`,
+    collectorUpiId && `Pay ${collector.name} by UPI: ${collectorUpiId}`,
   ];
   return paragraphs.filter(Boolean).join('\n\n');
 }

@@ -6,6 +6,7 @@ import { deleteMediaNamingUser } from '../cards/cardsQueries.js';
 import { announceUserChange } from '../groups/groupAccess.js';
 import { anonymizeUserMemberships } from '../members/memberArchive.js';
 import { replaceCollectorUpiId } from '../payments/collector.js';
+import { eraseCollectorUpiIds } from '../payments/upiIdErasure.js';
 import { countOwnedGroups, lockUserPlan } from '../plans/plansQueries.js';
 import * as queries from './accountQueries.js';
 
@@ -41,6 +42,7 @@ export async function deleteUser(context) {
     });
   }
   await deleteMediaNamingUser(database, user.id);
+  await eraseCollectorUpiIds(context, user.id);
   await anonymizeUserMemberships(context, user.id);
   await queries.anonymizeUser(database, user);
   // The user's other phones refetch the account, receive status 401 and sign out.

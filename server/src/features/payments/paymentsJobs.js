@@ -1,3 +1,4 @@
 import { sendPaymentReminders } from './paymentNotifications.js';
+import { eraseSettledUpiIds } from './upiIdErasure.js';
 
-export const PAYMENT_JOBS = [sendPaymentReminders];
+export const PAYMENT_JOBS = [sendPaymentReminders, eraseSettledUpiIds];

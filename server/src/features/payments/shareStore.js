@@ -1,10 +1,20 @@
 import { computeGameSplit, computeShares, isShareOpen } from '@toli/domain';
+import { ApiError } from '../../apiError.js';
 import { findGame } from '../games/gameDocument.js';
 import * as queries from './sharesQueries.js';
 
+function requirePayable(game, shares) {
+  if (game.collectorUpiId === null && shares.some((share) => share.balancePaise > 0)) {
+    const message = `game ${game.id} has no collectorUpiId, so no share can be owed`;
+    throw new ApiError(409, 'collector_upi_id_required', message);
+  }
+}
+
 function buildShareRows(game) {
   const { costPaise, sponsoredPaise, payerCount, roundingPaise } = computeGameSplit(game);
-  return computeShares(game).map((share) => ({
+  const shares = computeShares(game);
+  requirePayable(game, shares);
+  return shares.map((share) => ({
     group_id: game.groupId,
     game_id: game.id,
     membership_id: share.membershipId,

@@ -88,7 +88,7 @@ function CollectorRow({ control, groupId, isLocked }) {
     <ListRow
       icon="wallet-outline"
       title={collector.isCurrentUser ? 'You collect' : `${collector.name} collects`}
-      caption={upiIdField.value}
+      caption={upiIdField.value ?? 'Add a UPI ID'}
       hasChevron
       onPress={editCollector}
     />
