@@ -123,6 +123,8 @@ components:
       type: [string, 'null']
       # The capacity of the largest QR code.
       maxLength: 7089
+      # No NUL or lone surrogate, which PostgreSQL cannot store.
+      pattern: '^[^\x00\p{Cs}]*$'
     Group:
       type: object
       additionalProperties: false

@@ -1,10 +1,17 @@
 // Zero-width space and bidirectional marks, which chat apps add to copied text. The zero-width
 // joiner and non-joiner are not listed, because Indic scripts and emoji depend on them.
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
+// A field's maxLength can cut an emoji in half. The group captures a complete pair.
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
 /** Returns `text` on one line, in NFC, with single spaces and no invisible characters. */
 export function normalizeText(text) {
-  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(SURROGATES, '$1')
+    .normalize('NFC')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function getFirstName(fullName) {

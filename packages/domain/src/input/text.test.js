@@ -8,6 +8,10 @@ test('normalizeText removes bidirectional marks', () => {
   expect(normalizeText('\u202AAsha\u202C')).toBe('Asha');
 });
 
+test('normalizeText removes a lone surrogate', () => {
+  expect(normalizeText('Asha 🏏\uD83C')).toBe('Asha 🏏');
+});
+
 test.each(['आशा राव', 'Asha 👩‍👧'])('normalizeText preserves %s', (name) => {
   expect(normalizeText(name)).toBe(name);
 });
