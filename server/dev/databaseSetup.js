@@ -9,11 +9,11 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
   return Object.assign(new URL(databaseUrl), { pathname: `/${databaseName}` }).href;
 }
 
-function getDatabaseName(databaseUrl) {
+export function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function queryMaintenanceDatabase(databaseUrl, text, values) {
+export async function queryMaintenanceDatabase(databaseUrl, text, values) {
   const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
   await client.connect();
   try {

@@ -24,17 +24,18 @@ const server = await startServer(
     publicUrl: new URL(config.PUBLIC_URL).origin,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
   },
-  { port: config.PORT },
+  { host: config.HOST, port: config.PORT },
 );
 const scheduler = await startScheduler(server.dependencies);
-logger.info({ port: server.port }, 'listening');
 
 async function shutDown(signal) {
   logger.info({ signal }, 'shutting down');
-  await scheduler.stop();
-  await server.close();
+  await Promise.all([server.close(), scheduler.stop()]);
   await pool.end();
+  // The socket.io adapter retries forever if it is closed during a failing connection attempt.
+  process.exit();
 }
 
 process.once('SIGINT', shutDown);
 process.once('SIGTERM', shutDown);
+logger.info({ port: server.port }, 'listening');

@@ -13,5 +13,13 @@ export async function startServer(baseDependencies, listenOptions, wrapApp = (ap
   const httpServer = createServer(wrapApp(createApp(dependencies), dependencies));
   io.attach(httpServer);
   await once(httpServer.listen(listenOptions), 'listening');
-  return { dependencies, port: httpServer.address().port, close: () => io.close() };
+
+  function closeServer() {
+    // Node closes only idle connections, so a proxy's busy one would keep the server open.
+    httpServer.prependListener('request', (request, response) =>
+      response.setHeader('Connection', 'close'),
+    );
+    return io.close();
+  }
+  return { dependencies, port: httpServer.address().port, close: closeServer };
 }

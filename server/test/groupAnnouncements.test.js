@@ -1,5 +1,4 @@
-import { io } from 'socket.io-client';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   buildGroupFields,
   createGroup,
@@ -10,26 +9,21 @@ import {
 } from './factories/groups.js';
 import { castVote, createPoll } from './factories/polls.js';
 import { createUser } from './factories/users.js';
+import { connectSocket } from './support/socketClient.js';
 import { useTestServer } from './support/useTestServer.js';
 
 const RETRY_OPTIONS = { timeout: 10_000 };
 
 const server = useTestServer();
 
-/** Connects as `account`. Returns the received `announcements` and the server's `rooms` for it. */
-async function connectSocket({ token }) {
-  const socket = io(server.url, { auth: { token }, transports: ['websocket'], forceNew: true });
-  onTestFinished(() => socket.disconnect());
-  const announcements = [];
-  socket.on('changed', (announcement) => announcements.push(announcement));
-  await new Promise((resolve) => socket.once('connect', resolve));
-  return { announcements, rooms: server.dependencies.io.sockets.sockets.get(socket.id).rooms };
+function listRooms(socketId) {
+  return [...server.dependencies.io.sockets.sockets.get(socketId).rooms];
 }
 
 test("a vote is announced to the group's members", async () => {
   const { group, captain } = await createGroup(server);
   const poll = await createPoll(captain, group);
-  const { announcements } = await connectSocket(await createMember(server, group));
+  const { announcements } = await connectSocket(server, await createMember(server, group));
 
   await castVote(captain, poll, 0);
 
@@ -41,17 +35,17 @@ test("a vote is announced to the group's members", async () => {
 test('joining subscribes an open socket to the group', async () => {
   const { group } = await createGroup(server);
   const newcomer = await createUser(server);
-  const { rooms } = await connectSocket(newcomer);
+  const { socketId } = await connectSocket(server, newcomer);
 
   await joinGroup(newcomer, group);
 
-  await expect.poll(() => [...rooms], RETRY_OPTIONS).toContain(`group:${group.id}`);
+  await expect.poll(() => listRooms(socketId), RETRY_OPTIONS).toContain(`group:${group.id}`);
 });
 
 test('a removal is announced to the removed member', async () => {
   const { group, captain } = await createGroup(server);
   const member = await createMember(server, group);
-  const { announcements } = await connectSocket(member);
+  const { announcements } = await connectSocket(server, member);
 
   await removeMember(captain, group, member.membershipId);
 
@@ -63,9 +57,9 @@ test('a removal is announced to the removed member', async () => {
 test('a removed member receives no later announcement of the group', async () => {
   const { group, captain } = await createGroup(server);
   const member = await createMember(server, group);
-  const { announcements, rooms } = await connectSocket(member);
+  const { announcements, socketId } = await connectSocket(server, member);
   await removeMember(captain, group, member.membershipId);
-  await expect.poll(() => [...rooms], RETRY_OPTIONS).not.toContain(`group:${group.id}`);
+  await expect.poll(() => listRooms(socketId), RETRY_OPTIONS).not.toContain(`group:${group.id}`);
 
   await createGuest(captain, group);
 
