@@ -11,6 +11,8 @@ import {
   useSheet,
 } from '../../../components';
 import { formatDay } from '../../../utils/dates';
+import { PlayerOfMatchFooter } from '../../cards/components/PlayerOfMatchFooter';
+import { ShareScorecardSheet } from '../../cards/components/ShareScorecardSheet';
 import { buildGameMenuItem, openScorer } from '../matchNavigation';
 import { formatMatchTitle } from '../matchText';
 import { useCaptainMenuItems } from '../useCaptainMenuItems';
