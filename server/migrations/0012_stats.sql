@@ -70,11 +70,16 @@ CREATE TRIGGER set_player_counters BEFORE INSERT OR UPDATE ON match_players
 -- The update fires set_player_counters, which also recomputes awardCount.
 CREATE FUNCTION propagate_match_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  UPDATE match_players SET starts_at = NEW.starts_at WHERE match_id = NEW.id;
+  UPDATE match_players SET starts_at = NEW.starts_at
+  WHERE match_id = NEW.id AND (
+    starts_at <> NEW.starts_at OR membership_id IN (OLD.player_of_match_id, NEW.player_of_match_id)
+  );
   RETURN NULL;
 END $$;
 CREATE TRIGGER propagate_match_change AFTER UPDATE OF starts_at, player_of_match_id ON matches
-  FOR EACH ROW EXECUTE FUNCTION propagate_match_change();
+  FOR EACH ROW WHEN (
+    (OLD.starts_at, OLD.player_of_match_id) IS DISTINCT FROM (NEW.starts_at, NEW.player_of_match_id)
+  ) EXECUTE FUNCTION propagate_match_change();
 
 -- From match_players to player_totals. OLD is null for an insert, and NEW for a delete.
 

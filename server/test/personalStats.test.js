@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createFinishedMatch, pickPlayerOfMatch } from './factories/cards.js';
 import { createGame, updateGame } from './factories/games.js';
 import { createGuests, joinGroup } from './factories/groups.js';
 import { postEvents } from './factories/matches.js';
@@ -174,4 +175,14 @@ test('a user who claims a guest gets the record of that guest', async () => {
   const member = await joinGroup(await createUser(server), rivalry.group, rivalry.idsByTeam.B[0]);
 
   expect(await getTotals(member)).toMatchObject({ lossCount: 1, goalCount: 1 });
+});
+
+test('a changed Player of the Match loses the award', async () => {
+  const { captain, match, vikramId } = await createFinishedMatch(server);
+  await pickPlayerOfMatch(captain, match, captain.membershipId);
+  expect(await getTotals(captain)).toMatchObject({ awardCount: 1 });
+
+  await pickPlayerOfMatch(captain, match, vikramId);
+
+  expect(await getTotals(captain)).toMatchObject({ awardCount: 0 });
 });

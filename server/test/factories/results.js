@@ -6,8 +6,12 @@ import { createGroup, createGuest } from './groups.js';
 import { buildPlayers, createMatch, postEvents } from './matches.js';
 
 /** Returns `{ group, captain, idsByTeam }`, with the captain as team A and a guest as team B. */
-export async function createRivalry(server, owner = { plan: 'club' }) {
-  const { group, captain } = await createGroup(server, { owner });
+export async function createRivalry(
+  server,
+  owner = { plan: 'club' },
+  name = 'Baner Sunday Cricket',
+) {
+  const { group, captain } = await createGroup(server, { owner, name });
   const guestId = await createGuest(captain, group, 'Vikram Rathore');
   return { group, captain, idsByTeam: { A: [captain.membershipId], B: [guestId] } };
 }
@@ -36,10 +40,10 @@ export async function createResult(server, rivalry, options = {}) {
   return enterResult(rivalry, game, score);
 }
 
-/** Scores a cricket match of one over a side, with the `steps` of buildCricketEntries. */
-export async function scoreCricketMatch({ captain, idsByTeam }, game, steps) {
+/** Scores a cricket match with the `steps` of buildCricketEntries. */
+export async function scoreCricketMatch({ captain, idsByTeam }, game, steps, overCount = 1) {
   const players = buildPlayers(idsByTeam);
-  const match = await createMatch(captain, game, { players, rulesJson: { overCount: 1 } });
+  const match = await createMatch(captain, game, { players, rulesJson: { overCount } });
   return postEvents(captain, match, buildCricketEntries(match, steps));
 }
 
