@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDuration, DAY_MS, HOUR_MS } from '../../../clock.js';
 import { createGroup } from '../../groups/groupsService.js';
 import { insertMembership } from '../../members/membersQueries.js';
+import { addGuest } from '../../members/membersService.js';
 import { castVote, createPoll } from '../../polls/pollsService.js';
 
 const GROUP_AGE_MS = 120 * DAY_MS;
@@ -34,22 +35,21 @@ export async function createSampleGroup(context, usersByName, definition) {
     return { ...context, user: usersByName[name], now: new Date(Math.min(time, context.now)) };
   }
 
-  function getRole(name) {
-    if (guestNames.includes(name)) return 'guest';
-    return memberNames.indexOf(name) < captainCount ? 'captain' : 'member';
-  }
-
   const membershipId = membershipIdsByName[ownerName];
   await createGroup(buildContext(createdAt), { ...fields, id, membershipId });
   for (const [index, name] of otherNames.entries()) {
-    const role = getRole(name);
-    await insertMembership(context.database, {
-      ...(role === 'guest' ? { guestName: name } : { userId: usersByName[name].id }),
-      id: membershipIdsByName[name],
-      groupId: id,
-      role,
-      joinedAt: addDuration(createdAt, (index + 1) * HOUR_MS),
-    });
+    const joinedAt = addDuration(createdAt, (index + 1) * HOUR_MS);
+    const membership = { id: membershipIdsByName[name], groupId: id, joinedAt };
+    if (guestNames.includes(name)) {
+      await addGuest(buildContext(joinedAt), id, { id: membership.id, guestName: name });
+    } else {
+      const role = memberNames.indexOf(name) < captainCount ? 'captain' : 'member';
+      await insertMembership(context.database, {
+        ...membership,
+        userId: usersByName[name].id,
+        role,
+      });
+    }
   }
   return { id, now: context.now, memberNames, membershipIdsByName, buildContext };
 }
