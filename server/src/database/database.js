@@ -1,9 +1,9 @@
 import pg from 'pg';
 import { ApiError } from '../apiError.js';
 
-// SQLSTATE classes: connection exception, transaction rollback (deadlock), insufficient resources
-// and operator intervention. The same request can succeed later.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+// SQLSTATEs after which the same request can succeed: a lost or refused connection (08, 28, 3D, 55),
+// a read-only standby (25006), a deadlock (40), insufficient resources (53) and a shutdown (57).
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|25006|28|3D|40|53|55|57)/;
 
 const statementNamesByText = new Map();
 
