@@ -109,6 +109,17 @@ describe('a lost response', () => {
     expect(await restoreServer()).toEqual([[1, 2, 3, 4, 5, 6]]);
   });
 
+  test('a batch that grows before its retry has a new Idempotency-Key', async () => {
+    const { api, restoreServer, scoreRallies } = await startScoring();
+    await scoreRallies('A');
+    await scoreRallies('B');
+
+    await restoreServer();
+
+    const keys = api.requests.map(({ headers }) => headers['Idempotency-Key']);
+    expect(new Set(keys).size).toBe(2);
+  });
+
   test('a pending event that a refetch returns counts once', async () => {
     const { api, getSnapshot, scoreRallies, store } = await startScoring();
     await scoreRallies('AB');
