@@ -70,8 +70,8 @@ export async function appendEvents(context, matchId, batch) {
   requireLogCapacity(newEvents.at(-1).seq, logByteCount);
 
   const snapshot = advanceSnapshot(stored, newEvents);
-  const summary = summarizeWrite(match, snapshot, writer);
-  await queries.appendEvents(database, { ...match, ...summary, logByteCount }, newEvents);
+  const updatedMatch = { ...match, ...summarizeWrite(match, snapshot, writer), logByteCount };
+  await queries.appendEvents(database, updatedMatch, newEvents);
   await storePlayerChanges(database, match, stored.state, snapshot.state);
-  context.runAfterCommit(() => cacheSnapshot(match, snapshot));
+  context.runAfterCommit(() => cacheSnapshot(updatedMatch, snapshot));
 }

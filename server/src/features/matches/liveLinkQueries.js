@@ -17,7 +17,8 @@ export function clearLiveToken(database, matchId) {
 /** Returns the match that has `token`, with what its page shows of the game and the players. */
 export function findLiveMatch(database, token) {
   return database.queryRow(
-    `SELECT ${MATCH_COLUMNS}, ordinal, groups.name AS "groupName", venue, starts_at AS "startsAt",
+    `SELECT ${MATCH_COLUMNS}, ordinal, groups.name AS "groupName", venue,
+       games.starts_at AS "startsAt", log_byte_count AS "logByteCount",
        (SELECT occurred_at FROM match_events WHERE match_id = matches.id AND seq = last_seq)
          AS "lastEventAt",
        (SELECT json_object_agg(membership_id, coalesce(display_name, guest_name))
