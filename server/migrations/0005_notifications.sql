@@ -2,7 +2,8 @@
 
 CREATE TABLE notifications (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- No foreign key: a user's row is never deleted, and the check would lock each recipient's row.
+  user_id uuid NOT NULL,
   group_id uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
   type text NOT NULL,
   title text NOT NULL,
@@ -16,5 +17,6 @@ CREATE TABLE notifications (
   push_failure_count integer NOT NULL DEFAULT 0
 );
 CREATE INDEX ON notifications (user_id, id);
+CREATE INDEX ON notifications (group_id);
 CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (push_due_at, id) WHERE push_due_at IS NOT NULL;

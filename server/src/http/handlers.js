@@ -1,4 +1,5 @@
 import { createContext, runInTransaction } from '../context.js';
+import { serializeBody } from './rawJson.js';
 
 /** Returns false if this user has already completed a request with `key`. */
 async function claimIdempotencyKey({ database, user, now }, key) {
@@ -8,6 +9,12 @@ async function claimIdempotencyKey({ database, user, now }, key) {
     [user.id, key, now],
   );
   return rowCount === 1;
+}
+
+function sendJson({ isResponseValidationEnabled }, response, text) {
+  // The validator checks only an object that is passed to `response.json`.
+  if (isResponseValidationEnabled) response.json(JSON.parse(text));
+  else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(text);
 }
 
 export function createRequestContext(request) {
@@ -20,9 +27,10 @@ export function createRequestContext(request) {
  */
 export function handleRequest(respond) {
   return async (request, response) => {
-    const body = await respond(createRequestContext(request), request);
+    const context = createRequestContext(request);
+    const body = await respond(context, request);
     if (body === undefined) response.sendStatus(204);
-    else response.json(body);
+    else sendJson(context, response, serializeBody(body));
   };
 }
 

@@ -19,10 +19,10 @@ export function decodeCursor(cursor, keyCount) {
   return sortKey;
 }
 
-/** Returns `{ items, nextCursor }` for `rows`, which were queried with a limit of PAGE_SIZE + 1. */
-export function buildPage(rows, getSortKey) {
-  const items = rows.slice(0, PAGE_SIZE);
-  if (rows.length <= PAGE_SIZE) return { items, nextCursor: null };
+/** Returns `{ items, nextCursor }` for `rows`, which were queried with a limit of `pageSize + 1`. */
+export function buildPage(rows, getSortKey, pageSize = PAGE_SIZE) {
+  const items = rows.slice(0, pageSize);
+  if (rows.length <= pageSize) return { items, nextCursor: null };
   return {
     items,
     nextCursor: Buffer.from(getSortKey(items.at(-1)).join(' ')).toString('base64url'),

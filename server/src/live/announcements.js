@@ -15,6 +15,14 @@ export function announceToGroup({ io, runAfterCommit }, groupId, announcement) {
   runAfterCommit(() => io.to(getGroupRoom(groupId)).emit('changed', announcement));
 }
 
+/** Like announceToGroup, without the acting user's phones. */
+export function announceToOtherMembers({ io, runAfterCommit, user }, groupId, announcement) {
+  const excludedRooms = user ? [getUserRoom(user.id)] : [];
+  runAfterCommit(() =>
+    io.to(getGroupRoom(groupId)).except(excludedRooms).emit('changed', announcement),
+  );
+}
+
 export function announceToUsers({ io, runAfterCommit }, userIds, announcement) {
   // socket.io sends to every client when the room list is empty.
   if (userIds.length === 0) return;

@@ -1,40 +1,42 @@
 import { createNotFoundError } from '../../apiError.js';
+import { buildJsonArray, buildJsonText } from '../../database/jsonSql.js';
+import { joinRawJson, RawJson } from '../../http/rawJson.js';
+import { PLAYER_NAME } from '../members/membersQueries.js';
 import { POLLS_JSON } from '../polls/pollsQueries.js';
 
-const MEMBERSHIPS_JSON = `
-  SELECT json_agg(json_build_object(
-    'id', memberships.id, 'userId', user_id, 'name', coalesce(display_name, guest_name),
-    'guestName', guest_name, 'role', role, 'joinedAt', format_iso(joined_at),
-    'isArchived', is_archived
-  ) ORDER BY joined_at, memberships.id)
-  FROM memberships LEFT JOIN users ON users.id = user_id
-  WHERE group_id = groups.id`;
+const MEMBERSHIPS_JSON = buildJsonArray(`
+  SELECT id, user_id AS "userId", ${PLAYER_NAME} AS name, guest_name AS "guestName", role,
+    format_iso(joined_at) AS "joinedAt", is_archived AS "isArchived"
+  FROM memberships WHERE group_id = groups.id ORDER BY joined_at, id`);
+
+const GROUP_JSON = buildJsonText(`
+  groups.id, version, name, sport, upi_id AS "upiId", upi_qr_payload AS "upiQrPayload",
+  CASE WHEN viewer.role = 'captain' THEN invite_code END AS "inviteCode",
+  owner_id AS "ownerId", is_example AS "isExample", format_iso(created_at) AS "createdAt",
+  ${MEMBERSHIPS_JSON} AS memberships, ${POLLS_JSON} AS polls`);
 
 // $1 is the viewer's user id.
 const SELECT_GROUPS = `
-  SELECT groups.id, version, name, sport, upi_id AS "upiId", upi_qr_payload AS "upiQrPayload",
-    CASE WHEN viewer.role = 'captain' THEN invite_code END AS "inviteCode",
-    owner_id AS "ownerId", is_example AS "isExample", created_at AS "createdAt",
-    (${MEMBERSHIPS_JSON}) AS memberships, (${POLLS_JSON}) AS polls
-  FROM groups
+  SELECT ${GROUP_JSON} AS json FROM groups
   LEFT JOIN memberships viewer
     ON viewer.group_id = groups.id AND viewer.user_id = $1 AND NOT viewer.is_archived`;
 
 /** Returns the group document. Throws status 404 unless the user is a member or it is the example. */
 export async function getGroup({ database, user }, groupId) {
-  const group = await database.queryRow(
+  const row = await database.queryRow(
     `${SELECT_GROUPS} WHERE groups.id = $2 AND (viewer.id IS NOT NULL OR is_example)`,
     [user.id, groupId],
   );
-  if (!group) throw createNotFoundError('groupId', groupId);
-  return group;
+  if (!row) throw createNotFoundError('groupId', groupId);
+  return new RawJson(row.json);
 }
 
-export function listGroups({ database, user }) {
-  return database.queryRows(
+export async function listGroups({ database, user }) {
+  const rows = await database.queryRows(
     `${SELECT_GROUPS} WHERE viewer.id IS NOT NULL ORDER BY viewer.joined_at`,
     [user.id],
   );
+  return joinRawJson(rows);
 }
 
 /** The `read` argument of handleRequest or handleWrite for a route with a `groupId` parameter. */

@@ -1,8 +1,7 @@
-import { buildInviteUrl, findUserMembership, getFirstName } from '@toli/domain';
+import { buildInviteUrl, getFirstName } from '@toli/domain';
 import { createNotFoundError } from '../../apiError.js';
 import { runInTransaction } from '../../context.js';
 import { lockGroup, requireCaptain } from '../groups/groupAccess.js';
-import { getGroup } from '../groups/groupDocument.js';
 import { findMembershipByUser, updateMembership } from '../members/membersQueries.js';
 import { notifyUsers } from '../notifications/notify.js';
 import * as queries from './invitesQueries.js';
@@ -41,10 +40,9 @@ async function inviteExistingUser(context, group, email) {
 
 /** Mails the invite first, so that no lock is held during SMTP and a failure stores nothing. */
 export async function sendInvite(context, groupId, email) {
-  const group = await getGroup(context, groupId);
-  const actor = findUserMembership(group, context.user.id);
-  if (!actor) throw createNotFoundError('groupId', groupId);
-  requireCaptain(actor);
+  const group = await queries.findInvitingGroup(context.database, groupId, context.user.id);
+  if (!group) throw createNotFoundError('groupId', groupId);
+  requireCaptain(group.actor);
   await context.mailer.sendMail({ to: email, ...buildInviteMail(context, group) });
   await runInTransaction(context, (transactionContext) =>
     inviteExistingUser(transactionContext, group, email),

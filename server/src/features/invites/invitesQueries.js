@@ -1,9 +1,9 @@
-const PLAYERS_JSON = `
-  SELECT json_agg(json_build_object(
-    'id', memberships.id, 'name', coalesce(users.display_name, guest_name), 'role', role
-  ) ORDER BY joined_at, memberships.id)
-  FROM memberships LEFT JOIN users ON users.id = user_id
-  WHERE group_id = groups.id AND NOT is_archived`;
+import { buildJsonArray } from '../../database/jsonSql.js';
+import { PLAYER_NAME } from '../members/membersQueries.js';
+
+const PLAYERS_JSON = buildJsonArray(`
+  SELECT id, ${PLAYER_NAME} AS name, role FROM memberships
+  WHERE group_id = groups.id AND NOT is_archived ORDER BY joined_at, id`);
 
 // $2 is the current time. A game that was moved from its weekly slot does not count as weekly.
 const NEXT_GAME_JSON = `
@@ -26,10 +26,21 @@ export function findGroupByCode(database, inviteCode, now) {
   return database.queryRow(
     `SELECT groups.id, name, sport, owners.display_name AS "ownerName", owners.plan,
        owners.plan_expires_at AS "planExpiresAt",
-       (${PLAYERS_JSON}) AS players, (${NEXT_GAME_JSON}) AS "nextGame"
+       ${PLAYERS_JSON} AS players, (${NEXT_GAME_JSON}) AS "nextGame"
      FROM groups JOIN users owners ON owners.id = owner_id
      WHERE invite_code = $1`,
     [inviteCode, now],
+  );
+}
+
+/** Returns the group with the user's membership as `actor`, or undefined for a non-member. */
+export function findInvitingGroup(database, groupId, userId) {
+  return database.queryRow(
+    `SELECT groups.id, name, invite_code AS "inviteCode",
+       json_build_object('id', actor.id, 'role', actor.role) AS actor
+     FROM groups JOIN memberships actor ON group_id = groups.id
+     WHERE groups.id = $1 AND user_id = $2 AND NOT is_archived`,
+    [groupId, userId],
   );
 }
 

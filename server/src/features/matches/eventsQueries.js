@@ -1,12 +1,13 @@
-/** Selects the events of match $1 after seq $2 as one JSON array, `events`. */
-export const SELECT_EVENTS = `
-  SELECT coalesce(json_agg(event), '[]') AS events FROM (
-    SELECT id, seq, version, type, payload, format_iso(occurred_at) AS "occurredAt"
-    FROM match_events WHERE match_id = $1 AND seq > $2 ORDER BY seq
-  ) event`;
+import { buildJsonArray } from '../../database/jsonSql.js';
+
+/** The events of match $1 after seq $2. */
+export const EVENTS_JSON = buildJsonArray(`
+  SELECT id, seq, version, type, payload, format_iso(occurred_at) AS "occurredAt"
+  FROM match_events WHERE match_id = $1 AND seq > $2 ORDER BY seq`);
 
 export async function listEvents(database, matchId, afterSeq) {
-  return (await database.queryRow(SELECT_EVENTS, [matchId, afterSeq])).events;
+  const row = await database.queryRow(`SELECT ${EVENTS_JSON} AS events`, [matchId, afterSeq]);
+  return row.events;
 }
 
 /** Inserts `events`, and stores the summary and the lock that `match` has after them. */

@@ -1,7 +1,13 @@
 import { createNotFoundError } from '../../apiError.js';
-import { GAME_COLUMNS } from '../games/gameDocument.js';
+import { buildJsonText } from '../../database/jsonSql.js';
+import { RawJson } from '../../http/rawJson.js';
+import { GAME_JSON } from '../games/gameDocument.js';
 import { buildReaderCondition } from '../groups/groupsQueries.js';
-import { SELECT_EVENTS } from './eventsQueries.js';
+import { EVENTS_JSON } from './eventsQueries.js';
+
+const MATCH_LOG_JSON = buildJsonText(
+  `$1::uuid AS id, games.id AS "gameId", ${EVENTS_JSON} AS events`,
+);
 
 /**
  * Returns `{ game, matchLog }` with the events after `afterSeq`, or with none if it is null. One
@@ -9,14 +15,13 @@ import { SELECT_EVENTS } from './eventsQueries.js';
  */
 export async function getMatchLog({ database, user }, matchId, afterSeq) {
   const row = await database.queryRow(
-    `SELECT ${GAME_COLUMNS}, (${SELECT_EVENTS}) FROM games
+    `SELECT ${GAME_JSON} AS game, ${MATCH_LOG_JSON} AS "matchLog" FROM games
      WHERE id = (SELECT game_id FROM matches WHERE id = $1)
        AND ${buildReaderCondition('games.group_id', '$3')}`,
     [matchId, afterSeq, user.id],
   );
   if (!row) throw createNotFoundError('matchId', matchId);
-  const { events, ...game } = row;
-  return { game, matchLog: { id: matchId, gameId: game.id, events } };
+  return { game: new RawJson(row.game), matchLog: new RawJson(row.matchLog) };
 }
 
 /** The `read` argument of handleRequest or handleWrite for a route with `matchId` and `afterSeq`. */

@@ -1,3 +1,7 @@
+/** A player's name, for a query over `memberships`. With a join, the planner can scan every user. */
+export const PLAYER_NAME =
+  'coalesce((SELECT display_name FROM users WHERE users.id = memberships.user_id), guest_name)';
+
 const SELECT_MEMBERSHIP = `
   SELECT id, group_id AS "groupId", user_id AS "userId", guest_name AS "guestName", role,
     archive_reason AS "archiveReason", is_archived AS "isArchived"
@@ -67,22 +71,26 @@ export async function listCaptainUserIds(database, groupId) {
  */
 export function countPlayedGames(database, groupId, now) {
   return database.queryRow(
-    `WITH played_games AS (
-       SELECT id, is_attendance_saved, player_cap FROM games
-       WHERE group_id = $1 AND status <> 'cancelled' AND (status <> 'scheduled' OR starts_at <= $2)
+    `WITH group_games AS (
+       SELECT id, is_attendance_saved, player_cap,
+         status <> 'cancelled' AND (status <> 'scheduled' OR starts_at <= $2) AS is_played
+       FROM games WHERE group_id = $1
+     ), unplayed_games AS (
+       SELECT id FROM group_games WHERE is_attendance_saved AND NOT is_played
      ), attendees AS (
-       SELECT membership_id FROM played_games JOIN rsvps ON game_id = played_games.id
-       WHERE is_attendance_saved AND attended
+       SELECT membership_id, count(*) AS game_count FROM rsvps
+       WHERE group_id = $1 AND attended AND game_id <> ALL (ARRAY(TABLE unplayed_games))
+       GROUP BY membership_id
        UNION ALL
-       SELECT membership_id FROM played_games, LATERAL (
-         SELECT membership_id FROM rsvps WHERE game_id = played_games.id AND response = 'going'
+       SELECT membership_id, 1 FROM group_games, LATERAL (
+         SELECT membership_id FROM rsvps WHERE game_id = group_games.id AND response = 'going'
          ORDER BY response_version, membership_id LIMIT player_cap
        ) going
-       WHERE NOT is_attendance_saved
+       WHERE is_played AND NOT is_attendance_saved
      )
-     SELECT (SELECT count(*) FROM played_games) AS "gameCount",
+     SELECT (SELECT count(*) FROM group_games WHERE is_played) AS "gameCount",
        coalesce(json_object_agg(membership_id, game_count), '{}') AS "gameCountsById"
-     FROM (SELECT membership_id, count(*) AS game_count FROM attendees GROUP BY 1) counts`,
+     FROM (SELECT membership_id, sum(game_count) AS game_count FROM attendees GROUP BY 1) counts`,
     [groupId, now],
   );
 }

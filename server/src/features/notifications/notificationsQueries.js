@@ -1,22 +1,34 @@
 const MAX_UNREAD_COUNT = 100;
 
-/** Skips a user who cannot sign in, such as a player of the example group. */
-export function insertNotifications(database, userIds, notification) {
-  const { groupId, type, title, body, subject, createdAt, pushDueAt } = notification;
-  return database.executeStatement(
-    `INSERT INTO notifications (user_id, group_id, type, title, body, subject, created_at, push_due_at)
-     SELECT id, $2, $3, $4, $5, $6, $7, $8 FROM users WHERE id = ANY($1) AND auth_id IS NOT NULL`,
-    [userIds, groupId, type, title, body, subject, createdAt, pushDueAt],
-  );
+/** `recipientsSql` is an array of user ids. Skips a user who cannot sign in, as in the example. */
+function buildInsert(recipientsSql) {
+  return `
+    INSERT INTO notifications (user_id, group_id, type, title, body, subject, created_at, push_due_at)
+    SELECT id, $2, $3, $4, $5, $6, $7, $8
+    FROM unnest(${recipientsSql}) id JOIN users USING (id) WHERE auth_id IS NOT NULL`;
 }
 
-export async function listMemberUserIds(database, groupId) {
-  const rows = await database.queryRows(
-    `SELECT user_id AS "userId" FROM memberships
-     WHERE group_id = $1 AND user_id IS NOT NULL AND NOT is_archived`,
-    [groupId],
-  );
-  return rows.map((row) => row.userId);
+const INSERT_FOR_USERS = buildInsert('$1::uuid[]');
+
+const INSERT_FOR_GROUP = buildInsert(`ARRAY(
+  SELECT user_id FROM memberships
+  WHERE group_id = $2 AND NOT is_archived AND user_id IS DISTINCT FROM $1
+)`);
+
+function listValues({ groupId, type, title, body, subject = {}, isPushed }, now) {
+  return [groupId, type, title, body, subject, now, isPushed ? now : null];
+}
+
+export function insertUserNotifications(database, userIds, notification, now) {
+  return database.executeStatement(INSERT_FOR_USERS, [userIds, ...listValues(notification, now)]);
+}
+
+/** Inserts a row for each active member of `notification.groupId` other than `actorUserId`. */
+export function insertGroupNotifications(database, actorUserId, notification, now) {
+  return database.executeStatement(INSERT_FOR_GROUP, [
+    actorUserId,
+    ...listValues(notification, now),
+  ]);
 }
 
 /** The count stops at MAX_UNREAD_COUNT, so that its cost does not grow with the inbox. */

@@ -1,4 +1,4 @@
-import { announceToUsers } from '../../live/announcements.js';
+import { announceToOtherMembers, announceToUsers } from '../../live/announcements.js';
 import * as queries from './notificationsQueries.js';
 
 /**
@@ -13,21 +13,13 @@ import * as queries from './notificationsQueries.js';
 
 /** Stores `notification` for each of `userIds` in the caller's transaction. */
 export async function notifyUsers(context, userIds, notification) {
-  await queries.insertNotifications(context.database, userIds, {
-    subject: {},
-    ...notification,
-    createdAt: context.now,
-    pushDueAt: notification.isPushed ? context.now : null,
-  });
+  await queries.insertUserNotifications(context.database, userIds, notification, context.now);
   announceToUsers(context, userIds, { entity: 'notification' });
 }
 
 /** Notifies every active member of `notification.groupId` except the acting user. */
 export async function notifyGroup(context, notification) {
-  const userIds = await queries.listMemberUserIds(context.database, notification.groupId);
-  await notifyUsers(
-    context,
-    userIds.filter((userId) => userId !== context.user?.id),
-    notification,
-  );
+  const { database, user, now } = context;
+  await queries.insertGroupNotifications(database, user?.id, notification, now);
+  announceToOtherMembers(context, notification.groupId, { entity: 'notification' });
 }

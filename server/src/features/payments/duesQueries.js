@@ -1,4 +1,4 @@
-import { PAYMENTS_JSON } from './gamePaymentColumns.js';
+import { buildPaymentsJson } from './gamePaymentColumns.js';
 
 function buildPersonJson(membershipIdSql) {
   return `(
@@ -16,6 +16,10 @@ function buildEstimateCondition(nowSql) {
   return `(games.status = 'scheduled' AND games.starts_at > ${nowSql})`;
 }
 
+const DUE_PAYMENTS_JSON = buildPaymentsJson(
+  "game_id = shares.game_id AND membership_id = shares.membership_id AND status <> 'void'",
+);
+
 // A due holds one share and nothing about other players, because archived members and pay pages
 // receive it.
 const DUE_COLUMNS = `
@@ -27,9 +31,7 @@ const DUE_COLUMNS = `
   shares.membership_id AS "membershipId", shares.split_paise AS "splitPaise",
   shares.is_difference_settled AS "isDifferenceSettled",
   shares.pay_token IS NOT NULL AS "hasPayLink",
-  (SELECT ${PAYMENTS_JSON} FROM payments
-   WHERE game_id = shares.game_id AND membership_id = shares.membership_id AND status <> 'void'
-  ) AS payments`;
+  ${DUE_PAYMENTS_JSON} AS payments`;
 
 /** Returns the open shares that the user pays, then those that they collect, newest first. */
 export function listDues(database, userId, now, maxCount) {

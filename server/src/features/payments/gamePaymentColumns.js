@@ -1,10 +1,13 @@
-/** A JSON array of the selected `payments` rows, oldest first. */
-export const PAYMENTS_JSON = `
-  coalesce(json_agg(json_build_object(
-    'id', payments.id, 'transferId', transfer_id, 'membershipId', payments.membership_id,
-    'amountPaise', payments.amount_paise, 'status', payments.status, 'wasClaimed', was_claimed,
-    'mergedIds', merged_ids, 'createdAt', format_iso(payments.created_at)
-  ) ORDER BY payments.seq), '[]')`;
+import { buildJsonArray } from '../../database/jsonSql.js';
+
+/** Returns an SQL expression for the payments that match `conditionSql`, oldest first. */
+export function buildPaymentsJson(conditionSql) {
+  return buildJsonArray(`
+    SELECT id, transfer_id AS "transferId", membership_id AS "membershipId",
+      amount_paise AS "amountPaise", status, was_claimed AS "wasClaimed",
+      merged_ids AS "mergedIds", format_iso(created_at) AS "createdAt"
+    FROM payments WHERE ${conditionSql} ORDER BY seq`);
+}
 
 const SHARE_DETAILS_JSON = `
   SELECT coalesce(json_object_agg(membership_id, json_build_object(
@@ -17,5 +20,5 @@ const SHARE_DETAILS_JSON = `
 
 /** The payment columns of the game document. `games` is the outer query's row. */
 export const GAME_PAYMENT_COLUMNS = `
-  (SELECT ${PAYMENTS_JSON} FROM payments WHERE game_id = games.id) AS payments,
+  ${buildPaymentsJson('game_id = games.id')} AS payments,
   (${SHARE_DETAILS_JSON}) AS "shareDetails"`;

@@ -1,4 +1,4 @@
-import { GAME_COLUMNS } from '../games/gameDocument.js';
+import { GAME_COLUMNS, GAME_JSON } from '../games/gameDocument.js';
 import { buildReaderCondition } from '../groups/groupsQueries.js';
 
 /** Locks in id order, so that two payments for the same games cannot deadlock. */
@@ -29,7 +29,7 @@ export function listMemberGames(database, gameIds, userId) {
 
 export function listReadableGames(database, gameIds, userId) {
   return database.queryRows(
-    `SELECT ${GAME_COLUMNS} FROM games
+    `SELECT ${GAME_JSON} AS json FROM games
      WHERE id = ANY($1) AND ${buildReaderCondition('games.group_id', '$2')}`,
     [gameIds, userId],
   );

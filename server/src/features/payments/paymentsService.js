@@ -7,6 +7,7 @@ import {
   reviewPayment,
 } from '@toli/domain';
 import { ApiError, createNotFoundError } from '../../apiError.js';
+import { joinRawJson } from '../../http/rawJson.js';
 import { loadHomeDues } from './duesService.js';
 import { createAccessError, lockManagedGame, lockPaymentGames } from './paymentLocks.js';
 import { notifyCollectors } from './paymentNotifications.js';
@@ -101,6 +102,7 @@ export async function settleDifference(context, gameId, settlements) {
 /** Returns the games of `entries` (`[{ gameId }]`). An archived member gets their dues instead. */
 export async function readPaymentResult(context, entries) {
   const gameIds = listGameIds(entries);
-  const games = await queries.listReadableGames(context.database, gameIds, context.user.id);
-  return games.length === gameIds.length ? { games } : { games, ...(await loadHomeDues(context)) };
+  const rows = await queries.listReadableGames(context.database, gameIds, context.user.id);
+  const games = joinRawJson(rows);
+  return rows.length === gameIds.length ? { games } : { games, ...(await loadHomeDues(context)) };
 }

@@ -1,23 +1,18 @@
+import { buildJsonArray } from '../../database/jsonSql.js';
+
 // Above POLL_LIMITS.maxOpenPollCount. Open polls sort first, so every open poll is listed.
 const LISTED_POLL_COUNT = 15;
 
-const VOTES_JSON = `
-  SELECT coalesce(json_agg(json_build_object(
-    'userId', user_id, 'optionIndex', option_index
-  ) ORDER BY voted_at, user_id), '[]')
-  FROM votes WHERE poll_id = polls.id`;
-
 /** The `polls` field of the group document. `groups` is the outer query's row. */
-export const POLLS_JSON = `
-  SELECT coalesce(json_agg(json_build_object(
-    'id', polls.id, 'authorId', author_id, 'question', question, 'options', options,
-    'closesAt', format_iso(closes_at), 'isClosedEarly', is_closed_early,
-    'createdAt', format_iso(polls.created_at), 'votes', (${VOTES_JSON})
-  ) ORDER BY polls.created_at, polls.id), '[]')
+export const POLLS_JSON = buildJsonArray(`
+  SELECT id, author_id AS "authorId", question, options, format_iso(closes_at) AS "closesAt",
+    is_closed_early AS "isClosedEarly", format_iso(created_at) AS "createdAt",
+    votes_json AS votes
   FROM (
     SELECT * FROM polls WHERE group_id = groups.id
     ORDER BY closes_at DESC NULLS FIRST, id DESC LIMIT ${LISTED_POLL_COUNT}
-  ) polls`;
+  ) polls
+  ORDER BY created_at, id`);
 
 export function insertPoll(database, poll) {
   const { id, groupId, authorId, question, options, closesAt, createdAt } = poll;
