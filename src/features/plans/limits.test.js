@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { buildGame } from '../../../test/factories/games';
 import { buildGroup, buildMembership } from '../../../test/factories/groups';
 import { buildUser } from '../../../test/factories/users';
 import { buildErrorReply } from '../../../test/fakeApi';
@@ -58,6 +59,16 @@ async function scheduleRefusedGame({ isOwnPlan = true, ...options } = {}) {
   await advanceTime(500);
   return services;
 }
+
+test('a blocked series leads its owner to Plans', async () => {
+  const game = buildGame({ status: 'completed', series: { weekday: 0, isBlocked: true } });
+  const routes = { 'GET /groups/group-1/games': { games: [game], nextCursor: null } };
+  await renderGamesTab({ gamesCreated: 5, routes });
+
+  await pressButton(/The weekly game is paused/);
+
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+});
 
 describe('cached usage', () => {
   test('counts a game that is still in the queue', async () => {

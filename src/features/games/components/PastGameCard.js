@@ -11,7 +11,8 @@ import { CollectionBadge } from '../../payments/components/CollectionBadge';
 
 function formatOutcome(game) {
   const { matches } = game;
-  if (matches.length === 0) return `${listAttendeeIds(game).length} played`;
+  const attendeeCount = listAttendeeIds(game).length;
+  if (matches.length === 0) return attendeeCount > 0 ? `${attendeeCount} played` : 'No attendance';
   if (matches.length === 1) return matches[0].resultText || 'Not finished';
   return formatSeriesHeadline(game) ?? formatCount(matches.length, 'match', 'matches');
 }

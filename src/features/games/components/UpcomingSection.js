@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Column, IconTile, ListCard, ListRow, SectionHeader } from '../../../components';
 import { spacing } from '../../../theme';
 import { GroupGameRow } from './GroupGameRow';
+import { PausedSeriesRow } from './PausedSeriesRow';
 
 /** The part of the Games tab above its past games. */
 export function UpcomingSection({ upcomingGames, pastGames }) {
@@ -17,14 +18,7 @@ export function UpcomingSection({ upcomingGames, pastGames }) {
         {upcomingGames.map((game) => (
           <GroupGameRow key={game.id} game={game} isNext={game === nextGame} />
         ))}
-        {isSeriesBlocked && (
-          <ListRow
-            leading={<IconTile icon="pause" tone="warning" />}
-            title="The weekly game is paused"
-            caption="It resumes once the owner’s plan has room."
-            minHeight={68}
-          />
-        )}
+        {isSeriesBlocked && <PausedSeriesRow groupId={latestSeriesGame.groupId} />}
         {!nextGame && !isSeriesBlocked && (
           <ListRow
             leading={<IconTile icon="calendar-blank-outline" />}
