@@ -55,7 +55,7 @@ function InboxBody({ query }) {
 export function NotificationsScreen() {
   const dispatch = useDispatch();
   const query = useListNotificationsInfiniteQuery();
-  useRefetchOnChange(query, ['notification']);
+  useRefetchOnChange(query, ['notification', 'connection']);
   const firstPage = query.data?.pages[0];
 
   return (
