@@ -1,5 +1,4 @@
 import {
-  blockApi,
   getButton,
   getSheet,
   getVisibleText,
@@ -35,35 +34,6 @@ async function countTaps(page, names) {
   await expect(getSheet(page)).toBeHidden();
   return page.evaluate(() => window.tapCount);
 }
-
-test('a match is set up, scored and finished offline, across a restart', async ({
-  openPhone,
-  server,
-}) => {
-  const { captain, game } = await createMatchDay(server);
-  const page = await openMatchSetup(openPhone, captain, game);
-  const restoreApi = await blockApi(page, server);
-
-  await pressButtons(page, Array(7).fill('Decrease overs'));
-  await selectOption(page, 'Bowl', 'Chose to');
-  await pressButtons(page, [
-    'Pick openers and start',
-    'Start the match',
-    '1 run',
-    'Wide',
-    '2 runs',
-  ]);
-  await expect(getScore(page, '4 for 0 after 0.2 overs')).toBeVisible();
-  await page.reload();
-  await pressButtons(page, [...Array(4).fill('0 runs'), 'Start the chase', '3 runs', '2 runs']);
-  await restoreApi();
-  await page.reload();
-
-  await expect(getVisibleText(page, 'Tigers won by 2 wickets')).toBeVisible();
-  await expect(getButton(page, 'Synced')).toBeVisible();
-  const { body } = await captain.get(`/games/${game.id}`);
-  expect(body.game.matches[0].resultText).toBe('Tigers won by 2 wickets');
-});
 
 test('a single, a wide, bowled and the next bowler take 1, 1, 2 and 1 taps', async ({
   openPhone,

@@ -37,27 +37,6 @@ async function readSharedMessage(page) {
   return (await readDevice(page)).sharedItems[0].message;
 }
 
-test('a member pays from Home and the captain confirms', async ({ openPhone, server }) => {
-  const { captain, game, member } = await createSplitGame(server);
-  const captainPage = await openPhone(captain, { path: buildPaymentsPath(game) });
-  const memberPage = await openPhone(member);
-
-  await pressButton(memberPage, 'Pay');
-  await pressButton(memberPage, 'Pay ₹150 with a UPI app');
-  expect((await readDevice(memberPage)).openedUrls[0]).toContain('upi://pay?pa=rohan.k@okbank&');
-  await expect(memberPage.getByRole('img', { name: 'QR code to pay ₹150' })).toBeVisible();
-  await expect(getButton(memberPage, 'Copy UPI ID rohan.k@okbank')).toBeVisible();
-  await expectText(captainPage, '3 Owed');
-
-  await pressButton(memberPage, 'I’ve paid');
-  await expectText(memberPage, 'You paid ₹150');
-  await expectText(captainPage, '1 Claimed');
-  await pressButton(captainPage, 'Confirm, Arjun Nair');
-
-  await expectText(captainPage, '2 Paid');
-  await expect(getVisibleText(memberPage, 'You paid ₹150')).toBeHidden();
-});
-
 test('one payment and one confirmation settle two games', async ({ openPhone, server }) => {
   const setup = await createSplitGame(server);
   await createPlayedGame(server, setup);

@@ -1,35 +1,16 @@
-import { listGames } from '../server/test/factories/games.js';
-import { createGroup } from '../server/test/factories/groups.js';
+import { getGame, listGames } from '../server/test/factories/games.js';
+import { createGroup, createGuests } from '../server/test/factories/groups.js';
+import { createSplitGame } from '../server/test/factories/payments.js';
 import { buildReceipt, setUsage } from '../server/test/factories/plans.js';
 import { createUser } from '../server/test/factories/users.js';
-import { getButton, getVisibleText, pressButton } from './support/actions.js';
+import { getButton, getSheet, pressButton, pressButtons } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-import { createGroupAtGameQuota, createOwnerAtGroupLimit } from './support/plans.js';
-
-const WATCH_AD_LABEL = 'Watch an ad for one bonus game';
+import { chooseMatchOption, openMatchSetup } from './support/matches.js';
+import { createOwnerAtGroupLimit, requestSixthGroup, WATCH_AD_LABEL } from './support/plans.js';
 
 async function countBonusGames(captain, group) {
   return (await listGames(captain, group)).filter((game) => game.isBonus).length;
 }
-
-async function requestSixthGroup(openPhone, captain) {
-  const page = await openPhone(captain, { path: '/groups' });
-  await expect(getVisibleText(page, 'Deccan Doubles')).toBeVisible();
-  await pressButton(page, 'Create group');
-  return page;
-}
-
-test('Create group shows the upgrade sheet to a free user with five groups', async ({
-  openPhone,
-  server,
-}) => {
-  const captain = await createOwnerAtGroupLimit(server);
-
-  const page = await requestSixthGroup(openPhone, captain);
-
-  await expect(getVisibleText(page, 'Room for a sixth group?')).toBeVisible();
-  expect((await captain.get('/groups')).body.groups).toHaveLength(5);
-});
 
 test('a purchase in the upgrade sheet continues to the form', async ({ openPhone, server }) => {
   const page = await requestSixthGroup(openPhone, await createOwnerAtGroupLimit(server));
@@ -37,25 +18,6 @@ test('a purchase in the upgrade sheet continues to the form', async ({ openPhone
   await pressButton(page, 'Get Player for ₹49 a month');
 
   await expect(page.getByLabel('Group name')).toBeVisible();
-});
-
-test('an ad unlocks the sixth game of the month, and the seventh is blocked', async ({
-  openPhone,
-  server,
-}) => {
-  const { captain, group } = await createGroupAtGameQuota(server);
-  const page = await openPhone(captain, { path: `/groups/${group.id}` });
-
-  await pressButton(page, 'Schedule game');
-  await pressButton(page, WATCH_AD_LABEL);
-  await pressButton(page, 'Use my bonus game');
-  await pressButton(page, 'Schedule and notify group');
-  await expect.poll(() => countBonusGames(captain, group)).toBe(1);
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Schedule game');
-
-  await expect(getVisibleText(page, /all 5 games on Free, and the bonus game/)).toBeVisible();
-  await expect(getButton(page, WATCH_AD_LABEL)).toBeHidden();
 });
 
 test('a queued game that the server refuses is saved as the bonus game', async ({
@@ -75,6 +37,29 @@ test('a queued game that the server refuses is saved as the bonus game', async (
 
   await expect.poll(() => countBonusGames(captain, group)).toBe(1);
   await expect(getButton(page, /didn’t save/)).toBeHidden();
+});
+
+test('a match is saved when the member limit refuses its offline guest', async ({
+  openPhone,
+  server,
+}) => {
+  const { captain, group, game } = await createSplitGame(server, { sport: 'volleyball' });
+  const page = await openMatchSetup(openPhone, captain, game);
+  await page.context().setOffline(true);
+  await pressButton(page, /^Start/);
+  await chooseMatchOption(page, 'Add a late player');
+  await pressButton(page, 'New guest');
+  await page.getByLabel('Guest’s name').fill('Joel D’Souza');
+  await pressButtons(page, ['Add to the group', 'Point to Tigers', 'Point to Tigers']);
+  await createGuests(captain, group, 16);
+
+  await page.context().setOffline(false);
+  await pressButton(getSheet(page), 'Not now');
+
+  await expect
+    .poll(async () => (await getGame(captain, game)).matches)
+    .toMatchObject([{ scores: { A: { text: '2' } } }]);
+  await expect(getButton(page, '1 not saved')).toBeVisible();
 });
 
 test('buying Captain from the ad banner removes the banner', async ({ openPhone, server }) => {

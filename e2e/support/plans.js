@@ -1,7 +1,10 @@
 import { createGame } from '../../server/test/factories/games.js';
 import { createGroup } from '../../server/test/factories/groups.js';
 import { createOwnedGroup } from '../../server/test/factories/plans.js';
+import { getVisibleText, pressButton } from './actions.js';
 import { getStartTime } from './games.js';
+
+export const WATCH_AD_LABEL = 'Watch an ad for one bonus game';
 
 const OTHER_GROUPS = [
   { name: 'Aundh Shuttlers', sport: 'badminton' },
@@ -25,4 +28,12 @@ export async function createGroupAtGameQuota(server) {
     await createGame(captain, group, { startsAt: getStartTime(dayOffset) });
   }
   return { captain, group };
+}
+
+/** Presses Create group as the `captain` of createOwnerAtGroupLimit, and returns the page. */
+export async function requestSixthGroup(openPhone, captain) {
+  const page = await openPhone(captain, { path: '/groups' });
+  await getVisibleText(page, 'Deccan Doubles').waitFor();
+  await pressButton(page, 'Create group');
+  return page;
 }
