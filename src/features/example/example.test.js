@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+import { buildGame } from '../../../test/factories/games';
+import { buildGroup } from '../../../test/factories/groups';
+import { buildUser } from '../../../test/factories/users';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+
+const VISITOR = buildUser({ id: 'user-visitor' });
+const EXAMPLE = { group: buildGroup({ isExample: true, inviteCode: null }), games: [buildGame()] };
+const EMPTY_HOME = {
+  groups: [],
+  games: [],
+  unreadNotificationCount: 0,
+  user: VISITOR,
+  usage: { month: '2027-05', gamesCreated: 0, bonusUsed: false },
+};
+
+async function openExample(routes, storage) {
+  const app = await renderApp({
+    user: VISITOR,
+    storage,
+    routes: { 'GET /home': EMPTY_HOME, ...routes },
+  });
+  await pressButton(/View example group/);
+  return app;
+}
+
+test('the example group has the read-only banner and no settings', async () => {
+  await openExample({ 'GET /example-group': EXAMPLE });
+
+  expect(screen.getByText('Read only.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Group settings' })).toBeNull();
+});
+
+test('a failed load offers a retry', async () => {
+  const { api } = await openExample();
+  api.routes['GET /example-group'] = EXAMPLE;
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('button', { name: 'Start your own group' })).toBeOnTheScreen();
+});
+
+test('after a restart the example opens before any response', async () => {
+  const { storage } = await openExample({ 'GET /example-group': EXAMPLE });
+  screen.unmount();
+
+  await openExample({ 'GET /example-group': () => new Promise(() => {}) }, storage);
+
+  expect(screen.getByRole('button', { name: 'Start your own group' })).toBeOnTheScreen();
+});
