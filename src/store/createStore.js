@@ -6,6 +6,7 @@ import { documentsSlice } from '../sync/documentsSlice';
 import { queueSlice } from '../sync/queueSlice';
 import { revisionsSlice } from '../sync/revisionsSlice';
 import { syncStatusSlice } from '../sync/syncStatusSlice';
+import './queryEndpoints';
 import { createSettingsReducer } from './settingsSlice';
 
 /** Thunks receive `services` as their third argument. */
