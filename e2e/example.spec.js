@@ -3,8 +3,9 @@ import { getButton, getVisibleText, openTab, pressButton } from './support/actio
 import { openExampleGame, openExampleGroup } from './support/example.js';
 import { expect, test } from './support/fixtures.js';
 
+// A visitor's Match options menu only links to the game.
 const EDITING_CONTROL_PATTERN =
-  /^(add|can’t make it|change|confirm|edit|enter|finish|going|invite|mark|new|pay|pick|post|reply|request|schedule|send|start scoring|undo)\b|options|settings/i;
+  /^(add|can’t make it|change|confirm|edit|enter|finish|going|invite|mark|new|pay|pick|post|reply|request|schedule|send|start scoring|undo)\b|(?<!match )options|settings/i;
 
 async function expectReadOnlyScreen(page) {
   await expect(getVisibleText(page, 'Read only.')).toBeVisible();

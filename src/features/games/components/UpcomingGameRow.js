@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Badge, BottomSheet, Button, DateTile, ListRow, useSheet } from '../../../components';
 import { formatDay, formatDayAndTime } from '../../../utils/dates';
+import { useRoster } from '../../groups/useRoster';
 import { useRsvp } from '../useRsvp';
 import { RsvpBadge } from './RsvpBadge';
 import { RsvpButtons } from './RsvpButtons';
@@ -24,6 +25,7 @@ function ReplySheet({ game }) {
 export function UpcomingGameRow({ game, title, caption, isHighlighted }) {
   const navigation = useNavigation();
   const { openSheet } = useSheet();
+  const { viewer } = useRoster(game.groupId);
   const { status, canReply } = useRsvp(game);
   const isReplyDue = canReply && status === 'unanswered';
   const badge =
@@ -39,7 +41,8 @@ export function UpcomingGameRow({ game, title, caption, isHighlighted }) {
       title={title}
       caption={caption}
       minHeight={68}
-      trailing={!isReplyDue && badge}
+      trailing={viewer && !isReplyDue && badge}
+      hasChevron={!viewer}
       control={
         isReplyDue && (
           <Button
