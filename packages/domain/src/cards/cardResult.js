@@ -24,6 +24,16 @@ function describeTotals(match) {
   return { title: match.resultText, detail: teamTexts.join(' · ') };
 }
 
+function formatOpponent(match) {
+  return `Against ${getTeamName(match, getOpponent(match.winner))}`;
+}
+
+/** The `resultText` of a win already has the score, unless a shoot-out decided it. */
+function describeScoreline(match, state) {
+  if (!TEAMS.includes(match.winner) || getShootoutScore(state)) return describeTotals(match);
+  return { title: match.resultText, detail: formatOpponent(match) };
+}
+
 /** For example "Kabir 6' 36', Yash 21'". */
 function formatScorers(goals, getName) {
   const textsById = new Map();
@@ -50,7 +60,7 @@ function describeGoals(match, state, getName) {
   const [first, second] = listTeamsWinnerFirst(match);
   const isDecidedByGoals = match.winner && state.sport !== 'basketball' && !getShootoutScore(state);
   const detail = isDecidedByGoals && formatGoalList([first, second], state, getName);
-  if (!detail) return describeTotals(match);
+  if (!detail) return describeScoreline(match, state);
   const scoreline = `${state.score[first]}–${state.score[second]}`;
   return {
     title: `${getTeamName(match, first)} ${scoreline} ${getTeamName(match, second)}`,
@@ -64,14 +74,14 @@ function describeRallies(match) {
   if (!TEAMS.includes(winner)) return { title: resultText, detail: formatFixture(match) };
   return {
     title: `${getTeamName(match, winner)} won`,
-    detail: `Against ${getTeamName(match, getOpponent(winner))}`,
+    detail: formatOpponent(match),
   };
 }
 
 const DESCRIBERS_BY_ENGINE = {
   cricket: describeTotals,
   goals: describeGoals,
-  kabaddi: describeTotals,
+  kabaddi: describeScoreline,
   rallies: describeRallies,
 };
 

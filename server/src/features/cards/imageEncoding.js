@@ -6,6 +6,9 @@ const MAX_OUTPUT_SIZE = { width: 1080, height: 1920 };
 const PNG_SIGNATURE = Buffer.from('89504e470d0a1a0a', 'hex');
 const JPEG_SIGNATURE = Buffer.from('ffd8ff', 'hex');
 
+// Every upload is a different image, so libvips' operation cache would only hold memory.
+sharp.cache(false);
+
 function hasSupportedSignature(bytes) {
   return [PNG_SIGNATURE, JPEG_SIGNATURE].some((signature) =>
     signature.equals(bytes.subarray(0, signature.length)),

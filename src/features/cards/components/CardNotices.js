@@ -3,7 +3,7 @@ import { Banner } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 
 function getUploadMessage(error) {
-  return error.code === 'network_error' ? 'Share and Save still work.' : getErrorMessage(error);
+  return error.code === 'network_error' ? 'You can still share the card.' : getErrorMessage(error);
 }
 
 export function CardNotices({ isSaveDenied, uploadError }) {

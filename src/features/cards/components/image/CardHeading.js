@@ -6,8 +6,12 @@ import { Star } from './Star';
 
 // From Devanagari to Malayalam. Tracking breaks their joined letters, and their marks are tall.
 const INDIC_SCRIPT_PATTERN = /[\u0900-\u0d7f]/;
+// Outfit has none of these letters, and its fallback has the regular weight.
+const INDIC_NAME_STYLE = { fontFamily: 'System', fontWeight: '800' };
 
 const NAME_SIZES = { latin: 54, indic: 40, twoLines: 25 };
+// A slash descends below the digits, and at full size it would touch the caption.
+const SLASHED_FIGURE_FACTOR = 0.84;
 
 function Header({ groupName, startsAt }) {
   const { format, palette } = useCardCanvas();
@@ -31,11 +35,18 @@ function Header({ groupName, startsAt }) {
 function PlayerName({ name }) {
   const { format } = useCardCanvas();
   const lines = splitNameLines(name.toUpperCase());
-  const lineSize = INDIC_SCRIPT_PATTERN.test(name) ? NAME_SIZES.indic : NAME_SIZES.latin;
+  const isIndic = INDIC_SCRIPT_PATTERN.test(name);
+  const lineSize = isIndic ? NAME_SIZES.indic : NAME_SIZES.latin;
   const size = lines.length === 1 ? lineSize : NAME_SIZES.twoLines;
   const firstY = format.nameY - ((lines.length - 1) * size) / 2;
   return lines.map((line, index) => (
-    <CardText key={index} y={firstY + index * size} size={size} weight={800}>
+    <CardText
+      key={index}
+      y={firstY + index * size}
+      size={size}
+      weight={800}
+      style={isIndic && INDIC_NAME_STYLE}
+    >
       {line}
     </CardText>
   ));
@@ -49,15 +60,14 @@ function Headline({ figure, caption, isInline }) {
     return (
       <CardText {...figureProps} y={format.figureY - 12} size={format.figureSize * 0.75}>
         {figure}
-        <CardSpan size={18} weight={600}>
-          {figure ? `  ${caption}` : caption}
-        </CardSpan>
+        <CardSpan size={21}>{figure ? `  ${caption}` : caption}</CardSpan>
       </CardText>
     );
   }
+  const size = format.figureSize * (figure.includes('/') ? SLASHED_FIGURE_FACTOR : 1);
   return (
     <>
-      <CardText {...figureProps} y={format.figureY} size={format.figureSize} maxWidth={186}>
+      <CardText {...figureProps} y={format.figureY} size={size} maxWidth={186}>
         {figure}
       </CardText>
       <CardText y={format.captionY} size={21} maxWidth={170}>

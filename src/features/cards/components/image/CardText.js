@@ -34,6 +34,7 @@ export function CardText({
   maxWidth = CARD_CONTENT_WIDTH,
   align = 'left',
   size,
+  style,
   ...spanProps
 }) {
   const { scale } = useCardCanvas();
@@ -56,7 +57,7 @@ export function CardText({
   return (
     <View style={boxStyle}>
       <View style={fitStyle} onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width)}>
-        <CardSpan size={size} style={{ lineHeight }} {...spanProps} />
+        <CardSpan size={size} style={[{ lineHeight }, style]} {...spanProps} />
       </View>
     </View>
   );

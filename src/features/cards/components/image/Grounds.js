@@ -94,7 +94,11 @@ export function CourtGround() {
   const { palette } = useCardCanvas();
   return (
     <Lines>
-      <Areas areas={[WHOLE_AREA, ...COURT_AREAS]} fill={palette.ground} />
+      <Areas
+        areas={[WHOLE_AREA, ...COURT_AREAS]}
+        fill={palette.ground}
+        strokeOpacity={LINE_OPACITY / 2}
+      />
     </Lines>
   );
 }

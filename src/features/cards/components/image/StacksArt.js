@@ -7,7 +7,7 @@ import { CourtGround } from './Grounds';
 const ROW_WIDTH = 312;
 const MAX_STACK_WIDTH = 44;
 const MAX_SEGMENT_HEIGHT = 26;
-const LOSER_OPACITY = 0.5;
+const LOSER_OPACITY = 0.62;
 
 /** Returns each of `pairs` with its centre `x` and its two `stacks`. */
 function layOutPairs(pairs) {
