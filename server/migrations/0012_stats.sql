@@ -6,12 +6,22 @@ ALTER TABLE matches ADD starts_at timestamptz(3) NOT NULL;
 CREATE INDEX ON matches (group_id, starts_at, ordinal) INCLUDE (id);
 CREATE INDEX ON matches (group_id, sport, starts_at, ordinal) INCLUDE (id);
 
+-- A year's leaderboard sums thousands of rows, and integers are several times faster than jsonb.
+CREATE TYPE leaderboard_counters AS (
+  "matchCount" integer, "winCount" integer, "awardCount" integer,
+  runs integer, "enteredRuns" integer, "inningsCount" integer, wickets integer,
+  "goalCount" integer, "assistCount" integer,
+  points integer, "threePointerCount" integer, "tackleCount" integer,
+  "setsWon" integer, "pointsWon" integer, "gamesWon" integer
+);
+
 ALTER TABLE match_players
   ADD sport sport NOT NULL,
   ADD starts_at timestamptz(3) NOT NULL,
   ADD match_ordinal bigint NOT NULL,
   -- `figures` with matchCount, winCount, lossCount, drawCount and awardCount.
-  ADD counters jsonb NOT NULL;
+  ADD counters jsonb NOT NULL,
+  ADD leaderboard leaderboard_counters NOT NULL;
 CREATE INDEX ON match_players (membership_id, starts_at, match_ordinal)
   INCLUDE (sport, result, match_id);
 CREATE INDEX ON match_players (group_id, sport, starts_at);
@@ -62,6 +72,7 @@ BEGIN
   )
   INTO NEW.sport, NEW.starts_at, NEW.match_ordinal, NEW.counters
   FROM matches WHERE id = NEW.match_id;
+  NEW.leaderboard = jsonb_populate_record(NULL::leaderboard_counters, NEW.counters);
   RETURN NEW;
 END $$;
 CREATE TRIGGER set_player_counters BEFORE INSERT OR UPDATE ON match_players

@@ -1,3 +1,4 @@
+import { SPORT_KEYS } from '@toli/domain';
 import { expect, test } from 'vitest';
 import { cancelGame, createGame, setRsvp } from './factories/games.js';
 import { createGuests, createMember } from './factories/groups.js';
@@ -40,6 +41,12 @@ test.each([
     sport: expectedSport,
     players: [{ matchCount }, { matchCount }],
   });
+});
+
+test.each(SPORT_KEYS)('the schema has every leaderboard counter of %s', async (sport) => {
+  const { captain, group } = await createRivalry(server);
+
+  expect((await getGroupStats(captain, group, { sport, period: 'year' })).players).toEqual([]);
 });
 
 test('a group without matches has its main sport and no players', async () => {

@@ -6,18 +6,21 @@ const RECENT_FIGURES_COUNT = 10;
 
 // In every statement here, $2 is the start of the period, or null for all time.
 const PERIOD_CONDITION = `starts_at >= coalesce($2::timestamptz, '-infinity')`;
-const PERIOD_COUNTERS = `(
-  SELECT group_id, membership_id, sport, counters FROM player_totals WHERE $2::timestamptz IS NULL
-  UNION ALL
-  SELECT group_id, membership_id, sport, counters FROM match_players WHERE starts_at >= $2
-) period_counters`;
-
 const LATEST_FIRST = 'ORDER BY starts_at DESC, match_ordinal DESC';
 
-/** `counterNames` are constants of the domain, never client input. */
-function buildSumColumns(counterNames) {
-  return counterNames.map((name) => `sum(get_counter(counters, '${name}')) AS "${name}"`).join();
+/** `names` are constants of the domain, never client input. */
+function buildColumns(names, buildExpression) {
+  return names.map((name) => `${buildExpression(name)} AS "${name}"`).join();
 }
+
+const SPORT_TOTALS = `
+  SELECT sport, ${buildColumns(COUNTER_NAMES, (name) => `sum(get_counter(counters, '${name}'))`)}
+  FROM (
+    SELECT membership_id, sport, counters FROM player_totals WHERE $2::timestamptz IS NULL
+    UNION ALL
+    SELECT membership_id, sport, counters FROM match_players WHERE starts_at >= $2
+  ) period_counters
+  WHERE membership_id = ANY (ARRAY(SELECT id FROM viewer)) GROUP BY sport`;
 
 const RECENT_RESULTS = `
   SELECT result FROM viewer, LATERAL (
@@ -42,10 +45,7 @@ const RECENT_FIGURES_JSON = `
 const SELECT_PERSONAL_STATS = `
   WITH viewer AS (
     SELECT id FROM memberships WHERE user_id = $1 AND NOT is_archived
-  ), totals AS (
-    SELECT sport, ${buildSumColumns(COUNTER_NAMES)} FROM ${PERIOD_COUNTERS}
-    WHERE membership_id = ANY (ARRAY(SELECT id FROM viewer)) GROUP BY sport
-  )
+  ), totals AS (${SPORT_TOTALS})
   SELECT ARRAY(${RECENT_RESULTS}) AS "recentResults",
     coalesce(json_agg(json_build_object(
       'sport', sport,
@@ -74,14 +74,20 @@ export function findGroupSports(database, { groupId, startTime, userId }) {
 }
 
 /** Returns `membershipId` and the sum of each leaderboard counter, for everyone who played `sport`. */
-export async function listPlayerTotals(database, { groupId, startTime, sport }) {
-  const { players } = await database.queryRow(
-    `SELECT coalesce(json_agg(totals), '[]') AS players FROM (
-       SELECT membership_id AS "membershipId", ${buildSumColumns(listLeaderboardCounterNames(sport))}
-       FROM ${PERIOD_COUNTERS} WHERE group_id = $1 AND sport = $3
-       GROUP BY membership_id ORDER BY membership_id
-     ) totals WHERE "matchCount" > 0`,
+export function listPlayerTotals(database, { groupId, startTime, sport }) {
+  const names = listLeaderboardCounterNames(sport);
+  return database.queryRows(
+    `SELECT membership_id AS "membershipId",
+       ${buildColumns(names, (name) => `get_counter(counters, '${name}')`)}
+     FROM player_totals
+     WHERE group_id = $1 AND $2::timestamptz IS NULL AND sport = $3
+       AND get_counter(counters, 'matchCount') > 0
+     UNION ALL
+     SELECT membership_id,
+       ${buildColumns(names, (name) => `coalesce(sum((leaderboard)."${name}"), 0)`)}
+     FROM match_players WHERE group_id = $1 AND starts_at >= $2 AND sport = $3
+     GROUP BY membership_id
+     ORDER BY "membershipId"`,
     [groupId, startTime, sport],
   );
-  return players;
 }
