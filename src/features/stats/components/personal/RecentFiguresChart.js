@@ -2,7 +2,7 @@ import Svg, { G, Rect } from 'react-native-svg';
 import { ChartLabel, Column, Text, useChartWidth } from '../../../../components';
 import { radius, useTheme } from '../../../../theme';
 
-const SLOT_COUNT = 10;
+const MIN_SLOT_COUNT = 5;
 const HEIGHT = 80;
 const LABEL_HEIGHT = 17;
 const BAR_GAP = 8;
@@ -12,7 +12,7 @@ const MIN_BAR_HEIGHT = 2;
 export function RecentFiguresChart({ values, caption }) {
   const { colors } = useTheme();
   const width = useChartWidth();
-  const slotWidth = (width + BAR_GAP) / SLOT_COUNT;
+  const slotWidth = (width + BAR_GAP) / Math.max(values.length, MIN_SLOT_COUNT);
   const barWidth = slotWidth - BAR_GAP;
   const maxValue = Math.max(1, ...values);
 

@@ -32,7 +32,7 @@ export function SportTotalsCard({ sport, totals, recentFigures }) {
       </Column>
       {chartProps.values.length > 1 && <RecentFiguresChart {...chartProps} />}
       <Divider />
-      <Row isWrapped gap="none" align="flex-start" style={styles.statistics}>
+      <Row isWrapped gap="none" align="flex-start">
         {statistics.map(({ label, text }) => (
           <Column key={label} accessible aria-label={`${label}: ${text}`} style={styles.statistic}>
             <Text variant="title">{text}</Text>
@@ -48,6 +48,5 @@ export function SportTotalsCard({ sport, totals, recentFigures }) {
 
 const styles = StyleSheet.create({
   court: { position: 'absolute', top: -18, right: -32 },
-  statistics: { rowGap: spacing.md },
-  statistic: { width: '25%' },
+  statistic: { width: '25%', paddingVertical: spacing.xs },
 });

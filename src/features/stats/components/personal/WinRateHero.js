@@ -1,7 +1,7 @@
 import { computeWinPercent } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Badge, Column, Row, Text } from '../../../../components';
-import { spacing, typography } from '../../../../theme';
+import { spacing } from '../../../../theme';
 import { RESULT_BADGES } from '../../../history/playerResults';
 
 function RecentForm({ results }) {
@@ -28,14 +28,10 @@ export function WinRateHero({ record, recentResults }) {
   return (
     <Column style={styles.hero}>
       <Row gap="none" justify="space-between">
-        <Text variant="scoreLg">
-          {winPercent ?? '–'}
-          {winPercent !== null && (
-            <Text variant="display" style={styles.percentSign}>
-              %
-            </Text>
-          )}
-        </Text>
+        <Row accessible gap="none" align="baseline">
+          <Text variant="scoreLg">{winPercent ?? '–'}</Text>
+          {winPercent !== null && <Text variant="display">%</Text>}
+        </Row>
         {recentResults.length > 0 && <RecentForm results={recentResults} />}
       </Row>
       <Text color="textSubtle">
@@ -51,7 +47,5 @@ export function WinRateHero({ record, recentResults }) {
 
 const styles = StyleSheet.create({
   hero: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
-  // A nested Text with a smaller line height can clip its line in native text layout.
-  percentSign: { lineHeight: typography.scoreLg.lineHeight },
   result: { width: 27, minHeight: 27, justifyContent: 'center', paddingHorizontal: 0 },
 });
