@@ -1,6 +1,6 @@
+import { buildTotals } from '../../test/statsFactories.js';
 import { SPORT_KEYS } from '../sports.js';
 import { describeRecentFigures, describeSportTotals } from './sportTotals.js';
-import { buildTotals } from '../../test/statsFactories.js';
 
 function getStatistic(totals, label) {
   const { statistics } = describeSportTotals('cricket', buildTotals(totals));

@@ -1,9 +1,9 @@
 import { formatPeriodRules, getScoreProgress } from '@toli/domain';
 import { LinkButton, SectionHeader, useSheet } from '../../../components';
 import { FinalScoreCard } from '../../matches/components/FinalScoreCard';
+import { PlayerTables } from '../../matches/components/PlayerTables';
 import { ScorecardFrame } from '../../matches/components/ScorecardFrame';
 import { PeriodTable } from './PeriodTable';
-import { PlayerTables } from '../../matches/components/PlayerTables';
 import { ScoreCharts } from './ScoreCharts';
 import { Scoreline } from './Scoreline';
 import { Timeline } from './Timeline';

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components';
 import { spacing } from '../../../theme';
+import { PlayerTables } from '../../matches/components/PlayerTables';
 import { ScorerFrame } from '../../matches/components/ScorerFrame';
 import { usePeriodEnd } from '../usePeriodEnd';
 import { MatchClock } from './MatchClock';
-import { PlayerTables } from '../../matches/components/PlayerTables';
 import { Scoreline } from './Scoreline';
 
 /** The scorer of a sport with a match clock. `children` are a Timeline under the fixed score. */

@@ -1,5 +1,6 @@
 import { addCounters } from '../../collections.js';
 import { listPlayingIds } from '../../teams/lineup.js';
+import { addScores, buildTeamScore, ZERO_SCORE } from '../teamScores.js';
 import {
   applyTimerEvent,
   findClockViolation,
@@ -8,7 +9,6 @@ import {
 } from './matchTimer.js';
 import { getClockSortKey, splitClock } from './minutes.js';
 import { getPeriodOfMinute } from './periods.js';
-import { addScores, buildTeamScore, ZERO_SCORE } from '../teamScores.js';
 
 /**
  * A goal, basket, card or raid: its event's payload with these fields.

@@ -1,5 +1,5 @@
-import { getBreakName, isFinalPeriod } from './periods.js';
 import { addScores, sumScoreChanges, ZERO_SCORE } from '../teamScores.js';
+import { getBreakName, isFinalPeriod } from './periods.js';
 
 function listPeriods(periodCount) {
   return Array.from({ length: periodCount }, (_, index) => index + 1);
