@@ -29,7 +29,7 @@ export function PastGameSummary({ game }) {
   return (
     <>
       <Row style={styles.header}>
-        <Text variant="caption" color="textSubtle" numberOfLines={1} style={styles.flexible}>
+        <Text variant="caption" color="textSubtle" numberOfLines={2} style={styles.flexible}>
           {isCancelled ? dayText : `${dayText} · ${formatOutcome(game)}`}
         </Text>
         {isCancelled ? <Badge label="Cancelled" /> : <CollectionBadge game={game} />}
