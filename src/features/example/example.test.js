@@ -15,10 +15,10 @@ const EMPTY_HOME = {
   usage: { month: '2027-05', gamesCreated: 0, bonusUsed: false },
 };
 
-async function openExample(routes, storage) {
+async function openExample(routes, serviceOverrides) {
   const app = await renderApp({
     user: VISITOR,
-    storage,
+    ...serviceOverrides,
     routes: { 'GET /home': EMPTY_HOME, ...routes },
   });
   await pressButton(/View example group/);
@@ -45,7 +45,7 @@ test('after a restart the example opens before any response', async () => {
   const { storage } = await openExample({ 'GET /example-group': EXAMPLE });
   screen.unmount();
 
-  await openExample({ 'GET /example-group': () => new Promise(() => {}) }, storage);
+  await openExample({ 'GET /example-group': () => new Promise(() => {}) }, { storage });
 
   expect(screen.getByRole('button', { name: 'Start your own group' })).toBeOnTheScreen();
 });
