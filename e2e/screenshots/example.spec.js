@@ -34,7 +34,9 @@ test('the upcoming game and the latest game’s shortcuts', async ({ openPhone, 
   await pressButton(page, /7:00 am/);
   await captureScreen(page, 'example-upcoming-game');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Cost split ₹2,100 ÷ 14/);
+  await getButton(page, /^Cost split/)
+    .first()
+    .click();
   await captureScreen(page, 'example-payments');
   await pressButton(page, 'Back');
   await getButton(page, /^Match card/)

@@ -32,4 +32,4 @@ export function EmptyPitch({ userName }) {
   );
 }
 
-const styles = StyleSheet.create({ pitch: { flexGrow: 1, minHeight: 160, maxHeight: 290 } });
+const styles = StyleSheet.create({ pitch: { flexGrow: 1, minHeight: 130, maxHeight: 290 } });
