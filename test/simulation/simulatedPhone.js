@@ -17,9 +17,9 @@ function flushTimers() {
  */
 export async function launchApp(storedEntries = []) {
   const exchanges = [];
-  const adapter = (request) =>
+  const holdRequest = (request) =>
     new Promise((resolve, reject) => exchanges.push({ request, resolve, reject }));
-  const services = createFakeServices({ httpClient: createHttpClient({ adapter }) });
+  const services = createFakeServices({ httpClient: createHttpClient({ adapter: holdRequest }) });
   await services.storage.setMany(Object.fromEntries(storedEntries));
   const store = createStore(services);
   await new Promise((resolve) => persistStore(store, null, resolve));
