@@ -57,7 +57,7 @@ test('badminton match', async ({ openPhone, server }) => {
     steps: BADMINTON_WINNERS,
     extraNames: ['Kabir Sethi'],
   });
-  await pressButton(page, 'Scored by Sneha Joshi');
+  await pressButton(page.getByRole('group', { name: 'Scored by' }), 'Sneha');
   await captureScreen(page, 'rallies-badminton');
 
   await chooseMatchOption(page, 'Change server');

@@ -19,7 +19,13 @@ test('sign-in screens', async ({ openPhone, server }) => {
   await page.getByLabel('6-digit code').fill('48291');
   await captureScreen(page, 'sign-in-code');
 
-  await page.getByLabel('6-digit code').fill(server.inbox.getSignInCode(EMAIL));
+  const code = server.inbox.getSignInCode(EMAIL);
+  const incorrectCode = code.replace(/\d/g, (digit) => String(9 - Number(digit)));
+  await page.getByLabel('6-digit code').fill(incorrectCode);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'sign-in-code-incorrect');
+
+  await page.getByLabel('6-digit code').fill(code);
   await page.getByLabel('Your name').fill('Asha Rao');
   await captureScreen(page, 'sign-in-name');
 });
