@@ -11,8 +11,8 @@ function getPaletteColor(name) {
 }
 
 function getAvatarColors(player, isInverse, colors) {
-  if (player.isGuest) return { fill: colors.transparent, content: 'textSubtle' };
   if (isInverse) return { fill: colors.inverse, content: 'onInverse' };
+  if (player.isGuest) return { fill: colors.transparent, content: 'textSubtle' };
   return {
     fill: player.isCurrentUser ? colors.primary : getPaletteColor(player.name),
     content: 'onAvatar',
@@ -34,7 +34,7 @@ export function Avatar({ player, size = 36, initialCount = 2, isInverse, style }
       style={[
         styles.circle,
         { width: size, height: size, backgroundColor: fill },
-        player.isGuest && styles.guest,
+        player.isGuest && !isInverse && styles.guest,
         style,
       ]}
     >

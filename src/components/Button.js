@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, sizes, spacing, useTheme } from '../theme';
+import { FillFade } from './FillFade';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -49,6 +50,7 @@ export function Button({
       ]}
       {...touchableProps}
     >
+      <FillFade color={fill} borderRadius={isSmall ? radius.sm : radius.md} />
       <Row justify="center" style={isLoading && styles.hidden}>
         {icon && <Icon name={icon} color={content} />}
         <Text

@@ -28,6 +28,7 @@ const useStyles = createStyles((colors) => ({
     minHeight: sizes.touchTarget,
     minWidth: sizes.control,
     maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,7 +11,7 @@ export function SectionHeader({ title, note, action, style }) {
         {title}
       </Text>
       {Boolean(note) && (
-        <Text variant="caption" color="textSubtle">
+        <Text variant="caption" color="textSubtle" align="right" style={styles.note}>
           {note}
         </Text>
       )}
@@ -25,4 +25,5 @@ const styles = StyleSheet.create({
   // Offsets the action's 44-point target, so that both forms occupy the same height.
   headerWithAction: { marginVertical: -(spacing.sm + spacing.xxs) },
   title: { flex: 1 },
+  note: { maxWidth: '65%' },
 });

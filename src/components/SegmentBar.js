@@ -1,6 +1,7 @@
 import { sumField } from '@toli/domain';
 import { View } from 'react-native';
 import { radius, useTheme } from '../theme';
+import { FillFade } from './FillFade';
 import { Row } from './Stack';
 
 const MAX_SEGMENT_COUNT = 30;
@@ -20,7 +21,9 @@ export function SegmentBar({ parts, height = 8, style }) {
   return (
     <Row aria-hidden gap="xxs" style={[{ borderRadius: radius.pill, overflow: 'hidden' }, style]}>
       {segments.map(({ count, color }, index) => (
-        <View key={index} style={{ flex: count, height, backgroundColor: colors[color] }} />
+        <View key={index} style={{ flex: count, height, backgroundColor: colors[color] }}>
+          <FillFade color={color} />
+        </View>
       ))}
     </Row>
   );

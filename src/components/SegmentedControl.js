@@ -1,13 +1,15 @@
-import { createStyles, radius, sizes, spacing } from '../theme';
+import { createStyles, radius, sizes, spacing, typography } from '../theme';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const THUMB_INSET = 3;
+const MAX_EQUAL_SEGMENT_COUNT = 3;
 
 /** Selects a value. `options` is `[{ value, label }]`; `label` names the group for screen readers. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const styles = useStyles();
+  const hasEqualSegments = options.length <= MAX_EQUAL_SEGMENT_COUNT;
   return (
     <Row role="radiogroup" aria-label={label} gap="none" style={[styles.track, style]}>
       {options.map((option) => {
@@ -17,7 +19,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={styles.segment}
+            style={[styles.segment, hasEqualSegments && styles.equalSegment]}
             onPress={() => onChange(option.value)}
           >
             <Column justify="center" style={[styles.thumb, isSelected && styles.selectedThumb]}>
@@ -26,6 +28,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
                 color={isSelected ? 'onInverse' : 'textSubtle'}
                 align="center"
                 numberOfLines={1}
+                maxFontSizeMultiplier={typography.label.maxScale}
               >
                 {option.label}
               </Text>
@@ -39,7 +42,8 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 
 const useStyles = createStyles((colors) => ({
   track: { borderRadius: radius.md, backgroundColor: colors.surfaceMuted },
-  segment: { flex: 1, padding: THUMB_INSET },
+  segment: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touchTarget, padding: THUMB_INSET },
+  equalSegment: { flexBasis: 0 },
   thumb: {
     minHeight: sizes.touchTarget - 2 * THUMB_INSET,
     paddingHorizontal: spacing.xs,

@@ -1,10 +1,17 @@
-import { View } from 'react-native';
-import { createStyles, radius, sizes } from '../theme';
+import { Animated, View } from 'react-native';
+import { createStyles, radius, sizes, useIsMotionReduced } from '../theme';
+import { useTiming } from './animations';
+import { FillFade } from './FillFade';
 import { Touchable } from './Touchable';
+
+const SLIDE_DURATION_MS = 160;
+const SLIDE_DISTANCE = 20;
 
 /** `label` is read by screen readers. */
 export function Switch({ label, value, onChange, isDisabled }) {
   const styles = useStyles();
+  const isMotionReduced = useIsMotionReduced();
+  const translateX = useTiming(value ? SLIDE_DISTANCE : 0, isMotionReduced ? 0 : SLIDE_DURATION_MS);
   return (
     <Touchable
       role="switch"
@@ -15,7 +22,10 @@ export function Switch({ label, value, onChange, isDisabled }) {
       onPress={() => onChange(!value)}
     >
       <View style={[styles.track, value && styles.checkedTrack]}>
-        <View style={[styles.thumb, value && styles.checkedThumb]} />
+        <FillFade color={value ? 'primary' : 'surfaceMuted'} borderRadius={radius.pill} />
+        <Animated.View
+          style={[styles.thumb, value && styles.checkedThumb, { transform: [{ translateX }] }]}
+        />
       </View>
     </Touchable>
   );
@@ -24,7 +34,7 @@ export function Switch({ label, value, onChange, isDisabled }) {
 const useStyles = createStyles((colors) => ({
   target: { height: sizes.touchTarget, justifyContent: 'center' },
   track: { width: 50, padding: 4, borderRadius: radius.pill, backgroundColor: colors.surfaceMuted },
-  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  checkedTrack: { backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
   checkedThumb: { backgroundColor: colors.onPrimary },
 }));

@@ -77,7 +77,7 @@ export function CodeEntryScreen({ navigation, route }) {
           onChange={handleChange}
         />
         <FieldError message={getErrorMessage(verification.error ?? resend.error)} />
-        <Row justify="space-between" style={styles.timerRow}>
+        <Row justify="space-between" isWrapped style={styles.timerRow}>
           <Row gap="xs">
             <Icon name="timer-outline" size={18} color="textSubtle" />
             <Text color="textSubtle">Works for 10 minutes</Text>

@@ -38,7 +38,12 @@ export function SetupFrame({ setup, submitLabel, error, onSubmit, children }) {
     <Screen
       header={
         <AppBar title="Match setup" subtitle={`${formatDay(game.startsAt)} · ${game.venue}`}>
-          <LinkButton label="Change teams" icon="shuffle-variant" onPress={openTeamPicker} />
+          <LinkButton
+            label="Teams"
+            aria-label="Change teams"
+            icon="shuffle-variant"
+            onPress={openTeamPicker}
+          />
         </AppBar>
       }
     >

@@ -1,6 +1,6 @@
 import { isTiebreakInPlay, listTennisGames, TEAMS } from '@toli/domain';
 import { StyleSheet } from 'react-native';
-import { Row, Text } from '../../../components';
+import { Column, Row, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatTennisCall } from '../rallyText';
 import { EndScrollView } from './EndScrollView';
@@ -16,16 +16,18 @@ function GameProgress({ state }) {
       <Text variant="caption" color="textSubtle">
         {isTiebreakInPlay(state) ? 'Tiebreak' : 'This game'}
       </Text>
-      <EndScrollView contentContainerStyle={styles.chips}>
-        {rallies.map((rally) => (
-          <PointChip key={rally.eventId} team={rally.team} label={formatTennisCall(rally)} />
-        ))}
-        {rallies.length === 0 && (
-          <Text variant="caption" weight={600}>
-            Love all
-          </Text>
-        )}
-      </EndScrollView>
+      <Column isFlexible>
+        <EndScrollView contentContainerStyle={styles.chips}>
+          {rallies.map((rally) => (
+            <PointChip key={rally.eventId} team={rally.team} label={formatTennisCall(rally)} />
+          ))}
+          {rallies.length === 0 && (
+            <Text variant="caption" weight={600}>
+              Love all
+            </Text>
+          )}
+        </EndScrollView>
+      </Column>
     </Row>
   );
 }

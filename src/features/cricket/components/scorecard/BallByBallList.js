@@ -1,6 +1,12 @@
 import { getTeamName, listOvers } from '@toli/domain';
 import { StyleSheet } from 'react-native';
-import { EmptyState, ListCardItem, ScreenList, SectionHeader } from '../../../../components';
+import {
+  EmptyState,
+  ListCardItem,
+  ScreenBody,
+  ScreenList,
+  SectionHeader,
+} from '../../../../components';
 import { spacing } from '../../../../theme';
 import { markFirstAndLast } from '../../../../utils/collections';
 import { useEntryEditor } from '../../useEntryEditor';
@@ -14,6 +20,7 @@ function listInningsItems(innings) {
 
 export function BallByBallList({ session }) {
   const editEntry = useEntryEditor(session);
+  const items = [...session.state.innings].reverse().flatMap(listInningsItems);
 
   function renderItem({ item }) {
     if (item.type === 'header') {
@@ -32,19 +39,23 @@ export function BallByBallList({ session }) {
     );
   }
 
-  return (
-    <ScreenList
-      data={[...session.state.innings].reverse().flatMap(listInningsItems)}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
-      ListEmptyComponent={
+  if (items.length === 0) {
+    return (
+      <ScreenBody>
         <EmptyState
           sport="cricket"
           title="No balls yet"
           message="Every ball shows up here as it’s scored."
         />
-      }
+      </ScreenBody>
+    );
+  }
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => item.type}
+      renderItem={renderItem}
     />
   );
 }

@@ -2,6 +2,7 @@ import { findPartnership, getBatterFigures, getCurrentInnings, listCreaseIds } f
 import { View } from 'react-native';
 import { Card, Icon, Row, Text, Touchable } from '../../../../components';
 import { createStyles, radius, spacing } from '../../../../theme';
+import { useIsNarrowScreen } from '../../../../utils/useIsNarrowScreen';
 import { LabeledValue } from '../LabeledValue';
 
 function formatBoundaries({ fourCount, sixCount }) {
@@ -12,6 +13,7 @@ function formatBoundaries({ fourCount, sixCount }) {
 
 function BatterTile({ name, figures, isStriker, onPress }) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const Container = onPress ? Touchable : View;
   const status = isStriker ? 'on strike' : 'not out';
   return (
@@ -31,7 +33,7 @@ function BatterTile({ name, figures, isStriker, onPress }) {
         >
           {name}
         </Text>
-        {isStriker && <Icon name="cricket" size={14} color="accentText" />}
+        {isStriker && !isNarrowScreen && <Icon name="cricket" size={14} color="accentText" />}
         {isStriker && (
           <Text variant="label" color="accentText">
             On strike

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Column, Row, Text, Touchable } from '../../../../components';
 import { createStyles, radius, sizes } from '../../../../theme';
+import { useIsNarrowScreen } from '../../../../utils/useIsNarrowScreen';
 import { AnimatedBallChip, BALL_CHIP_SIZE } from '../BallChip';
 
 const CHIP_GAP = 3;
@@ -12,6 +13,7 @@ const CHIP_HIT_SLOP = (sizes.touchTarget - BALL_CHIP_SIZE) / 2;
 /** The balls of `over`, and outlines for those still to come. `onEdit` makes them pressable. */
 export function OverChips({ over, onEdit }) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const scrollViewRef = useRef(null);
   const remainingCount = Math.max(BALLS_PER_OVER - over.legalBallCount, 0);
 
@@ -52,7 +54,7 @@ export function OverChips({ over, onEdit }) {
       <Column align="flex-end">
         <Text variant="bodyStrong">{over.runs}</Text>
         <Text variant="label" color="textSubtle" weight={400}>
-          this over
+          {isNarrowScreen ? 'total' : 'this over'}
         </Text>
       </Column>
     </Row>
