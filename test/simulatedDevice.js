@@ -4,6 +4,7 @@ export function createSimulatedServices(deviceOverrides) {
     hasUpiApp: true,
     permissions: { camera: true, gallery: true },
     pushToken: null,
+    colorScheme: 'unspecified',
     clipboardText: '',
     isKeptAwake: false,
     hapticTypes: [],
@@ -17,6 +18,7 @@ export function createSimulatedServices(deviceOverrides) {
 
   return {
     device,
+    appearance: { setColorScheme: (colorScheme) => Object.assign(device, { colorScheme }) },
     clipboard: {
       getText: async () => device.clipboardText,
       setText: (clipboardText) => Object.assign(device, { clipboardText }),

@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { useSheet } from './SheetProvider';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -38,13 +39,12 @@ export function BottomSheet({ leading, title, caption, footer, isScrollable = tr
         </Row>
       )}
       {isScrollable && children ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <KeyboardAwareScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.section, styles.content]}
         >
           {children}
-        </ScrollView>
+        </KeyboardAwareScrollView>
       ) : (
         children
       )}

@@ -6,6 +6,7 @@ export function ChipRow({ inset = 'lg', children }) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={[styles.scroller, { marginHorizontal: -spacing[inset] }]}
       contentContainerStyle={[styles.chips, { paddingHorizontal: spacing[inset] }]}

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Text } from './Text';
 
 export function FieldLabel({ children }) {
@@ -10,9 +12,14 @@ export function FieldLabel({ children }) {
 
 /** Renders nothing without a `message`. */
 export function FieldError({ message }) {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="danger" weight={500}>
+    <Text role="alert" variant="caption" color="danger" weight={500}>
       {message}
     </Text>
   );

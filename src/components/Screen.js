@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, sizes, spacing, useTheme } from '../theme';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { useToastClearance } from './Toast';
 
 /** The element that every Screen shows under its header, unless it has its own `banner`. */
@@ -34,6 +35,8 @@ function useRefreshControl(onRefresh) {
     <RefreshControl
       refreshing={isRefreshing}
       tintColor={colors.textSubtle}
+      colors={[colors.onPrimary]}
+      progressBackgroundColor={colors.primary}
       onRefresh={handleRefresh}
     />
   );
@@ -50,7 +53,8 @@ export function Screen({ header, banner, children }) {
   const defaultBanner = useContext(ScreenBannerContext);
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the bottom inset, which the offset subtracts.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <View style={[styles.screen, { paddingTop: top, paddingBottom: bottom }]}>
         {header}
         {banner === undefined ? defaultBanner : banner}
@@ -64,8 +68,7 @@ export function Screen({ header, banner, children }) {
 export function ScreenBody({ onRefresh, style, ...scrollViewProps }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardAwareScrollView
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.content, styles.body, style]}
       {...scrollViewProps}

@@ -1,11 +1,17 @@
 import { createContext, useContext, useMemo, useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useIsMotionReduced, useTheme } from '../theme';
 import { Toast } from './Toast';
 
+// `onModalHide` precedes the native dismissal, and iOS drops whatever is presented in between.
+const NATIVE_DISMISSAL_MS = 50;
+
 const SheetContext = createContext(null);
+
+/** `entering` or `shown` inside a sheet, and null elsewhere. */
+export const SheetStatusContext = createContext(null);
 
 /**
  * Returns the functions that control the app's one bottom sheet:
@@ -22,6 +28,7 @@ export function useSheet() {
 function useSheetStack() {
   // `sheets` outlives `isVisible` by the exit animation.
   const [stack, setStack] = useState({ sheets: [], isVisible: false });
+  const [status, setStatus] = useState('entering');
   const lastKeyRef = useRef(0);
   const isPresentedRef = useRef(false);
   const hideListenersRef = useRef([]);
@@ -54,26 +61,46 @@ function useSheetStack() {
     };
   }, []);
 
-  function handleShow() {
+  function handleWillShow() {
     isPresentedRef.current = true;
   }
 
   function handleHide() {
     isPresentedRef.current = false;
     setStack((current) => (current.isVisible ? current : { sheets: [], isVisible: false }));
-    hideListenersRef.current.splice(0).forEach((listener) => listener());
+    setStatus('entering');
+    for (const listener of hideListenersRef.current.splice(0)) {
+      setTimeout(listener, NATIVE_DISMISSAL_MS);
+    }
   }
 
-  return { ...stack, controls, handleShow, handleHide };
+  const modalHandlers = {
+    onModalWillShow: handleWillShow,
+    onModalShow: () => setStatus('shown'),
+    onModalHide: handleHide,
+  };
+  return { ...stack, status, controls, modalHandlers };
+}
+
+/** Unlike the default backdrop, this is not an unlabelled stop for screen readers. */
+function Backdrop({ onPress }) {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+      onPress={onPress}
+    />
+  );
 }
 
 /** Hosts every sheet in one modal, because iOS cannot present two modals at once. */
 export function SheetProvider({ children }) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isMotionReduced = useIsMotionReduced();
-  const { sheets, isVisible, controls, handleShow, handleHide } = useSheetStack();
+  const { sheets, isVisible, status, controls, modalHandlers } = useSheetStack();
 
   return (
     <SheetContext value={controls}>
@@ -85,8 +112,11 @@ export function SheetProvider({ children }) {
         animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
         animationInTiming={240}
         animationOutTiming={180}
+        backdropTransitionInTiming={240}
         backdropTransitionOutTiming={180}
-        backdropColor={colors.scrim}
+        useNativeDriver
+        hideModalContentWhileAnimating
+        customBackdrop={<Backdrop onPress={controls.closeSheet} />}
         backdropOpacity={1}
         deviceHeight={frame.height}
         deviceWidth={frame.width}
@@ -94,13 +124,12 @@ export function SheetProvider({ children }) {
         navigationBarTranslucent
         style={styles.modal}
         onBackButtonPress={controls.closeSheet}
-        onBackdropPress={controls.closeSheet}
-        onModalWillShow={handleShow}
-        onModalHide={handleHide}
+        {...modalHandlers}
       >
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.host, { paddingTop: insets.top + spacing.xxl }]}
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.host, { paddingTop: insets.top + spacing.sm }]}
         >
           {sheets.map(({ key, element }, index) => (
             // A closing sheet takes no touches, so a double tap cannot repeat its action.
@@ -112,7 +141,7 @@ export function SheetProvider({ children }) {
                 !isVisible && styles.closing,
               ]}
             >
-              {element}
+              <SheetStatusContext value={status}>{element}</SheetStatusContext>
             </View>
           ))}
           {isVisible && <Toast isOverSheet />}

@@ -1,14 +1,32 @@
-import { useState } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 import { createStyles, fontFamilies, radius, sizes, typography, useTheme } from '../theme';
 import { FieldError, FieldLabel } from './FieldText';
 import { Icon } from './Icon';
+import { SheetStatusContext } from './SheetProvider';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
+/**
+ * Returns a TextInput's `ref` and `autoFocus`. In a sheet the focus waits until the sheet is shown,
+ * because Android opens no keyboard for a modal's window that is still opening.
+ */
+function useAutoFocus(ref, autoFocus) {
+  const inputRef = useRef(null);
+  const sheetStatus = useContext(SheetStatusContext);
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  useEffect(() => {
+    if (autoFocus && sheetStatus === 'shown') inputRef.current.focus();
+  }, [autoFocus, sheetStatus]);
+
+  return { ref: inputRef, autoFocus: autoFocus && sheetStatus === null };
+}
+
 /** `action` is a control beside the input. With `isLabelHidden`, only screen readers get `label`. */
 export function TextField({
+  ref,
   label,
   isLabelHidden,
   icon,
@@ -16,6 +34,7 @@ export function TextField({
   error,
   isInvalid = Boolean(error),
   action,
+  autoFocus,
   onBlur,
   style,
   inputStyle,
@@ -24,6 +43,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const focusProps = useAutoFocus(ref, autoFocus);
 
   function handleBlur() {
     setIsFocused(false);
@@ -48,6 +68,7 @@ export function TextField({
             style={[styles.input, inputStyle]}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
+            {...focusProps}
             {...inputProps}
           />
         </Row>

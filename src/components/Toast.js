@@ -29,7 +29,7 @@ export function ToastProvider({ children }) {
         toValue,
         duration,
         easing: Easing.out(Easing.ease),
-        useNativeDriver: false,
+        useNativeDriver: true,
       });
     AccessibilityInfo.announceForAccessibility(toast.message);
     fadeTo(1, ENTER_DURATION_MS).start();

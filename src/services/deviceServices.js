@@ -2,7 +2,7 @@
 import 'react-native-get-random-values';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
@@ -15,6 +15,7 @@ import { viewCapture } from './viewCapture';
 
 /** The adapters for the phone's native modules. */
 export const deviceServices = {
+  appearance: { setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme) },
   camera,
   clipboard: {
     getText: () => Clipboard.getString(),
