@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components';
 import { useOpenCreateGroup } from '../useOpenCreateGroup';
 
@@ -6,15 +7,22 @@ import { useOpenCreateGroup } from '../useOpenCreateGroup';
 export function GroupEntryChips() {
   const navigation = useNavigation();
   const openCreateGroup = useOpenCreateGroup();
+  // Enlarged labels need the icons' space.
+  const hasIcons = useWindowDimensions().fontScale <= 1;
   return (
     <>
       <Chip
         label="Join"
-        icon="pound"
+        icon={hasIcons && 'pound'}
         aria-label="Join with code"
         onPress={() => navigation.navigate('JoinGroup')}
       />
-      <Chip label="Create" icon="plus" aria-label="Create group" onPress={openCreateGroup} />
+      <Chip
+        label="Create"
+        icon={hasIcons && 'plus'}
+        aria-label="Create group"
+        onPress={openCreateGroup}
+      />
     </>
   );
 }

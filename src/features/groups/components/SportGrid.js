@@ -21,7 +21,13 @@ function SportTile({ sport, isSelected, onPress }) {
       />
       <Row gap="xs">
         <Icon name={sportIcons[sport]} size={15} color={color} />
-        <Text variant="caption" weight={600} color={color} maxFontSizeMultiplier={1.1}>
+        <Text
+          variant="caption"
+          weight={600}
+          color={color}
+          maxFontSizeMultiplier={1.1}
+          style={styles.label}
+        >
           {SPORT_NAMES[sport]}
         </Text>
       </Row>
@@ -54,6 +60,7 @@ export function SportGrid({ value, note, onChange }) {
 
 const useStyles = createStyles((colors) => ({
   cell: { flexBasis: '30%', flexGrow: 1 },
+  label: { flexShrink: 1 },
   tile: {
     alignItems: 'center',
     gap: spacing.xs,
