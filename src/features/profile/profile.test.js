@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { buildGroup } from '../../../test/factories/groups';
 import { buildUser } from '../../../test/factories/users';
 import { pressButton, pressControl } from '../../../test/pressButton';
@@ -38,6 +39,23 @@ test('a change shows at once while the server is unreachable', async () => {
   await userEvent.press(getEmailSwitch());
 
   expect(getEmailSwitch()).not.toBeChecked();
+});
+
+test('a chosen theme sets the native colour scheme', async () => {
+  const { device } = await renderProfile();
+
+  await pressControl('radio', 'Dark');
+
+  expect(device.colorScheme).toBe('dark');
+});
+
+test('a field in a sheet takes focus once the sheet is shown', async () => {
+  await renderProfile();
+  TextInput.prototype.focus.mockClear();
+
+  await pressButton(/UPI ID/);
+
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
 });
 
 test('a malformed UPI ID shows a message beside the field', async () => {

@@ -14,7 +14,7 @@ export function AttendanceTile({ player, caption, isPresent, onToggle }) {
     >
       <Avatar player={player} size={32} />
       <Column isFlexible>
-        <Text weight={isPresent ? 600 : 400} numberOfLines={2}>
+        <Text weight={isPresent ? 600 : 400} numberOfLines={1} ellipsizeMode="middle">
           {getPlayerLabel(player)}
         </Text>
         {Boolean(caption) && (

@@ -68,6 +68,8 @@ function TeamTable({ session, team, columns, figuresById }) {
     .filter((player) => !hasFigures(player))
     .map((player) => player.shortName);
   const hasRows = rankedPlayers.length > 0;
+  const isNamedAfterPlayers = players.every((player) => teamName.includes(player.shortName));
+  if (columns.length === 0 && isNamedAfterPlayers) return null;
 
   return (
     <Card gap="sm">
