@@ -212,6 +212,7 @@ for (const [sport, { groupName, buildEntries, ...fields }] of Object.entries(LIV
     const day = await createMatchDay(server, { sport, groupName, names: NAMES });
     const match = await playMatch(day, () => buildEntries(day.playerIds), fields);
     await page.goto(server.url + (await createLivePath(day.captain, match)));
+    await expect(page.getByText('Open Toli')).toBeVisible();
     await captureScreen(page, `matches-live-page-${sport}`);
   });
 }

@@ -23,7 +23,13 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(value - step, min))}
       />
-      <Text variant="title" align="center" isTabular aria-live="polite" style={styles.value}>
+      <Text
+        variant="title"
+        align="center"
+        isTabular
+        accessibilityLiveRegion="polite"
+        style={styles.value}
+      >
         {formatValue(value)}
       </Text>
       <IconButton

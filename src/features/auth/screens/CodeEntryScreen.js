@@ -101,4 +101,6 @@ export function CodeEntryScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ timerRow: { minHeight: sizes.touchTarget, marginTop: -8 } });
+const styles = StyleSheet.create({
+  timerRow: { minHeight: sizes.touchTarget, marginTop: -8, alignContent: 'center' },
+});

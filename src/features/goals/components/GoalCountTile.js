@@ -16,7 +16,11 @@ export function GoalCountTile({ team, teamName, goalCount, onAdd, onRemove }) {
           isDisabled={goalCount === 0}
           onPress={onRemove}
         />
-        <Text variant={goalCount < 10 ? 'scoreLg' : 'display'} isTabular aria-live="polite">
+        <Text
+          variant={goalCount < 10 ? 'scoreLg' : 'display'}
+          isTabular
+          accessibilityLiveRegion="polite"
+        >
           {goalCount}
         </Text>
         <IconButton
