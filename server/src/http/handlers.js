@@ -1,5 +1,5 @@
 import { createContext, runInTransaction } from '../context.js';
-import { serializeBody } from './rawJson.js';
+import { serializeObject } from './rawJson.js';
 
 /** Returns false if this user has already completed a request with `key`. */
 async function claimIdempotencyKey({ database, user, now }, key) {
@@ -30,7 +30,7 @@ export function handleRequest(respond) {
     const context = createRequestContext(request);
     const body = await respond(context, request);
     if (body === undefined) response.sendStatus(204);
-    else sendJson(context, response, serializeBody(body));
+    else sendJson(context, response, serializeObject(body));
   };
 }
 

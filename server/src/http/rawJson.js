@@ -5,14 +5,14 @@ export class RawJson {
   }
 }
 
-/** Returns the `json` column of each of `rows` as one array. */
-export function joinRawJson(rows) {
-  return new RawJson(`[${rows.map((row) => row.json).join()}]`);
+/** Returns the array whose elements have the JSON `texts`. */
+export function joinRawJson(texts) {
+  return new RawJson(`[${texts.join()}]`);
 }
 
 /** Like JSON.stringify, for an object whose top-level fields can be RawJson. */
-export function serializeBody(body) {
-  const members = Object.entries(body)
+export function serializeObject(object) {
+  const members = Object.entries(object)
     .filter(([, value]) => value !== undefined)
     .map(([key, value]) => {
       const text = value instanceof RawJson ? value.text : JSON.stringify(value);

@@ -64,7 +64,7 @@ export async function listGroupGames(context, groupId, cursor) {
     [groupId, ...(decodeCursor(cursor, 2) ?? FIRST_PAGE_KEY)],
   );
   const { items, nextCursor } = buildPage(rows, (game) => [game.startsAt, game.id], PAGE_SIZE);
-  return { games: joinRawJson(items), nextCursor };
+  return { games: joinRawJson(items.map((item) => item.json)), nextCursor };
 }
 
 /** The `read` argument of handleRequest or handleWrite for a route with a `gameId` parameter. */

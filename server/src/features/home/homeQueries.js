@@ -13,5 +13,5 @@ export async function listUserGames(database, { userId, startTime, maxCount }) {
      ORDER BY games.starts_at`,
     [userId, startTime, maxCount],
   );
-  return joinRawJson(rows);
+  return joinRawJson(rows.map((row) => row.json));
 }

@@ -103,6 +103,6 @@ export async function settleDifference(context, gameId, settlements) {
 export async function readPaymentResult(context, entries) {
   const gameIds = listGameIds(entries);
   const rows = await queries.listReadableGames(context.database, gameIds, context.user.id);
-  const games = joinRawJson(rows);
+  const games = joinRawJson(rows.map((row) => row.json));
   return rows.length === gameIds.length ? { games } : { games, ...(await loadHomeDues(context)) };
 }
