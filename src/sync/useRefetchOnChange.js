@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useSelector } from 'react-redux';
+import { useFocusedSelector } from '../store/useFocusedSelector';
 import { selectRevision } from './revisionsSlice';
 
 /**
@@ -8,7 +8,7 @@ import { selectRevision } from './revisionsSlice';
  * the foreground. It waits until the screen is focused and any earlier request has finished.
  */
 export function useRefetchOnChange({ refetch, isFetching, isUninitialized }, topics) {
-  const revision = useSelector((state) => selectRevision(state, topics));
+  const revision = useFocusedSelector((state) => selectRevision(state, topics));
   const fetchedRevisionRef = useRef(revision);
   const isFocused = useIsFocused();
 

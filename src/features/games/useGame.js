@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { useFocusedSelector } from '../../store/useFocusedSelector';
 import { selectGamesById } from '../../sync/documentSelectors';
 import { UNSENT_VERSION } from '../../sync/documentVersion';
 import { useRefetchOnChange } from '../../sync/useRefetchOnChange';
@@ -18,7 +19,7 @@ export function useGame(gameId) {
  * `game` is undefined until its group is available too.
  */
 export function useGameQuery(gameId) {
-  const game = useGame(gameId);
+  const game = useFocusedSelector((state) => selectGamesById(state)[gameId]);
   const isSkipped = !gameId || game?.version === UNSENT_VERSION;
   const query = useGetGameQuery(gameId, { skip: isSkipped });
   useRefetchOnChange(query, [`game:${gameId}`]);

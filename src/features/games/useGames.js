@@ -1,5 +1,6 @@
 import { partitionGames } from '@toli/domain';
-import { shallowEqual, useSelector } from 'react-redux';
+import { shallowEqual } from 'react-redux';
+import { useFocusedSelector } from '../../store/useFocusedSelector';
 import { selectGamesById } from '../../sync/documentSelectors';
 import { UNSENT_VERSION } from '../../sync/documentVersion';
 import { useRefetchOnChange } from '../../sync/useRefetchOnChange';
@@ -9,7 +10,7 @@ import { useListGroupGamesInfiniteQuery } from './gamesApi';
 
 /** Returns the cached `games`, `upcomingGames` and `pastGames` of `groupIds`. It sends no request. */
 export function useGames(groupIds) {
-  const games = useSelector(
+  const games = useFocusedSelector(
     (state) =>
       Object.values(selectGamesById(state)).filter((game) => groupIds.includes(game.groupId)),
     shallowEqual,

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectGamesById } from '../../sync/documentSelectors';
 import { topicsChanged } from '../../sync/revisionsSlice';
 import { useRefetchOnChange } from '../../sync/useRefetchOnChange';
-import { useGame } from '../games/useGame';
 import { useGroupQuery } from '../groups/useGroup';
 import { useGetMatchLogQuery } from './matchesApi';
 import { selectIsMatchUnsent, selectMissingEventCount } from './matchSelectors';
@@ -25,7 +25,8 @@ export function useMatchQuery(gameId, matchId) {
   const logQuery = useGetMatchLogQuery({ matchId }, { skip: isUnsent });
   useRefetchOnChange(logQuery, [`game:${gameId}`, `matchLog:${matchId}`, 'connection']);
   useMissingEventCheck(gameId, matchId);
-  const groupQuery = useGroupQuery(useGame(gameId)?.groupId);
+  const groupId = useSelector((state) => selectGamesById(state)[gameId]?.groupId);
+  const groupQuery = useGroupQuery(groupId);
 
   const { error, refetch } = logQuery.error ? logQuery : groupQuery;
   return { session, error, refetch };

@@ -1,8 +1,9 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { canWriteEvents, getMatchOutcome, listUndoEventIds } from '@toli/domain';
 import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useErrorToast } from '../../components';
-import { useGame } from '../games/useGame';
+import { selectGamesById } from '../../sync/documentSelectors';
 import { useGroup } from '../groups/useGroup';
 import { useRoster } from '../groups/useRoster';
 import { createSnapshotSelector, selectMatch } from './matchSelectors';
@@ -42,6 +43,12 @@ function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
   }, [gameId, matchId, selectSnapshot, showErrorToast, store, writer]);
 }
 
+/** The response to a tap changes only `version`, which no match screen shows. */
+function hasSameContent(previous, next) {
+  if (!previous || !next) return previous === next;
+  return copyWithStructuralSharing(previous, { ...next, version: previous.version }) === previous;
+}
+
 /**
  * Returns a cached match with its state, the user's permissions and the actions that score it, or
  * undefined until it has loaded. It sends no request.
@@ -50,11 +57,11 @@ function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
  * - `canScore`: it may, and the match is live.
  */
 export function useMatchSession(gameId, matchId) {
-  const game = useGame(gameId);
+  const game = useSelector((state) => selectGamesById(state)[gameId], hasSameContent);
   const group = useGroup(game?.groupId);
   const roster = useRoster(game?.groupId);
   const writer = useWriter(roster);
-  const match = useSelector((state) => selectMatch(state, gameId, matchId));
+  const match = game?.matches.find(({ id }) => id === matchId);
   const selectSnapshot = useMemo(() => createSnapshotSelector(gameId, matchId), [gameId, matchId]);
   const snapshot = useSelector(selectSnapshot);
   const actions = useMatchActions({ gameId, matchId, selectSnapshot, writer });

@@ -1,17 +1,15 @@
+import { memo } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { Text, usePressAnimation } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles, radius, spacing, useIsMotionReduced, useTheme } from '../../../theme';
+import { useStableCallback } from '../../../utils/useStableCallback';
 
 const PRESS_DURATION_MS = 60;
 const PRESS_DISTANCE = 3;
 const EDGE_HEIGHT = 4;
 
-/**
- * A key in a Row of a Keypad. `fill` and `content` are colour tokens, and `variant` is the label's
- * typography token. `children` are drawn behind the label.
- */
-export function Key({
+const MemoizedKey = memo(function KeyButton({
   label,
   caption,
   fill = 'surfaceMuted',
@@ -71,6 +69,14 @@ export function Key({
       </Animated.View>
     </Pressable>
   );
+});
+
+/**
+ * A key in a Row of a Keypad. `fill` and `content` are colour tokens, and `variant` is the label's
+ * typography token. `children` are drawn behind the label. A new `onPress` does not re-render it.
+ */
+export function Key({ onPress, ...keyProps }) {
+  return <MemoizedKey {...keyProps} onPress={useStableCallback(onPress)} />;
 }
 
 const useStyles = createStyles((colors) => ({
