@@ -116,12 +116,19 @@ export default [
     },
   },
   {
-    files: ['**/*.test.js', 'test/**', 'packages/domain/test/**'],
+    files: ['**/*.test.js', 'bench/**', 'test/**', 'packages/domain/test/**'],
     ...jest.configs['flat/recommended'],
   },
   { files: ['dev/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
   {
-    files: ['**/*.config.*', '**/*.cjs', '**/scripts/**', 'e2e/**', 'test/simulation/**'],
+    files: [
+      '**/*.config.*',
+      '**/*.cjs',
+      '**/scripts/**',
+      'bench/**',
+      'e2e/**',
+      'test/simulation/**',
+    ],
     languageOptions: { globals: globals.node },
   },
 ];
