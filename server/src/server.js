@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
+import { createHttpServerOptions } from './http/httpServerOptions.js';
 import { createSocketServer } from './live/socketServer.js';
 
 /**
@@ -10,7 +11,10 @@ import { createSocketServer } from './live/socketServer.js';
 export async function startServer(baseDependencies, listenOptions, wrapApp = (app) => app) {
   const io = createSocketServer(baseDependencies);
   const dependencies = { ...baseDependencies, io };
-  const httpServer = createServer(wrapApp(createApp(dependencies), dependencies));
+  const app = createApp(dependencies);
+  // Mounting `app` in another one changes its prototypes, so it precedes the options.
+  const requestListener = wrapApp(app, dependencies);
+  const httpServer = createServer(createHttpServerOptions(app), requestListener);
   io.attach(httpServer);
   await once(httpServer.listen(listenOptions), 'listening');
 
