@@ -2,9 +2,10 @@
 
 CREATE TABLE notifications (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  -- No foreign key: a user's row is never deleted, and the check would lock each recipient's row.
+  -- No foreign keys, because they would be checked for each of a group's 150 recipients. A user's
+  -- row is never deleted, and the trigger below follows the deletion of a group.
   user_id uuid NOT NULL,
-  group_id uuid NOT NULL REFERENCES groups ON DELETE CASCADE,
+  group_id uuid NOT NULL,
   type text NOT NULL,
   title text NOT NULL,
   body text NOT NULL,
@@ -20,3 +21,11 @@ CREATE INDEX ON notifications (user_id, id);
 CREATE INDEX ON notifications (group_id);
 CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (push_due_at, id) WHERE push_due_at IS NOT NULL;
+
+CREATE FUNCTION delete_group_notifications() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM notifications WHERE group_id = OLD.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER delete_group_notifications AFTER DELETE ON groups
+  FOR EACH ROW EXECUTE FUNCTION delete_group_notifications();

@@ -98,3 +98,12 @@ test('PUT /me/push-token calls PushSender.registerToken', async () => {
     { token: 'device-token', userId: account.user.id },
   ]);
 });
+
+test('deleting a group deletes its notifications', async () => {
+  const { captain, group } = await createGroup(server);
+  await createNotifications(server, [captain], group);
+
+  await captain.delete(`/groups/${group.id}`);
+
+  expect(await getInbox(captain)).toMatchObject({ notifications: [], unreadCount: 0 });
+});
