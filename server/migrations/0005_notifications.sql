@@ -11,6 +11,8 @@ CREATE TABLE notifications (
   body text NOT NULL,
   -- The ids that the inbox row opens, beside group_id: gameId, matchId, pollId and so on.
   subject jsonb NOT NULL,
+  -- The user whom title names. Deleting that account deletes the row.
+  author_id uuid,
   created_at timestamptz(3) NOT NULL,
   read_at timestamptz(3),
   -- When PushSender is next due to send this row. Null once sent, and for inbox-only types.
@@ -18,6 +20,7 @@ CREATE TABLE notifications (
   push_failure_count integer NOT NULL DEFAULT 0
 );
 CREATE INDEX ON notifications (user_id, id);
+CREATE INDEX ON notifications (author_id) WHERE author_id IS NOT NULL;
 CREATE INDEX ON notifications (group_id);
 CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (push_due_at, id) WHERE push_due_at IS NOT NULL;

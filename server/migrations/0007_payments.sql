@@ -62,3 +62,18 @@ CREATE TABLE upi_id_erasures (
   game_id uuid PRIMARY KEY REFERENCES games ON DELETE CASCADE,
   upi_id text NOT NULL
 );
+
+-- The body of a request or a reminder ends with the game's UPI ID, which must not become outdated.
+CREATE FUNCTION propagate_collector_upi_id() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE notifications
+  SET body = regexp_replace(body, ' · UPI ID [^ ]+$', '')
+    || coalesce(' · UPI ID ' || NEW.collector_upi_id, '')
+  WHERE subject ->> 'gameId' = NEW.id::text AND type IN ('payment_requested', 'payment_reminder');
+  RETURN NULL;
+END $$;
+CREATE TRIGGER propagate_collector_upi_id AFTER UPDATE OF collector_upi_id ON games
+  FOR EACH ROW WHEN (OLD.collector_upi_id IS DISTINCT FROM NEW.collector_upi_id)
+  EXECUTE FUNCTION propagate_collector_upi_id();
+CREATE INDEX ON notifications ((subject ->> 'gameId'))
+  WHERE type IN ('payment_requested', 'payment_reminder');

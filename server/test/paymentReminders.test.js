@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../src/clock.js';
 import { cancelGame, saveAttendance, updateGame } from './factories/games.js';
+import { getInbox } from './factories/notifications.js';
 import { claimPayment, createSplitGame, recordPayment } from './factories/payments.js';
 import { sendConcurrently } from './support/concurrency.js';
 import { useTestServer } from './support/useTestServer.js';
@@ -159,6 +160,17 @@ describe('POST /games/:gameId/payment-requests', () => {
     await postRequest(setup.captain, setup);
 
     expect(await countMessagesAfter(setup.member, [0])).toEqual([2]);
+  });
+
+  test('shows a corrected UPI ID in the inbox', async () => {
+    const setup = await createStartingGame();
+    await postRequest(setup.captain, setup);
+
+    await updateGame(setup.captain, setup.game, { collectorUpiId: 'rohan@newbank' });
+
+    expect((await getInbox(setup.member)).notifications).toMatchObject([
+      { body: 'Baner Sunday Cricket, Sat 1 May · UPI ID rohan@newbank' },
+    ]);
   });
 
   test('is refused for a member', async () => {

@@ -3,7 +3,13 @@ import { pickPlayerOfMatch, postCard } from '../factories/cards.js';
 import { createGame, getGame, updateGame } from '../factories/games.js';
 import { createGroup, createMember } from '../factories/groups.js';
 import { createLivePath } from '../factories/matches.js';
-import { createPayLink, createPlayedGame, listDues, recordPayment } from '../factories/payments.js';
+import {
+  claimPayment,
+  createPayLink,
+  createPlayedGame,
+  listDues,
+  recordPayment,
+} from '../factories/payments.js';
 import { readBody } from '../support/apiClient.js';
 import { useTestServer } from '../support/useTestServer.js';
 import { createFixture } from './fixture.js';
@@ -88,6 +94,22 @@ describe('deleting an account with matches, payments and a card', () => {
   });
 });
 
+test("deleting an account removes its name from other users' notifications", async () => {
+  const { captain, group } = await createGroup(server);
+  const payer = await createMember(server, group, { displayName: 'Zubin Mistry' });
+  const game = await createPlayedGame(server, {
+    captain,
+    group,
+    attendeeIds: [payer.membershipId],
+  });
+  await claimPayment(payer, game);
+  expect(await listTablesContaining('Zubin')).toContain('notifications');
+
+  await readBody(payer.delete('/me'));
+
+  expect(await listTablesContaining('Zubin')).toEqual([]);
+});
+
 describe("a deleted collector's UPI ID", () => {
   /** The captain has been asked for ₹150 by `collector`, a member whose UPI ID is `upiId`. */
   async function createCollectedGame(upiId) {
@@ -109,6 +131,16 @@ describe("a deleted collector's UPI ID", () => {
     await readBody(collector.delete('/me'));
 
     expect(await listTablesContaining('settled@okbank')).toEqual([]);
+  });
+
+  test('is erased after another player has become the collector', async () => {
+    const { captain, collector, game } = await createCollectedGame('former@okbank');
+    const changes = { collectorId: captain.membershipId, collectorUpiId: 'rohan.k@okbank' };
+    await updateGame(captain, game, changes);
+
+    await readBody(collector.delete('/me'));
+
+    expect(await listTablesContaining('former@okbank')).toEqual([]);
   });
 
   test('stays readable to a payer who owes', async () => {

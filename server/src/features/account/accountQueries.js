@@ -23,7 +23,7 @@ export function anonymizeUser(database, { id, email }) {
   return database.executeStatement(
     `WITH deleted_sessions AS (DELETE FROM sessions WHERE user_id = $1),
        deleted_codes AS (DELETE FROM sign_in_codes WHERE email = $2),
-       deleted_notifications AS (DELETE FROM notifications WHERE user_id = $1)
+       deleted_notifications AS (DELETE FROM notifications WHERE user_id = $1 OR author_id = $1)
      UPDATE users
      SET auth_id = NULL, email = NULL, display_name = NULL, upi_id = NULL, push_token = NULL
      WHERE id = $1`,

@@ -2,10 +2,9 @@ import { getFirstName } from '@toli/domain';
 import { findPlayer } from '../matches/matchesQueries.js';
 import { notifyGroup, notifyUsers } from '../notifications/notify.js';
 
-function buildNotification({ match, game }, { type, title, detail }) {
+function buildNotification({ match, game }, { detail, ...fields }) {
   return {
-    type,
-    title,
+    ...fields,
     groupId: game.groupId,
     body: `${detail} · ${game.groupName}`,
     subject: { gameId: game.id, matchId: match.id },
@@ -27,6 +26,7 @@ export async function notifyPlayerOfMatch(context, target, { membershipId, summa
 export function notifyCardPosted(context, target) {
   const notification = buildNotification(target, {
     type: 'card_posted',
+    authorId: context.user.id,
     title: `${getFirstName(context.user.displayName)} posted a match card`,
     detail: target.match.resultText,
   });
@@ -36,6 +36,7 @@ export function notifyCardPosted(context, target) {
 export function notifyScorecardShared(context, target) {
   const notification = buildNotification(target, {
     type: 'scorecard_shared',
+    authorId: context.user.id,
     title: `${getFirstName(context.user.displayName)} shared a scorecard`,
     detail: target.match.resultText,
   });

@@ -32,6 +32,7 @@ async function inviteExistingUser(context, group, email) {
   await notifyUsers(context, [invitee.id], {
     type: 'group_invite',
     groupId: group.id,
+    authorId: user.id,
     title: `${getFirstName(user.displayName)} invited you to ${group.name}`,
     body: 'See the group and join',
     subject: { inviteCode: group.inviteCode },

@@ -64,6 +64,7 @@ async function claimGuest(context, group, guestId) {
   await notifyUsers(context, await memberQueries.listCaptainUserIds(database, group.id), {
     type: 'guest_claimed',
     groupId: group.id,
+    authorId: user.id,
     title: `${user.displayName} joined as your guest ${guest.guestName}`,
     body: group.name,
   });

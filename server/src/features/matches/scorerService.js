@@ -33,6 +33,7 @@ export async function handOverScoring(context, matchId, { membershipId, installa
   await notifyUsers(context, [scorer.userId], {
     type: 'scoring_handed_over',
     groupId: game.groupId,
+    authorId: user.id,
     title: `${getFirstName(user.displayName)} handed you the scoring`,
     body: `${formatFixture(match)} · ${game.groupName}`,
     subject: { gameId: game.id, matchId },

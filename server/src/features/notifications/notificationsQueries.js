@@ -3,8 +3,9 @@ const MAX_UNREAD_COUNT = 100;
 /** `recipientsSql` is an array of user ids. Skips a user who cannot sign in, as in the example. */
 function buildInsert(recipientsSql) {
   return `
-    INSERT INTO notifications (user_id, group_id, type, title, body, subject, created_at, push_due_at)
-    SELECT id, $2, $3, $4, $5, $6, $7, $8
+    INSERT INTO notifications
+      (user_id, group_id, type, title, body, subject, author_id, created_at, push_due_at)
+    SELECT id, $2, $3, $4, $5, $6, $7, $8, $9
     FROM unnest(${recipientsSql}) id JOIN users USING (id) WHERE auth_id IS NOT NULL`;
 }
 
@@ -15,8 +16,8 @@ const INSERT_FOR_GROUP = buildInsert(`ARRAY(
   WHERE group_id = $2 AND NOT is_archived AND user_id IS DISTINCT FROM $1
 )`);
 
-function listValues({ groupId, type, title, body, subject = {}, isPushed }, now) {
-  return [groupId, type, title, body, subject, now, isPushed ? now : null];
+function listValues({ groupId, type, title, body, subject = {}, authorId, isPushed }, now) {
+  return [groupId, type, title, body, subject, authorId, now, isPushed ? now : null];
 }
 
 export function insertUserNotifications(database, userIds, notification, now) {

@@ -8,6 +8,7 @@ import * as queries from './notificationsQueries.js';
  * @property {string} title
  * @property {string} body
  * @property {object} [subject] The ids that the inbox row opens, such as `gameId`.
+ * @property {string} [authorId] The user whom `title` names.
  * @property {boolean} [isPushed] Whether PushSender also sends it.
  */
 

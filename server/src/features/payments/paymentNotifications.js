@@ -21,6 +21,7 @@ async function notifyPayers(context, shares, type, formatTitle) {
     await notifyUsers(context, userIds, {
       type,
       groupId,
+      authorId: context.user?.id,
       title: formatTitle(formatRupees(balancePaise)),
       body: `${groupName}, ${formatIndiaDay(startsAt)} · UPI ID ${collectorUpiId}`,
       subject: { gameId },
@@ -71,6 +72,7 @@ export async function notifyCollectors(context, games, transferId) {
     await notifyUsers(context, [game.collectorUserId], {
       type: 'payment_claimed',
       groupId: game.groupId,
+      authorId: context.user.id,
       title: `${getFirstName(context.user.displayName)} says ${amount} is paid`,
       body: gameCount > 1 ? `For ${gameCount} games` : `For ${formatIndiaDay(game.startsAt)}`,
       subject: { gameId: game.id, membershipId },

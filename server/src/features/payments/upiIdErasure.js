@@ -18,11 +18,6 @@ const ERASE_UPI_IDS = `
     SET collector_upi_id = nullif(collector_upi_id, upi_id), version = games.version + 1
     FROM due WHERE games.id = due.id AND games.version = due.version
     RETURNING games.id, group_id, games.version
-  ), redacted AS (
-    UPDATE notifications SET body = regexp_replace(body, ' · UPI ID [^ ]+$', '')
-    FROM erased JOIN memberships USING (group_id)
-    WHERE notifications.user_id = memberships.user_id AND subject ->> 'gameId' = erased.id::text
-      AND type IN ('payment_requested', 'payment_reminder')
   ), finished AS (
     DELETE FROM upi_id_erasures WHERE game_id IN (SELECT id FROM erased)
   )
@@ -33,8 +28,8 @@ async function eraseDueUpiIds(context) {
 }
 
 /**
- * Erases the UPI ID from the games that `userId` collects for, and from their notifications. A game
- * in which money is still owed keeps it until eraseSettledUpiIds finds it settled.
+ * Erases the UPI ID from the games that `userId` collects for. A game in which money is still owed
+ * keeps it until eraseSettledUpiIds finds it settled.
  */
 export async function eraseCollectorUpiIds(context, userId) {
   await context.database.executeStatement(

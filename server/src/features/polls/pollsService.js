@@ -52,6 +52,7 @@ export async function createPoll(context, groupId, fields) {
   await notifyGroup(context, {
     type: 'poll_created',
     groupId,
+    authorId: user.id,
     title: `${getFirstName(user.displayName)} asks: ${poll.question}`,
     body: `Poll in ${group.name}`,
     subject: { pollId: poll.id },
