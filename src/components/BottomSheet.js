@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { useSheet } from './SheetProvider';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useSwipeToDismiss } from './useSwipeToDismiss';
 
 /**
  * The frame of a sheet's content, for `openSheet`. `children` scroll above the pinned `footer`.
@@ -15,29 +16,32 @@ export function BottomSheet({ leading, title, caption, footer, isScrollable = tr
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { closeSheet } = useSheet();
+  const { panHandlers, dragStyle } = useSwipeToDismiss(closeSheet);
 
   return (
-    <View
-      style={[styles.sheet, { paddingBottom: bottom + spacing.md }]}
+    <Animated.View
+      style={[styles.sheet, { paddingBottom: bottom + spacing.md }, dragStyle]}
       onAccessibilityEscape={closeSheet}
     >
-      <View style={styles.handle} />
-      {Boolean(title) && (
-        <Row gap="md" style={styles.section}>
-          {leading}
-          <Column isFlexible>
-            <Text role="heading" variant="title" numberOfLines={3}>
-              {title}
-            </Text>
-            {Boolean(caption) && (
-              <Text variant="caption" color="textSubtle">
-                {caption}
+      <View style={styles.header} {...panHandlers}>
+        <View style={styles.handle} />
+        {Boolean(title) && (
+          <Row gap="md" style={styles.section}>
+            {leading}
+            <Column isFlexible>
+              <Text role="heading" variant="title" numberOfLines={3}>
+                {title}
               </Text>
-            )}
-          </Column>
-          <IconButton icon="close" label="Close" variant="filled" onPress={closeSheet} />
-        </Row>
-      )}
+              {Boolean(caption) && (
+                <Text variant="caption" color="textSubtle">
+                  {caption}
+                </Text>
+              )}
+            </Column>
+            <IconButton icon="close" label="Close" variant="filled" onPress={closeSheet} />
+          </Row>
+        )}
+      </View>
       {isScrollable && children ? (
         <KeyboardAwareScrollView
           alwaysBounceVertical={false}
@@ -53,7 +57,7 @@ export function BottomSheet({ leading, title, caption, footer, isScrollable = tr
           {footer}
         </Column>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -61,13 +65,13 @@ const useStyles = createStyles((colors) => ({
   sheet: {
     flexShrink: 1,
     gap: spacing.md,
-    paddingTop: spacing.sm,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  header: { gap: spacing.md, paddingTop: spacing.sm, userSelect: 'none' },
   handle: {
     width: 40,
     height: 4,

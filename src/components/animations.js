@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
 
-function startTiming(value, toValue, duration) {
+export function startTiming(value, toValue, duration) {
   Animated.timing(value, { toValue, duration, useNativeDriver: true }).start();
 }
 
