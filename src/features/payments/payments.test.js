@@ -89,3 +89,9 @@ test('a cancelled game shows how many refunds are due', async () => {
 
   expect(await screen.findByText('1 to refund')).toBeOnTheScreen();
 });
+
+test('the cost form asks for a UPI ID when collectorUpiId is null', async () => {
+  await renderGameScreen('cost', { collectorUpiId: null });
+
+  expect(await screen.findByText('Add a UPI ID')).toBeOnTheScreen();
+});
