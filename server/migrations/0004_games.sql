@@ -82,5 +82,26 @@ CREATE TABLE rsvps (
   FOREIGN KEY (group_id, membership_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON rsvps (membership_id);
--- Counts each player's games without reading the table.
-CREATE INDEX ON rsvps (group_id, membership_id) INCLUDE (game_id) WHERE attended;
+
+-- The number of each player's rsvps with `attended`, kept by the trigger below.
+CREATE TABLE attendance_totals (
+  group_id uuid NOT NULL,
+  membership_id uuid NOT NULL,
+  game_count integer NOT NULL,
+  PRIMARY KEY (group_id, membership_id),
+  FOREIGN KEY (group_id, membership_id) REFERENCES memberships (group_id, id) ON DELETE CASCADE
+);
+
+CREATE FUNCTION update_attendance_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF NEW.attended AND OLD.attended IS NOT TRUE THEN
+    INSERT INTO attendance_totals AS totals VALUES (NEW.group_id, NEW.membership_id, 1)
+    ON CONFLICT (group_id, membership_id) DO UPDATE SET game_count = totals.game_count + 1;
+  ELSIF OLD.attended AND NEW.attended IS NOT TRUE THEN
+    UPDATE attendance_totals SET game_count = game_count - 1
+    WHERE group_id = OLD.group_id AND membership_id = OLD.membership_id;
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER update_attendance_totals AFTER INSERT OR UPDATE OF attended OR DELETE ON rsvps
+  FOR EACH ROW EXECUTE FUNCTION update_attendance_totals();

@@ -205,6 +205,28 @@ describe('GET /groups/:groupId/game-counts', () => {
     expect(body).toEqual({ gameCount: 1, gameCountsById: { [guestId]: 1 } });
   });
 
+  test('follows a correction of the attendance', async () => {
+    const { group, captain, member, guestId } = await createRoster();
+    const game = await createGame(captain, group, { startsAt: '2027-04-25T01:30:00.000Z' });
+    await saveAttendance(captain, game, [guestId, member.membershipId]);
+    await saveAttendance(captain, game, [guestId]);
+
+    const { body } = await member.get(`/groups/${group.id}/game-counts`);
+
+    expect(body.gameCountsById).toEqual({ [guestId]: 1 });
+  });
+
+  test('omits the saved attendance of a cancelled game', async () => {
+    const { group, captain, guestId } = await createRoster();
+    const game = await createGame(captain, group, { startsAt: '2027-04-25T01:30:00.000Z' });
+    await saveAttendance(captain, game, [guestId]);
+    await cancelGame(captain, game);
+
+    const { body } = await captain.get(`/groups/${group.id}/game-counts`);
+
+    expect(body.gameCountsById).toEqual({});
+  });
+
   test('omits a waitlisted player', async () => {
     const { group, captain, member, guestId } = await createRoster();
     const game = await createGame(captain, group, { playerCap: 2 });

@@ -75,12 +75,11 @@ export function countPlayedGames(database, groupId, now) {
        SELECT id, is_attendance_saved, player_cap,
          status <> 'cancelled' AND (status <> 'scheduled' OR starts_at <= $2) AS is_played
        FROM games WHERE group_id = $1
-     ), unplayed_games AS (
-       SELECT id FROM group_games WHERE is_attendance_saved AND NOT is_played
      ), attendees AS (
-       SELECT membership_id, count(*) AS game_count FROM rsvps
-       WHERE group_id = $1 AND attended AND game_id <> ALL (ARRAY(TABLE unplayed_games))
-       GROUP BY membership_id
+       SELECT membership_id, game_count FROM attendance_totals WHERE group_id = $1
+       UNION ALL
+       SELECT membership_id, -1 FROM group_games JOIN rsvps ON game_id = group_games.id
+       WHERE is_attendance_saved AND NOT is_played AND attended
        UNION ALL
        SELECT membership_id, 1 FROM group_games, LATERAL (
          SELECT membership_id FROM rsvps WHERE game_id = group_games.id AND response = 'going'
@@ -90,7 +89,10 @@ export function countPlayedGames(database, groupId, now) {
      )
      SELECT (SELECT count(*) FROM group_games WHERE is_played) AS "gameCount",
        coalesce(json_object_agg(membership_id, game_count), '{}') AS "gameCountsById"
-     FROM (SELECT membership_id, sum(game_count) AS game_count FROM attendees GROUP BY 1) counts`,
+     FROM (
+       SELECT membership_id, sum(game_count) AS game_count FROM attendees GROUP BY membership_id
+     ) counts
+     WHERE game_count > 0`,
     [groupId, now],
   );
 }
