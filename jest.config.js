@@ -16,7 +16,8 @@ const NATIVE_PROJECT = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, a file's first test also waits for React Native's lazy modules to compile.
+  testTimeout: 120_000,
   projects: [
     { displayName: 'domain', roots: ['<rootDir>/packages/domain'] },
     { ...NATIVE_PROJECT, displayName: 'app', roots: ['<rootDir>/src'] },
