@@ -8,6 +8,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
+  workers: '75%',
   reporter: 'list',
   use: {
     actionTimeout: 20_000,
