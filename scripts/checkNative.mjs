@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+const ENTRY_PATH = 'index.js';
 const OUTPUT_DIRECTORY = path.resolve('.cache/native');
 const REACT_NATIVE_CLI = 'node_modules/react-native/cli.js';
 const CODEGEN_SCRIPT = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
@@ -30,23 +31,29 @@ function requireEmpty(items, description) {
   if (items.length > 0) throw new Error(`${description}: ${items.join(', ')}`);
 }
 
+/** Returns the paths of a bundle's modules, relative to the project. */
+function readSourcePaths(sourceMapPath) {
+  const sourcePaths = readJson(sourceMapPath).sources.map((sourcePath) =>
+    path.relative('.', sourcePath).replaceAll(path.sep, '/'),
+  );
+  if (!sourcePaths.includes(ENTRY_PATH)) throw new Error(`${sourceMapPath} omits ${ENTRY_PATH}`);
+  return sourcePaths;
+}
+
 function checkReleaseBundle(platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
   runScript(REACT_NATIVE_CLI, [
     'bundle',
-    '--entry-file=index.js',
+    `--entry-file=${ENTRY_PATH}`,
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
     `--assets-dest=${OUTPUT_DIRECTORY}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${process.cwd()}`,
   ]);
 
-  const sourcePaths = readJson(`${bundlePath}.map`).sources.map((sourcePath) =>
-    sourcePath.replaceAll(path.sep, '/'),
-  );
+  const sourcePaths = readSourcePaths(`${bundlePath}.map`);
   requireEmpty(
     sourcePaths.filter((sourcePath) => NON_PRODUCTION_PATH.test(sourcePath)),
     `the ${platform} release bundle holds non-production files`,
