@@ -36,6 +36,8 @@ export function createPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A connection holds the prepared statements, so it stays open between one ball and the next.
+    idleTimeoutMillis: 0,
     onConnect: configureClient,
     types,
   });

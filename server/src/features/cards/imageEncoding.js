@@ -24,8 +24,8 @@ export async function reencodeImage(bytes) {
   try {
     return await sharp(bytes, { limitInputPixels: MAX_INPUT_PIXEL_COUNT, autoOrient: true })
       .resize({ ...MAX_OUTPUT_SIZE, fit: 'inside', withoutEnlargement: true })
-      // Chroma subsampling would blur yellow text on black.
-      .jpeg({ quality: 85, chromaSubsampling: '4:4:4' })
+      // Chroma subsampling would blur yellow text on black, and optimiseCoding doubles the memory.
+      .jpeg({ quality: 85, chromaSubsampling: '4:4:4', optimiseCoding: false })
       .toBuffer();
   } catch (error) {
     throw new ApiError(422, 'invalid_image', `the body cannot be decoded: ${error.message}`);
