@@ -8,13 +8,7 @@ import {
   enterResult,
   getPastTime,
 } from '../server/test/factories/results.js';
-import {
-  getButton,
-  getVisibleText,
-  openTab,
-  pressButton,
-  selectOption,
-} from './support/actions.js';
+import { getButton, getVisibleText, pressButton, selectOption } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('History filters by sport and by group, and opens a scorecard', async ({

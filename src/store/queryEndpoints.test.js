@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const FEATURES_DIRECTORY = path.join(__dirname, '../features');
+const FEATURES_DIRECTORY = 'src/features';
 
 function hasQueryEndpoint(filePath) {
   const source = readFileSync(path.join(FEATURES_DIRECTORY, filePath), 'utf8');
@@ -13,7 +13,7 @@ test('queryEndpoints.js imports every module that defines a query', () => {
     .filter((filePath) => filePath.endsWith('Api.js') && hasQueryEndpoint(filePath))
     .map((filePath) => path.basename(filePath, '.js'));
 
-  const source = readFileSync(path.join(__dirname, 'queryEndpoints.js'), 'utf8');
+  const source = readFileSync('src/store/queryEndpoints.js', 'utf8');
 
   expect(source.match(/\w+Api(?=';)/g).sort()).toEqual(expectedNames.sort());
 });
