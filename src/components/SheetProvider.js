@@ -1,12 +1,19 @@
 import { createContext, useContext, useMemo, useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useIsMotionReduced, useTheme } from '../theme';
 import { Toast } from './Toast';
 
 // `onModalHide` precedes the native dismissal, and iOS drops whatever is presented in between.
-const NATIVE_DISMISSAL_MS = 50;
+const NATIVE_DISMISSAL_MS = Platform.OS === 'ios' ? 50 : 0;
 
 const SheetContext = createContext(null);
 
