@@ -17,13 +17,11 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOSt
 
 /**
  * A checked-out client without an `error` listener terminates the process when its connection
- * drops. The socket.io adapter also never releases its LISTEN client, so that is done here.
+ * drops. The socket.io adapter also never releases a failed LISTEN client, so that is done here.
  */
 function handleClientErrors(client) {
   client.on('error', (error) => {
-    if (client.listenerCount('notification') === 0) return;
-    client.removeAllListeners('notification');
-    client.release(error);
+    if (client.listenerCount('notification') > 0) client.release(error);
   });
 }
 
@@ -41,6 +39,8 @@ export function createPool(databaseUrl, logger) {
     onConnect: configureClient,
     types,
   });
+  // The adapter releases its client at shutdown, and handleClientErrors must not repeat that.
+  pool.on('release', (error, client) => client.removeAllListeners('notification'));
   pool.on('error', (error) =>
     logger.warn({ reason: error.message }, 'idle database connection failed'),
   );
