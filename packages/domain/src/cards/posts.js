@@ -8,11 +8,16 @@ export function mergePost(match, newPost) {
   return newPost.card ? newPost : (match.post ?? newPost);
 }
 
+/** Returns `post` as a shared scorecard, for a change that makes its card's image outdated. */
+export function removePostedCard(post) {
+  return post ? { ...post, card: null } : null;
+}
+
 /** Returns the fields of `match` after a pick. A posted card that names another player is removed. */
 export function buildPickChanges({ playerOfMatchId, post = null }, membershipId) {
   const isChanged = membershipId !== playerOfMatchId;
   return {
     playerOfMatchId: membershipId,
-    post: post && isChanged ? { ...post, card: null } : post,
+    post: isChanged ? removePostedCard(post) : post,
   };
 }
