@@ -1,5 +1,4 @@
 import { partitionGames } from '@toli/domain';
-import { shallowEqual } from 'react-redux';
 import { useFocusedSelector } from '../../store/useFocusedSelector';
 import { selectGamesById } from '../../sync/documentSelectors';
 import { UNSENT_VERSION } from '../../sync/documentVersion';
@@ -10,11 +9,9 @@ import { useListGroupGamesInfiniteQuery } from './gamesApi';
 
 /** Returns the cached `games`, `upcomingGames` and `pastGames` of `groupIds`. It sends no request. */
 export function useGames(groupIds) {
-  const games = useFocusedSelector(
-    (state) =>
-      Object.values(selectGamesById(state)).filter((game) => groupIds.includes(game.groupId)),
-    shallowEqual,
-  );
+  const gamesById = useFocusedSelector(selectGamesById);
+  // Outside the selector, so that a covered screen also drops the games of a removed group.
+  const games = Object.values(gamesById).filter((game) => groupIds.includes(game.groupId));
   return { games, ...partitionGames(games, useNow()) };
 }
 

@@ -1,20 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildGame, buildGoingRsvps } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
+import { buildHome } from '../../../test/factories/home';
 import { buildUser } from '../../../test/factories/users';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-
-function buildHome(overrides) {
-  return {
-    groups: [buildGroup()],
-    games: [buildGame()],
-    unreadNotificationCount: 0,
-    user: buildUser(),
-    usage: { month: '2027-05', gamesCreated: 1, bonusUsed: false },
-    ...overrides,
-  };
-}
 
 function renderHome(overrides) {
   const home = buildHome(overrides);
@@ -69,6 +59,19 @@ test('a cached upcoming game is removed when Home no longer lists it', async () 
   await advanceTime();
 
   expect(await screen.findByText('Nothing scheduled')).toBeOnTheScreen();
+});
+
+test('the next game’s group can be removed while another tab is open', async () => {
+  const otherGroup = buildGroup({ id: 'group-2', name: 'Aundh Shuttlers' });
+  const { api, socket } = await renderHome({ groups: [buildGroup(), otherGroup] });
+  await pressControl('tab', 'Groups');
+  api.routes['GET /home'] = buildHome({ groups: [otherGroup], games: [] });
+
+  socket.emit('changed', { entity: 'group', id: 'group-1' });
+  await advanceTime();
+  await pressControl('tab', 'Home');
+
+  expect(screen.getByText('Nothing scheduled')).toBeOnTheScreen();
 });
 
 test('a member is not prompted to schedule', async () => {

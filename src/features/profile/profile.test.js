@@ -1,12 +1,11 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import { buildGroup } from '../../../test/factories/groups';
+import { buildHome, buildUsage } from '../../../test/factories/home';
 import { buildUser } from '../../../test/factories/users';
 import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
-const USAGE = { month: '2027-05', gamesCreated: 4, bonusUsed: false };
-const HOME_REPLY = { groups: [buildGroup()], games: [], user: buildUser(), usage: USAGE };
+const USAGE = buildUsage(4);
 
 function renderProfile(options) {
   return renderApp({ path: 'profile', ...options });
@@ -15,7 +14,7 @@ function renderProfile(options) {
 const getEmailSwitch = () => screen.getByRole('switch', { name: 'Email reminders' });
 
 test('Home stores the usage with its one request', async () => {
-  const { api } = await renderApp({ routes: { 'GET /home': HOME_REPLY } });
+  const { api } = await renderApp({ routes: { 'GET /home': buildHome({ usage: USAGE }) } });
   const homeRoutes = api.requests.map((request) => request.route);
 
   await pressControl('tab', 'Profile');
