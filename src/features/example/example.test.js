@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildGame } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
+import { buildHome } from '../../../test/factories/home';
 import { buildUser } from '../../../test/factories/users';
 import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const VISITOR = buildUser({ id: 'user-visitor' });
 const EXAMPLE = { group: buildGroup({ isExample: true, inviteCode: null }), games: [buildGame()] };
-const EMPTY_HOME = {
-  groups: [],
-  games: [],
-  unreadNotificationCount: 0,
-  user: VISITOR,
-  usage: { month: '2027-05', gamesCreated: 0, bonusUsed: false },
-};
+const EMPTY_HOME = buildHome({ groups: [], games: [], user: VISITOR });
 
 async function openExample(routes, serviceOverrides) {
   const app = await renderApp({
@@ -48,4 +43,12 @@ test('after a restart the example opens before any response', async () => {
   await openExample({ 'GET /example-group': () => new Promise(() => {}) }, { storage });
 
   expect(screen.getByRole('button', { name: 'Start your own group' })).toBeOnTheScreen();
+});
+
+test('the example’s next game is listed after its start has passed', async () => {
+  const games = [buildGame({ startsAt: new Date(2027, 3, 25, 7).toISOString() })];
+
+  await openExample({ 'GET /example-group': { ...EXAMPLE, games } });
+
+  expect(await screen.findByText('Green Box Turf, Baner')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { computeGameSplit, formatRupees, formatSplitFormula } from '@toli/domain
 import { StyleSheet } from 'react-native';
 import { ListCard, ListRow, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
-import { PastGameSummary } from '../../games/components/PastGameCard';
+import { PastGameCard, PastGameSummary } from '../../games/components/PastGameCard';
 import { useRoster } from '../../groups/useRoster';
 
 /** A past game of the example group, with shortcuts to what a visitor might not find. */
@@ -13,6 +13,9 @@ export function ExampleResultCard({ game }) {
   const gameId = game.id;
   const match = game.matches.at(-1);
   const split = computeGameSplit(game);
+
+  // The example's next game is in the past from its start until the next refresh.
+  if (!match) return <PastGameCard game={game} />;
 
   return (
     <ListCard style={styles.card}>
