@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildGame } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
+import { buildHome } from '../../../test/factories/home';
+import { buildUser } from '../../../test/factories/users';
 import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { buildNewGameValues } from './gameForm';
@@ -94,3 +96,30 @@ describe('editing a weekly game', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
+
+test('the schedule form keeps its text when its unsent group is acknowledged', async () => {
+  const { api } = await renderApp({ path: 'groups/new', user: buildUser({ upiId: 'rohan@ybl' }) });
+  await userEvent.paste(screen.getByLabelText('Group name'), 'Baner XI');
+  await pressButton('Create group');
+  await pressControl('tab', 'Games');
+  await pressButton('Schedule game');
+  await userEvent.paste(screen.getByLabelText('Venue'), 'Balewadi Turf');
+
+  api.routes['POST /groups'] = ({ body }) => ({
+    group: buildGroup({ id: body.id }),
+  });
+  await advanceTime(30_000);
+
+  expect(await screen.findByLabelText('Venue')).toHaveDisplayValue('Balewadi Turf');
+});
+
+test.each(['groups/group-1/schedule', 'games/game-1/edit', 'games/game-1/cost'])(
+  'a member who opens %s gets no form',
+  async (path) => {
+    const home = buildHome({ user: buildUser({ id: 'user-arjun' }) });
+
+    await renderApp({ path, user: home.user, routes: { 'GET /home': home } });
+
+    expect(await screen.findByText('Captains only')).toBeOnTheScreen();
+  },
+);

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { PendingScreen } from '../../../components';
+import { GroupUnavailableScreen } from '../../groups/components/GroupPendingScreen';
+import { useRoster } from '../../groups/useRoster';
 import { GameForm } from '../components/GameForm';
 import { pickGameChanges } from '../gameChanges';
 import { buildGameValues, convertGameValues } from '../gameForm';
@@ -34,8 +36,15 @@ function EditGameForm({ game, group, onSaved }) {
 
 export function EditGameScreen({ navigation, route }) {
   const query = useGameQuery(route.params.gameId);
+  const { isCaptain } = useRoster(query.group?.id);
+
   if (!query.game) {
     return <PendingScreen title="Edit game" errorTitle="Couldn’t load this game" query={query} />;
+  }
+  if (!isCaptain) {
+    return (
+      <GroupUnavailableScreen title="Captains only" message="Ask a captain to edit the game." />
+    );
   }
   return <EditGameForm game={query.game} group={query.group} onSaved={() => navigation.goBack()} />;
 }

@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { PendingScreen } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { useEnqueueWrite } from '../../../sync/enqueueWrite';
 import { useNow } from '../../../utils/useNow';
 import { selectUser } from '../../auth/authSlice';
+import { GroupUnavailableScreen } from '../../groups/components/GroupPendingScreen';
 import { useGroupQuery } from '../../groups/useGroup';
+import { useRoster } from '../../groups/useRoster';
 import { GameForm } from '../components/GameForm';
 import { buildNewGameValues, convertGameValues } from '../gameForm';
 import { useGroupGamesQuery } from '../useGames';
@@ -18,15 +21,24 @@ export function ScheduleGameScreen({ navigation, route }) {
   const groupQuery = useGroupQuery(groupId);
   const { upcomingGames, pastGames, hasData, error } = useGroupGamesQuery(groupId);
   const { group } = groupQuery;
+  const { isCaptain } = useRoster(groupId);
 
-  // The form works without earlier games, so it does not wait for a failed request.
-  if (!group || (!hasData && !error)) {
+  // The form waits once for the earlier games or for an error. A later load must not unmount it.
+  const [isFormReady, setIsFormReady] = useState(false);
+  if (!isFormReady && (hasData || error)) setIsFormReady(true);
+
+  if (!group || !isFormReady) {
     return (
       <PendingScreen
         title="Schedule game"
         errorTitle="Couldn’t load this group"
         query={groupQuery}
       />
+    );
+  }
+  if (!isCaptain) {
+    return (
+      <GroupUnavailableScreen title="Captains only" message="Ask a captain to schedule the game." />
     );
   }
 

@@ -6,7 +6,6 @@ import { object } from 'yup';
 import {
   AppBar,
   Button,
-  EmptyState,
   PendingScreen,
   Screen,
   ScreenBody,
@@ -18,6 +17,7 @@ import { formatDay } from '../../../utils/dates';
 import { pickGameChanges } from '../../games/gameChanges';
 import { useGameQuery } from '../../games/useGame';
 import { useGameWrite } from '../../games/useGameWrite';
+import { GroupUnavailableScreen } from '../../groups/components/GroupPendingScreen';
 import { useRoster } from '../../groups/useRoster';
 import { CostFields } from '../components/CostFields';
 import { SplitPreview } from '../components/SplitPreview';
@@ -71,8 +71,14 @@ export function GameCostScreen({ navigation, route }) {
   const { game, group } = query;
   const { isCaptain, players } = useRoster(game?.groupId);
 
-  if (!game)
+  if (!game) {
     return <PendingScreen title={TITLE} errorTitle="Couldn’t load this game" query={query} />;
+  }
+  if (!isCaptain) {
+    return (
+      <GroupUnavailableScreen title="Captains only" message="Ask a captain to change the cost." />
+    );
+  }
 
   return (
     <Screen
@@ -80,20 +86,12 @@ export function GameCostScreen({ navigation, route }) {
         <AppBar title={TITLE} subtitle={`${group.name} · ${formatDay(game.startsAt)}`} isModal />
       }
     >
-      {isCaptain ? (
-        <CostForm
-          game={game}
-          group={group}
-          playerCount={players.length}
-          onSaved={navigation.goBack}
-        />
-      ) : (
-        <EmptyState
-          icon="lock-outline"
-          title="Captains set the cost"
-          message="Ask a captain if this game’s cost looks wrong."
-        />
-      )}
+      <CostForm
+        game={game}
+        group={group}
+        playerCount={players.length}
+        onSaved={navigation.goBack}
+      />
     </Screen>
   );
 }
