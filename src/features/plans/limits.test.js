@@ -1,9 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildGame } from '../../../test/factories/games';
 import { buildGroup, buildMembership } from '../../../test/factories/groups';
+import { buildHome, buildUsage } from '../../../test/factories/home';
 import { buildUser } from '../../../test/factories/users';
 import { buildErrorReply } from '../../../test/fakeApi';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { createVendorServices } from '../../services/vendorServices';
 
@@ -17,12 +18,11 @@ function renderGamesTab({
   routes,
   ...options
 }) {
-  const usage = { month: '2027-05', gamesCreated, bonusUsed: false };
   return renderApp({
     path: 'groups/group-1',
     user,
     routes: {
-      'GET /home': { groups: [group], games: [], user, usage },
+      'GET /home': buildHome({ groups: [group], games: [], user, usage: buildUsage(gamesCreated) }),
       'GET /groups/group-1': { group },
       'GET /groups/group-1/games': { games: [], nextCursor: null },
       ...routes,
@@ -68,6 +68,24 @@ test('a blocked series leads its owner to Plans', async () => {
   await pressButton(/The weekly game is paused/);
 
   expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+});
+
+test('the member limit’s sheet keeps the unsaved attendance under it', async () => {
+  const guests = Array.from({ length: 16 }, (_, index) =>
+    buildMembership(`Guest${index}`, 'guest'),
+  );
+  const group = buildGroup({ memberships: [...buildGroup().memberships, ...guests] });
+  await renderApp({
+    path: 'games/game-1',
+    routes: { 'GET /home': buildHome({ groups: [group] }) },
+  });
+  await pressButton('Mark attendance');
+  await pressControl('checkbox', 'Arjun Nair');
+  await pressButton('Add guest');
+
+  await pressButton('Not now');
+
+  expect(screen.getByRole('checkbox', { name: 'Arjun Nair' })).toBeChecked();
 });
 
 describe('cached usage', () => {

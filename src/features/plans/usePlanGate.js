@@ -35,12 +35,14 @@ function findGameViolation(state, group) {
  */
 export function usePlanGate() {
   const { getState } = useStore();
-  const { openSheet } = useSheet();
+  const { pushSheet } = useSheet();
 
   function guardAction(violation, group, onAllowed) {
-    if (violation)
-      openSheet(<LimitSheet violation={violation} group={group} onAllowed={onAllowed} />);
-    else onAllowed({ isBonus: false });
+    if (violation) {
+      pushSheet(<LimitSheet violation={violation} group={group} onAllowed={onAllowed} />);
+    } else {
+      onAllowed({ isBonus: false });
+    }
   }
 
   return {

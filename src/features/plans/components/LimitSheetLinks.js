@@ -5,7 +5,7 @@ import { LinkButton, Row, useSheet } from '../../../components';
 /** The last row of a limit sheet. Compare plans opens Plans with `plan` selected. */
 export function LimitSheetLinks({ plan }) {
   const navigation = useNavigation();
-  const { closeAllSheets } = useSheet();
+  const { closeAllSheets, closeSheet } = useSheet();
 
   function handleCompare() {
     closeAllSheets();
@@ -14,7 +14,7 @@ export function LimitSheetLinks({ plan }) {
 
   return (
     <Row>
-      <LinkButton label="Not now" color="textSubtle" style={styles.link} onPress={closeAllSheets} />
+      <LinkButton label="Not now" color="textSubtle" style={styles.link} onPress={closeSheet} />
       <LinkButton
         label="Compare plans"
         color="textDefault"

@@ -36,19 +36,19 @@ function UpgradeOption({ plan, limitName, product, isSelected, onPress }) {
 
 /** Names the limit, and preselects the lowest plan that lifts it. */
 export function UpgradeSheet({ violation, group, onAllowed }) {
-  const { closeAllSheets } = useSheet();
+  const { closeSheet } = useSheet();
   const catalog = useProducts();
   const plans = listSufficientPlans(violation).slice(0, MAX_OPTION_COUNT);
   const [selectedPlan, setSelectedPlan] = useState(plans[0]);
 
-  async function handlePurchased() {
-    await closeAllSheets();
+  function handlePurchased() {
+    closeSheet();
     onAllowed({ isBonus: false });
   }
 
   if (plans.length === 0) {
     return (
-      <BottomSheet footer={<Button label="Got it" onPress={closeAllSheets} />}>
+      <BottomSheet footer={<Button label="Got it" onPress={closeSheet} />}>
         <LimitSummary violation={violation} group={group} />
         <Text color="textSubtle">There’s no bigger plan than {PLAN_NAMES[violation.plan]}.</Text>
       </BottomSheet>
