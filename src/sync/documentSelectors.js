@@ -3,7 +3,7 @@ import { selectPendingWrites } from './queueSlice';
 import { WRITE_TYPES } from './writeTypes';
 
 /** A payload names one document in `idField`, or several in its plural. */
-function listTargetIds(payload, idField) {
+export function listTargetIds(payload, idField) {
   return payload[idField] ? [payload[idField]] : (payload[`${idField}s`] ?? []);
 }
 

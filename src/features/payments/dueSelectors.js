@@ -6,7 +6,7 @@ import {
   computeShares,
   isShareOpen,
 } from '@toli/domain';
-import { selectGamesById, selectGroupsById } from '../../sync/documentSelectors';
+import { listTargetIds, selectGamesById, selectGroupsById } from '../../sync/documentSelectors';
 import { selectPendingWrites } from '../../sync/queueSlice';
 import { selectSyncSummary } from '../../sync/syncSummary';
 import { selectUser } from '../auth/authSlice';
@@ -130,7 +130,7 @@ export const selectOpenDues = createSelector(
   (sources, writes) => {
     const gameIds = new Set([
       ...sources.listedDues.map((due) => due.gameId),
-      ...writes.flatMap(({ payload }) => payload.gameIds ?? payload.gameId ?? []),
+      ...writes.flatMap(({ payload }) => listTargetIds(payload, 'gameId')),
     ]);
     return [...gameIds]
       .flatMap((gameId) => buildNewestDues(sources, gameId))

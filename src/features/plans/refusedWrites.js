@@ -1,3 +1,4 @@
+import { listTargetIds } from '../../sync/documentSelectors';
 import { enqueueWrite } from '../../sync/enqueueWrite';
 import { selectFailedWrites, writesDiscarded, writesRetried } from '../../sync/queueSlice';
 
@@ -29,7 +30,9 @@ function markAsBonus(payload) {
 /** A thunk that queues a refused game again as the bonus game, followed by its other writes. */
 export function resendAsBonusGame(gameId) {
   return (dispatch, getState) => {
-    const writes = getState().queue.filter((write) => write.payload.gameId === gameId);
+    const writes = getState().queue.filter(({ payload }) =>
+      listTargetIds(payload, 'gameId').includes(gameId),
+    );
     dispatch(writesDiscarded({ ids: writes.map((write) => write.id) }));
     for (const { type, payload } of writes) {
       dispatch(enqueueWrite(type, type === 'createGame' ? markAsBonus(payload) : payload));
