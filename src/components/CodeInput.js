@@ -1,4 +1,4 @@
-import { CODE_LENGTH, normalizeCode } from '@toli/domain';
+import { CODE_LENGTH } from '@toli/domain';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { createStyles, radius } from '../theme';
@@ -6,7 +6,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 /** Six boxes over one transparent input, so that paste and code autofill work. */
-export function CodeInput({ label, value, isInvalid, onChange, ...inputProps }) {
+export function CodeInput({ label, value, isInvalid, ...inputProps }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
@@ -37,7 +37,6 @@ export function CodeInput({ label, value, isInvalid, onChange, ...inputProps }) 
         caretHidden
         value={value}
         style={[StyleSheet.absoluteFill, styles.input]}
-        onChangeText={(text) => onChange(normalizeCode(text).slice(0, CODE_LENGTH))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...inputProps}

@@ -56,6 +56,15 @@ test('the sixth digit submits the normalized email and code', async () => {
   ]);
 });
 
+test('a pasted sentence submits the code in it', async () => {
+  const { api } = await renderSignIn();
+  await requestCode();
+
+  await enterCode('Your code is 482917. It works for 10 minutes.');
+
+  expect(api.listRequests('POST /auth/verify')).toMatchObject([{ body: { code: '482917' } }]);
+});
+
 test('an incorrect code shows the remaining attempts', async () => {
   await renderSignIn(buildErrorReply(400, 'code_incorrect', { remainingAttemptCount: 4 }));
   await requestCode();

@@ -37,6 +37,17 @@ test('Paste finds the code in a copied invite message', async () => {
   ]);
 });
 
+test.each(['k7m-4qx', 'Join us: https://api.example.com/invite/K7M4QX'])(
+  'the field reads %j as K7M4QX',
+  async (text) => {
+    await renderJoin(PREVIEW, { path: 'join' });
+
+    fireEvent.changeText(screen.getByLabelText('6-character code'), text);
+
+    expect(screen.getByLabelText('6-character code')).toHaveDisplayValue('K7M4QX');
+  },
+);
+
 test('a character that codes omit shows the cause', async () => {
   await renderJoin(PREVIEW, { path: 'join' });
 

@@ -1,4 +1,4 @@
-import { parseSignInCode } from '@toli/domain';
+import { CODE_LENGTH, parseSignInCode } from '@toli/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -38,7 +38,7 @@ export function CodeEntryScreen({ navigation, route }) {
   }
 
   function handleChange(text) {
-    const digits = text.replace(/\D/g, '');
+    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
     if (digits === code) return;
     setCode(digits);
     verification.reset();
@@ -74,7 +74,7 @@ export function CodeEntryScreen({ navigation, route }) {
           autoComplete="one-time-code"
           autoFocus
           inputMode="numeric"
-          onChange={handleChange}
+          onChangeText={handleChange}
         />
         <FieldError message={getErrorMessage(verification.error ?? resend.error)} />
         <Row justify="space-between" isWrapped style={styles.timerRow}>

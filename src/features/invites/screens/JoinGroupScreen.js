@@ -1,4 +1,4 @@
-import { CODE_LENGTH, extractInviteCode, parseInviteCode } from '@toli/domain';
+import { CODE_LENGTH, extractInviteCode, normalizeCode, parseInviteCode } from '@toli/domain';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import {
@@ -60,9 +60,10 @@ export function JoinGroupScreen({ navigation, route }) {
   const { currentData: preview, error, isFetching, refetch } = query;
 
   function handleChange(text) {
-    setTypedCode(text);
+    const newCode = extractInviteCode(text) ?? normalizeCode(text).slice(0, CODE_LENGTH);
+    setTypedCode(newCode);
     if (linkedCode) navigation.setParams({ code: undefined });
-    if (parseInviteCode(text)) Keyboard.dismiss();
+    if (parseInviteCode(newCode)) Keyboard.dismiss();
   }
 
   async function handlePaste() {
@@ -88,7 +89,7 @@ export function JoinGroupScreen({ navigation, route }) {
           autoCapitalize="characters"
           autoComplete="off"
           autoFocus={!linkedCode}
-          onChange={handleChange}
+          onChangeText={handleChange}
         />
       </Column>
       {preview && !error ? (
