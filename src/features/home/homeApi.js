@@ -17,7 +17,7 @@ async function removeUnlistedGames({ dispatch, getState, queryFulfilled }) {
   dispatch(removeGames(unlistedIds));
 }
 
-export const { useGetHomeQuery } = baseApi.injectEndpoints({
+export const homeApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getHome: build.query({
       query: () => ({ url: '/home' }),
@@ -38,3 +38,5 @@ export const { useGetHomeQuery } = baseApi.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetHomeQuery } = homeApi;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildGame } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
+import { buildHome } from '../../../test/factories/home';
 import { buildInboxPage, buildNotification } from '../../../test/factories/notifications';
 import { pressButton } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
@@ -9,6 +10,7 @@ function renderInbox(notifications, game = buildGame()) {
   return renderApp({
     path: 'notifications',
     routes: {
+      'GET /home': buildHome({ games: [game], unreadNotificationCount: notifications.length }),
       'GET /notifications': buildInboxPage(notifications),
       'GET /groups/group-1': { group: buildGroup() },
       'GET /games/game-1': { game },
@@ -51,6 +53,15 @@ test('Mark all read shows at once while the server is unreachable', async () => 
   await pressButton('Mark all read');
 
   expect(screen.getAllByLabelText(/^Arjun asks/)).toHaveLength(2);
+});
+
+test('Mark all read clears the bell while the server is unreachable', async () => {
+  await renderInbox([buildNotification()]);
+  await pressButton('Mark all read');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
 });
 
 test('only the newest row about a game has reply buttons', async () => {

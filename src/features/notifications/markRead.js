@@ -1,7 +1,8 @@
 import { enqueueWrite } from '../../sync/enqueueWrite';
+import { homeApi } from '../home/homeApi';
 import { notificationsApi } from './notificationsApi';
 
-/** Returns a thunk that queues the write, and updates the cached inbox at once. */
+/** Returns a thunk that queues the write, and updates the cached inbox and Home at once. */
 function markRangeRead({ firstId, lastId }, getUnreadCount) {
   function updateInbox({ pages }) {
     pages[0].unreadCount = getUnreadCount(pages[0].unreadCount);
@@ -10,9 +11,14 @@ function markRangeRead({ firstId, lastId }, getUnreadCount) {
     }
   }
 
+  function updateHome(home) {
+    home.unreadNotificationCount = getUnreadCount(home.unreadNotificationCount);
+  }
+
   return (dispatch) => {
     dispatch(enqueueWrite('markNotificationsRead', { firstId, lastId }));
     dispatch(notificationsApi.util.updateQueryData('listNotifications', undefined, updateInbox));
+    dispatch(homeApi.util.updateQueryData('getHome', undefined, updateHome));
   };
 }
 
