@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ErrorBoundary } from '../components';
 import { selectUser } from '../features/auth/authSlice';
 import { NameEntryScreen } from '../features/auth/screens/NameEntryScreen';
 import { SyncGate } from '../sync/components/SyncGate';
@@ -27,18 +28,22 @@ export function RootNavigator() {
   const user = useSelector(selectUser);
   const { linking, clearDeferredUrl } = useLinking(Boolean(user?.displayName));
 
-  if (!user)
+  if (!user) {
     return (
       <NavigationRoot>
         <AuthNavigator />
       </NavigationRoot>
     );
+  }
   if (!user.displayName) return <NameEntryScreen />;
   return (
     <SyncGate key={user.id}>
-      <NavigationRoot linking={linking} onReady={clearDeferredUrl}>
-        <MainNavigator />
-      </NavigationRoot>
+      {/* Inside SyncGate, so that a render error does not stop the queue. */}
+      <ErrorBoundary>
+        <NavigationRoot linking={linking} onReady={clearDeferredUrl}>
+          <MainNavigator />
+        </NavigationRoot>
+      </ErrorBoundary>
     </SyncGate>
   );
 }
