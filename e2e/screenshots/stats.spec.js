@@ -10,7 +10,9 @@ import {
 import { test } from '../support/fixtures.js';
 import { captureLoadingAndError } from '../support/queryStates.js';
 import { captureScreen, captureSheet } from '../support/screenshots.js';
-import { createSeason } from '../support/season.js';
+import { createFullLeaderboard, createSeason } from '../support/season.js';
+
+const RANK_100_SCROLL_OFFSET = 5700;
 
 test('Stats after a season', async ({ openPhone, server }) => {
   test.slow();
@@ -40,6 +42,16 @@ test('Stats after a season', async ({ openPhone, server }) => {
   await page.goto(`/groups/${group.id}?tab=stats`);
   await getVisibleText(page, '1st').waitFor();
   await captureScreen(page, 'stats-group-tab');
+});
+
+test('a leaderboard of 150 players', async ({ openPhone, server }) => {
+  const { captain, group } = await createFullLeaderboard(server);
+  const page = await openPhone(captain, { path: `/groups/${group.id}?tab=stats` });
+  await getVisibleText(page, 'Most points in 15 matches').hover();
+  await captureScreen(page, 'stats-group-large');
+
+  await page.mouse.wheel(0, RANK_100_SCROLL_OFFSET);
+  await captureScreen(page, 'stats-group-large-scrolled');
 });
 
 test('Stats on the Free plan', async ({ openPhone, server }) => {

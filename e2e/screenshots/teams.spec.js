@@ -2,24 +2,9 @@ import { createGame } from '../../server/test/factories/games.js';
 import { buildPlayers, createMatch, createMatchDay } from '../../server/test/factories/matches.js';
 import { getButton, getSheet, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
+import { FULL_ROSTER_NAMES, NAMES } from '../support/names.js';
 import { createRallyDay, holdButton, openNewMatch } from '../support/rallies.js';
 import { captureScreen } from '../support/screenshots.js';
-
-const NAMES = [
-  'Arjun Nair',
-  'Karthik Iyer',
-  'Aditya Deshmukh',
-  'Farhan Qureshi',
-  'Pranav Sathe',
-  'Omkar Jadhav',
-  'Vikram Rathore',
-  'Imran Shaikh',
-  'Harpreet Gill',
-  'Nikhil Joshi',
-  'Joel D’Souza',
-  'Gaurav Shinde',
-  'Sameer Rao',
-];
 
 test('team picker', async ({ openPhone, server }) => {
   const { captain, game, playerIds } = await createMatchDay(server, { names: NAMES });
@@ -59,12 +44,10 @@ test('doubles picker', async ({ openPhone, server }) => {
 });
 
 test('picker with 150 players', async ({ openPhone, server }) => {
-  const names = Array.from({ length: 149 }, (_, index) => {
-    const [firstName] = NAMES[index % NAMES.length].split(' ');
-    const [, lastName] = NAMES[Math.floor(index / NAMES.length)].split(' ');
-    return `${firstName} ${lastName}`;
+  const { captain, game } = await createMatchDay(server, {
+    sport: 'badminton',
+    names: FULL_ROSTER_NAMES,
   });
-  const { captain, game } = await createMatchDay(server, { sport: 'badminton', names });
   const page = await openNewMatch(openPhone, captain, game);
   await getButton(page, '134 more').waitFor();
   await captureScreen(page, 'teams-large-roster');

@@ -1,16 +1,23 @@
 import { pickPlayerOfMatch } from '../../server/test/factories/cards.js';
 import { createGame, finishGame, saveAttendance } from '../../server/test/factories/games.js';
 import { createGuest } from '../../server/test/factories/groups.js';
-import { buildPlayers, createMatch, postEvents } from '../../server/test/factories/matches.js';
+import {
+  buildPlayers,
+  createMatch,
+  createMatchDay,
+  postEvents,
+} from '../../server/test/factories/matches.js';
 import { recordPayment } from '../../server/test/factories/payments.js';
 import { createOwnedGroup } from '../../server/test/factories/plans.js';
 import { enterResult, scoreCricketMatch } from '../../server/test/factories/results.js';
 import { END_BY_SCORE } from '../../server/test/factories/sampleMatch.js';
 import { createSampleRoster, getStartTime } from './games.js';
+import { FULL_ROSTER_NAMES } from './names.js';
 
 const WEEKLY_ATTENDEE_COUNTS = [12, 14, 13, 14, 11, 9, 13, 14];
 const SHARE_PAISE = 15000;
 const OVER_COUNT = 4;
+const BASKETBALL_TEAM_SIZE = 5;
 const DELIVERIES = [1, 4, 0, 2, 6, 1, 0, 4, { wicketType: 'bowled' }, 1, 2];
 
 /** The first innings, then a chase that is ended after three overs. */
@@ -95,4 +102,30 @@ export async function createSeason(server) {
   await playBadminton(roster.captain);
   await playKabaddi(roster.captain);
   return roster;
+}
+
+/** Creates a basketball group of 150 players, each of whom has scored in one match. */
+export async function createFullLeaderboard(server) {
+  const { captain, group, game, playerIds } = await createMatchDay(server, {
+    sport: 'basketball',
+    groupName: 'Deccan Gymkhana Basketball League',
+    names: FULL_ROSTER_NAMES,
+  });
+  const getTeamIds = (index) => playerIds.slice(index, index + BASKETBALL_TEAM_SIZE);
+  const getPoints = (membershipId) => ((playerIds.indexOf(membershipId) * 7 + 20) % 53) + 1;
+
+  for (let index = 0; index < playerIds.length; index += 2 * BASKETBALL_TEAM_SIZE) {
+    const players = buildPlayers({
+      A: getTeamIds(index),
+      B: getTeamIds(index + BASKETBALL_TEAM_SIZE),
+    });
+    const match = await createMatch(captain, game, { players, enteredLive: false });
+    const totals = players.map(({ membershipId, team }) => ({
+      team,
+      points: getPoints(membershipId),
+      scorerId: membershipId,
+    }));
+    await postEvents(captain, match, [{ type: 'result_entered', payload: { totals } }]);
+  }
+  return { captain, group };
 }
