@@ -105,6 +105,8 @@ test('profile changes reach the server', async ({ openPhone, server }) => {
 test('the theme survives a restart', async ({ openPhone, server }) => {
   const page = await openPhone(await createUser(server), { path: '/profile' });
   await page.getByRole('radio', { name: 'Dark' }).check();
+  // redux-persist writes on a timer.
+  await page.waitForFunction(() => localStorage.getItem('persist:settings').includes('dark'));
 
   await page.reload();
 

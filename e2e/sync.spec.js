@@ -1,4 +1,4 @@
-import { createGroup } from '../server/test/factories/groups.js';
+import { createGroup, getGroup } from '../server/test/factories/groups.js';
 import { blockApi, getButton, getVisibleText, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -18,10 +18,8 @@ test('a write made offline survives a restart and is sent on reconnect', async (
   await expect(getVisibleText(page, 'Joel D’Souza')).toBeVisible();
   await restoreApi();
 
+  await expect
+    .poll(() => getGroup(captain, group))
+    .toMatchObject({ memberships: [{ name: 'Rohan Kulkarni' }, { name: 'Joel D’Souza' }] });
   await expect(getButton(page, /No signal/)).toBeHidden();
-  const { body } = await captain.get(`/groups/${group.id}`);
-  expect(body.group.memberships.map(({ name }) => name)).toEqual([
-    'Rohan Kulkarni',
-    'Joel D’Souza',
-  ]);
 });

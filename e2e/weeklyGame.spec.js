@@ -134,7 +134,7 @@ test('two new users complete a game, from sign-in to payment', async ({ openPhon
     await expectScorecard(captainPage);
     await finishGame(captainPage);
     await restoreApi();
-    // Skips the queue's backoff, which can exceed an assertion's timeout.
+    // Skips the queue's backoff.
     await captainPage.reload();
   });
 

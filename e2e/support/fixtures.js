@@ -1,9 +1,32 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as baseTest, expect } from '@playwright/test';
 import { createTestClock } from '../../server/test/support/testClock.js';
 import { startTestServer } from '../../server/test/support/testServer.js';
 import { signIn } from './actions.js';
+import { getStartTime } from './games.js';
 
 export { expect };
+
+const SOCKET_CONNECT_PREFIX = '40';
+
+/** A test derives its dates and its usage month from today, so it must not span midnight in India. */
+async function waitForDateChange(testInfo) {
+  const remainingMs = Date.parse(getStartTime(1, '00:00')) - Date.now();
+  if (remainingMs > testInfo.timeout) return;
+  testInfo.setTimeout(testInfo.timeout + remainingMs);
+  await sleep(remainingMs);
+}
+
+/** Resolves when socket.io connects. The page gets no announcement of an earlier change. */
+function waitForSocket(page) {
+  return new Promise((resolve) => {
+    page.on('websocket', (webSocket) =>
+      webSocket.on('framereceived', ({ payload }) => {
+        if (payload.startsWith(SOCKET_CONNECT_PREFIX)) resolve();
+      }),
+    );
+  });
+}
 
 export const test = baseTest.extend({
   workerServer: [
@@ -18,7 +41,8 @@ export const test = baseTest.extend({
   ],
 
   /** The real server, in this process. Its clock starts each test at the real time. */
-  async server({ workerServer }, provideFixture) {
+  async server({ workerServer }, provideFixture, testInfo) {
+    await waitForDateChange(testInfo);
     workerServer.clock.setNow(Date.now());
     workerServer.inbox.setAvailable(true);
     await workerServer.resetRateLimits();
@@ -44,7 +68,7 @@ export const test = baseTest.extend({
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       await page.goto(path);
       if (account) {
-        await signIn(page, server, account.user.email);
+        await Promise.all([waitForSocket(page), signIn(page, server, account.user.email)]);
         await expect(page.getByLabel('6-digit code')).toBeHidden();
       }
       return page;
