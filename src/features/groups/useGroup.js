@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { findUserMembership } from '@toli/domain';
+import { compareTimes, findUserMembership } from '@toli/domain';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectGroupsById } from '../../sync/documentSelectors';
 import { UNSENT_VERSION } from '../../sync/documentVersion';
@@ -10,7 +10,7 @@ import { useGetGroupQuery } from './groupsApi';
 const selectUserGroups = createSelector([selectGroupsById, selectUser], (groupsById, user) =>
   Object.values(groupsById)
     .filter((group) => findUserMembership(group, user.id))
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+    .sort((a, b) => compareTimes(a.createdAt, b.createdAt)),
 );
 
 /** Returns the cached groups in which the user is an active member, oldest first. */

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   canManagePayments,
+  compareTimes,
   computeGameSplit,
   computeShare,
   computeShares,
@@ -136,6 +137,6 @@ export const selectOpenDues = createSelector(
       .flatMap((gameId) => buildNewestDues(sources, gameId))
       .filter((due) => due.payer.isCurrentUser || due.collector.isCurrentUser)
       .filter((due) => isShareOpen(due) || due.isPending)
-      .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+      .sort((a, b) => compareTimes(a.startsAt, b.startsAt));
   },
 );

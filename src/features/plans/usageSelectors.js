@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getCurrentUsage } from '@toli/domain';
+import { compareTimes, getCurrentUsage } from '@toli/domain';
 import { selectGamesById, selectGroupsById } from '../../sync/documentSelectors';
 import { UNSENT_VERSION } from '../../sync/documentVersion';
 import { selectUser } from '../auth/authSlice';
@@ -13,7 +13,7 @@ export const selectOwnedGroups = createSelector(
   (groupsById, user) =>
     Object.values(groupsById)
       .filter((group) => group.ownerId === user.id)
-      .sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+      .sort((a, b) => compareTimes(a.createdAt, b.createdAt)),
 );
 
 /** Returns the usage in the month of `now`, including games that are still in the queue. */

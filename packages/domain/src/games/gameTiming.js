@@ -22,9 +22,14 @@ export function isGameUpcoming(game, now) {
   return isGameOpen(game) && now - new Date(game.startsAt) < ASSUMED_DURATION_MS;
 }
 
+/** Orders ISO times, earliest first. `localeCompare` is not used because it is slow on Hermes. */
+export function compareTimes(time, otherTime) {
+  return Date.parse(time) - Date.parse(otherTime);
+}
+
 /** Sorts `games` by start and divides them. A cancelled game stays upcoming until its start. */
 export function partitionGames(games, now) {
-  const sortedGames = [...games].sort((a, b) => a.startsAt.localeCompare(b.startsAt));
+  const sortedGames = [...games].sort((a, b) => compareTimes(a.startsAt, b.startsAt));
   const isListedAsUpcoming = (game) =>
     game.status === 'cancelled' ? !hasGameStarted(game, now) : isGameUpcoming(game, now);
   return {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isPollOpen, POLL_LIMITS } from '@toli/domain';
+import { compareTimes, isPollOpen, POLL_LIMITS } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import {
@@ -45,7 +45,7 @@ export function PollsTab({ groupId }) {
   const openPolls = group.polls.filter((poll) => isPollOpen(poll, now)).reverse();
   const closedPolls = group.polls
     .filter((poll) => !isPollOpen(poll, now))
-    .sort((a, b) => b.closesAt.localeCompare(a.closesAt));
+    .sort((a, b) => compareTimes(b.closesAt, a.closesAt));
 
   function renderPoll({ item: poll, index }) {
     const openVotes = () => openSheet(<PollVotesSheet groupId={groupId} initialPoll={poll} />);
