@@ -4,21 +4,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { getErrorMessage } from '../src/api/errorMessages';
 import { sendRequest } from '../src/api/sendRequest';
-import { Avatar, Chip, Column, ListCard, ListRow, useToast } from '../src/components';
+import { Avatar, Chip, Column, ListCard, ListRow, useErrorToast } from '../src/components';
 import { selectUser, sessionStarted } from '../src/features/auth/authSlice';
 import { spacing, ThemeProvider } from '../src/theme';
 
 /** Signs in as one of the development server's seeded accounts. */
 export function TestLoginPicker() {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { top } = useSafeAreaInsets();
   const user = useSelector(selectUser);
   const [logins, setLogins] = useState(null);
 
   async function fetchData(request) {
     const { data, error } = await dispatch(sendRequest(request));
-    if (error) showToast({ message: getErrorMessage(error), icon: 'alert-circle-outline' });
+    if (error) showErrorToast(getErrorMessage(error));
     return data;
   }
 

@@ -5,6 +5,7 @@ import { getErrorMessage } from '../api/errorMessages';
 import { spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { CourtMarkings } from './CourtIllustration';
+import { EmptyState } from './EmptyState';
 import { ScreenBody, ScreenFooter } from './Screen';
 import { Text } from './Text';
 import { useErrorToast } from './Toast';
@@ -61,6 +62,21 @@ export function ErrorState({ title, error, onRetry }) {
         <Button label="Try again" icon="refresh" isLoading={isRetrying} onPress={handleRetry} />
       </ScreenFooter>
     </>
+  );
+}
+
+/** The error of a `query` that fills part of a screen, whose other controls still work. */
+export function InlineErrorState({ title, query }) {
+  return (
+    <EmptyState icon="cloud-off-outline" title={title} message={getErrorMessage(query.error)}>
+      <Button
+        label="Try again"
+        icon="refresh"
+        variant="secondary"
+        isLoading={query.isFetching}
+        onPress={query.refetch}
+      />
+    </EmptyState>
   );
 }
 

@@ -12,6 +12,11 @@ export function formatDate(time) {
   return moment(time).format('D MMM');
 }
 
+/** For example "17 Jan 2027". */
+export function formatFullDate(time) {
+  return moment(time).format('D MMM YYYY');
+}
+
 /** For example "7:00 am". */
 export function formatTime(time) {
   return moment(time).format('h:mm a');

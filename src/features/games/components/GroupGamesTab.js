@@ -1,7 +1,7 @@
-import { getErrorMessage } from '../../../api/errorMessages';
 import {
   Button,
   EmptyState,
+  InlineErrorState,
   ScreenBody,
   ScreenFooter,
   ScreenList,
@@ -31,23 +31,10 @@ function GameList({ groupId, isCaptain }) {
   const ResultCard = useGroup(groupId)?.isExample ? ExampleResultCard : PastGameCard;
 
   if (!query.hasData && !query.error) return <ScreenSkeleton />;
-  // ErrorState has its own footer, which would compete with Schedule game, and that works offline.
   if (!query.hasData) {
     return (
       <ScreenBody>
-        <EmptyState
-          icon="cloud-off-outline"
-          title="Couldn’t load the games"
-          message={getErrorMessage(query.error)}
-        >
-          <Button
-            label="Try again"
-            icon="refresh"
-            variant="secondary"
-            isLoading={query.isFetching}
-            onPress={query.refetch}
-          />
-        </EmptyState>
+        <InlineErrorState title="Couldn’t load the games" query={query} />
       </ScreenBody>
     );
   }

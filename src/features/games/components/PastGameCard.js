@@ -4,7 +4,7 @@ import moment from 'moment';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Icon, Row, Text } from '../../../components';
 import { spacing, sportIcons } from '../../../theme';
-import { formatDay } from '../../../utils/dates';
+import { formatDay, formatFullDate } from '../../../utils/dates';
 import { LatestPostRow } from '../../cards/components/LatestPostRow';
 import { MatchScoreRows } from '../../matches/components/MatchScoreRows';
 import { CollectionBadge } from '../../payments/components/CollectionBadge';
@@ -18,7 +18,7 @@ function formatOutcome(game) {
 }
 
 function formatPastDay(time) {
-  return moment().isSame(time, 'year') ? formatDay(time) : moment(time).format('D MMM YYYY');
+  return moment().isSame(time, 'year') ? formatDay(time) : formatFullDate(time);
 }
 
 /** A played or cancelled game, with the score of its last match. */

@@ -1,8 +1,8 @@
 import { PLAN_LIMITS, PLAN_NAMES } from '@toli/domain';
-import moment from 'moment';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Row, Text } from '../../../components';
 import { radius, spacing, ThemeProvider } from '../../../theme';
+import { formatFullDate } from '../../../utils/dates';
 import { formatMonthName, formatResetDate, formatStatsWindow } from '../planText';
 import { PlanFigure } from './PlanFigure';
 import { QuotaBar } from './QuotaBar';
@@ -26,7 +26,7 @@ function GameCount({ usage: { gamesCreated, month }, maxCount }) {
 function PlanTerm({ user, plan }) {
   if (user.plan === 'free') return null;
   const name = PLAN_NAMES[user.plan];
-  const dateText = moment(user.planExpiresAt).format('D MMM YYYY');
+  const dateText = formatFullDate(user.planExpiresAt);
   if (plan === 'free') {
     return (
       <Text variant="caption" color="warning">

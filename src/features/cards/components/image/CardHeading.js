@@ -1,4 +1,4 @@
-import moment from 'moment';
+import { formatFullDate } from '../../../../utils/dates';
 import { CARD_GUTTER, CARD_WIDTH, splitNameLines } from '../../cardLayout';
 import { CardLayer, useCardCanvas } from './CardCanvas';
 import { CardSpan, CardText } from './CardText';
@@ -26,7 +26,7 @@ function Header({ groupName, startsAt }) {
         {groupName.toUpperCase()}
       </CardText>
       <CardText {...textProps} x={CARD_WIDTH - CARD_GUTTER} align="right" tracking={0.9}>
-        {moment(startsAt).format('D MMM YYYY').toUpperCase()}
+        {formatFullDate(startsAt).toUpperCase()}
       </CardText>
     </>
   );

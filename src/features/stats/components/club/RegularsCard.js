@@ -1,6 +1,6 @@
 import { rankAttendees } from '@toli/domain';
 import { AvatarStack, ListCard, ListRow } from '../../../../components';
-import { formatNameList } from '../../../../utils/names';
+import { formatNameList, getPlayerLabel } from '../../../../utils/names';
 
 const MAX_LISTED_COUNT = 3;
 
@@ -15,7 +15,7 @@ export function RegularsCard({ games, getPlayer, onPress }) {
   if (leaders.length === 0) return null;
 
   const players = leaders.map((entry) => getPlayer(entry.membershipId));
-  const names = players.map((player) => (player.isCurrentUser ? 'You' : player.shortName));
+  const names = players.map(getPlayerLabel);
   return (
     <ListCard>
       <ListRow

@@ -1,5 +1,4 @@
-import { getErrorMessage } from '../../../../api/errorMessages';
-import { Button, EmptyState, Skeleton, SkeletonRows } from '../../../../components';
+import { EmptyState, InlineErrorState, Skeleton, SkeletonRows } from '../../../../components';
 import { Podium } from './Podium';
 
 /** The loading, error and empty states, which stay under the filters so that those can change. */
@@ -14,20 +13,7 @@ export function LeaderboardFallback({ query, sport, label, period }) {
     );
   }
   if (query.error) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title="Couldn’t load the leaderboard"
-        message={getErrorMessage(query.error)}
-      >
-        <Button
-          label="Try again"
-          icon="refresh"
-          isLoading={query.isFetching}
-          onPress={query.refetch}
-        />
-      </EmptyState>
-    );
+    return <InlineErrorState title="Couldn’t load the leaderboard" query={query} />;
   }
   return (
     <Skeleton>

@@ -3,6 +3,7 @@ import moment from 'moment';
 import { View } from 'react-native';
 import { Avatar, Column, Icon, Row, Text } from '../../../../components';
 import { createStyles, radius, spacing } from '../../../../theme';
+import { getPlayerLabel } from '../../../../utils/names';
 
 // From left to right: second, first, third.
 const STEPS = [
@@ -26,7 +27,7 @@ function PlayerStep({ entry, player, minHeight }) {
   const styles = useStyles();
   const isFirst = entry.rank === 1;
   const color = isFirst ? 'onPrimary' : 'textDefault';
-  const name = player.isCurrentUser ? 'You' : player.shortName;
+  const name = getPlayerLabel(player);
   const rankText = moment.localeData().ordinal(entry.rank);
 
   return (
