@@ -56,6 +56,16 @@ test('the upcoming game, the split and the match card are read-only', async ({
   await expectReadOnlyScreen(page);
 });
 
+test('the Club dashboard is read-only and open on the free plan', async ({ openPhone, server }) => {
+  const page = await openExampleGroup(openPhone, server);
+  await openTab(page, 'Stats');
+
+  await pressButton(page, /^Club dashboard/);
+
+  await expect(getVisibleText(page, 'Collection')).toBeVisible();
+  await expectReadOnlyScreen(page);
+});
+
 for (const sport of ['cricket', 'football', 'kabaddi', 'badminton']) {
   test(`the ${sport} game and its scorecard are read-only`, async ({ openPhone, server }) => {
     const page = await openExampleGame(openPhone, server, sport);

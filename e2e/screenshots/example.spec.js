@@ -27,6 +27,9 @@ test('the tabs', async ({ openPhone, server }) => {
   await openTab(page, 'Stats');
   await page.getByText('Most runs').waitFor();
   await captureScreen(page, 'example-stats');
+  await pressButton(page, /^Club dashboard/);
+  await getVisibleText(page, 'Collection').waitFor();
+  await captureScreen(page, 'example-dashboard');
 });
 
 test('the upcoming game and the latest game’s shortcuts', async ({ openPhone, server }) => {

@@ -83,3 +83,23 @@ test('the example group shows its leaderboard to a non-member on the free plan',
 
   expect(await screen.findByLabelText('1st: Arjun, 51 in 2 innings')).toBeOnTheScreen();
 });
+
+test('the example group opens its Club dashboard on the free plan', async () => {
+  await renderGroupStats({
+    group: buildGroup({ isExample: true }),
+    user: buildUser({ id: 'user-visitor' }),
+    routes: { 'GET /groups/group-1/analytics': { playedGames: [] } },
+  });
+
+  await pressButton(/^Club dashboard/);
+
+  expect(screen.getByText('No games played yet')).toBeOnTheScreen();
+});
+
+test('a group’s Stats tab has no dashboard link on the Captain plan', async () => {
+  await renderGroupStats({ user: buildUser({ plan: 'captain' }) });
+
+  await screen.findByRole('button', { name: 'Wickets' });
+
+  expect(screen.queryByText('Club dashboard')).toBeNull();
+});

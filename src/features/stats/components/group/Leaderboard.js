@@ -12,7 +12,8 @@ import { LeaderboardHeading } from './LeaderboardHeading';
 import { PlayedSportChip } from './PlayedSportChip';
 import { Podium, PODIUM_SIZE } from './Podium';
 
-export function Leaderboard({ group }) {
+/** `children` precede the filters, and scroll with them. */
+export function Leaderboard({ group, children }) {
   const [period, setPeriod] = useState('all_time');
   const [selectedSport, setSelectedSport] = useState();
   const [counterName, setCounterName] = useState();
@@ -30,6 +31,7 @@ export function Leaderboard({ group }) {
 
   const header = (
     <Column gap="xs" style={styles.header}>
+      {children}
       <ChipRow>
         <PlayedSportChip playedSports={playedSports} value={sport} onChange={setSelectedSport} />
         {leaderboards.map((option) => (
