@@ -100,7 +100,7 @@ test('after a takeover, refused events stay on the old phone and out of the log'
   await pressButton(oldPhone, 'Retry');
   await expect(getSheet(oldPhone).getByRole('alert')).toContainText('no longer fit');
   await pressButton(oldPhone, 'Discard');
-  await expect(getVisibleText(oldPhone, 'Everything is sent')).toBeVisible();
+  await expect(getSheet(oldPhone)).toBeHidden();
   expect(await fetchRallyWinners(day)).toBe('AB');
 });
 

@@ -49,6 +49,10 @@ export function SyncSheet({ closeLabel }) {
     ...groupIntoBatches(useSelector(selectPendingWrites)),
   ];
 
+  function handleDiscarded() {
+    if (batches.length === 1) closeSheet();
+  }
+
   return (
     <BottomSheet
       leading={<IconTile icon={summary.icon} tone={summary.tone} />}
@@ -72,7 +76,7 @@ export function SyncSheet({ closeLabel }) {
       {batches.length > 0 && (
         <ListCard>
           {batches.map((batch) => (
-            <WriteRow key={batch[0].id} batch={batch} />
+            <WriteRow key={batch[0].id} batch={batch} onDiscarded={handleDiscarded} />
           ))}
         </ListCard>
       )}

@@ -7,18 +7,31 @@ import { formatTime } from '../../utils/dates';
 import { writesDiscarded, writesRetried } from '../queueSlice';
 import { describeBatch } from '../writeBatches';
 
+// No later change can make the server accept a write that it refused with one of these codes.
+const PERMANENT_ERROR_CODES = [
+  'closing_time_passed',
+  'game_cancelled',
+  'invalid_image',
+  'poll_closed',
+];
+
 function formatTimeRange(batch) {
   const startText = formatTime(batch[0].createdAt);
   const endText = formatTime(batch.at(-1).createdAt);
   return startText === endText ? startText : `${startText} to ${endText}`;
 }
 
-/** One request in the sync sheet. A refused one shows its reason, Retry and Discard. */
-export function WriteRow({ batch }) {
+/** One request in the sync sheet. A refused one shows its reason and what the user can do. */
+export function WriteRow({ batch, onDiscarded }) {
   const dispatch = useDispatch();
   const { icon, title, caption, detail } = describeBatch(batch);
   const { error } = batch[0];
   const ids = batch.map((write) => write.id);
+
+  function discardBatch() {
+    dispatch(writesDiscarded({ ids }));
+    onDiscarded();
+  }
 
   return (
     <View>
@@ -39,20 +52,16 @@ export function WriteRow({ batch }) {
         <Column gap="sm" style={styles.detail}>
           <FieldError message={getErrorMessage(error)} />
           <Row>
-            <Button
-              label="Retry"
-              variant="inverse"
-              isSmall
-              isFlexible
-              onPress={() => dispatch(writesRetried({ ids }))}
-            />
-            <Button
-              label="Discard"
-              variant="secondary"
-              isSmall
-              isFlexible
-              onPress={() => dispatch(writesDiscarded({ ids }))}
-            />
+            {!PERMANENT_ERROR_CODES.includes(error.code) && (
+              <Button
+                label="Retry"
+                variant="inverse"
+                isSmall
+                isFlexible
+                onPress={() => dispatch(writesRetried({ ids }))}
+              />
+            )}
+            <Button label="Discard" variant="secondary" isSmall isFlexible onPress={discardBatch} />
           </Row>
         </Column>
       )}
