@@ -84,12 +84,12 @@ export function TextField({
   );
 }
 
-/** A TextField bound to the field `name` of a react-hook-form `control`. */
-export function FormTextField({ control, name, ...textFieldProps }) {
+/** A TextField bound to a react-hook-form field. `control`, `name` and `rules` go to useController. */
+export function FormTextField({ control, name, rules, ...textFieldProps }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
   return (
     <TextField
       ref={ref}

@@ -3,6 +3,7 @@ import { buildGroup, buildPoll } from '../../../test/factories/groups';
 import { buildUser } from '../../../test/factories/users';
 import { buildErrorReply } from '../../../test/fakeApi';
 import { pressButton, pressControl } from '../../../test/pressButton';
+import { advanceTime } from '../../../test/renderApp';
 import { renderGroup } from '../../../test/renderGroup';
 
 function renderPoll(pollFields, options) {
@@ -33,16 +34,44 @@ test('a changed vote moves before the server answers', async () => {
   expect(screen.getByRole('radio', { name: 'Tennis ball, 0 votes' })).not.toBeChecked();
 });
 
-test('a refused vote shows its reason', async () => {
-  await renderPoll(
-    {},
-    { routes: { 'PUT /groups/group-1/polls/poll-1/vote': buildErrorReply(409, 'poll_closed') } },
-  );
-  await pressControl('radio', 'Leather, 0 votes');
+describe('a vote that arrives after the poll has closed', () => {
+  async function openRefusedVote() {
+    const routes = { 'PUT /groups/group-1/polls/poll-1/vote': buildErrorReply(409, 'poll_closed') };
+    await renderPoll({}, { routes });
+    await pressControl('radio', 'Leather, 0 votes');
+    await pressButton(/1 change didn’t save/);
+  }
 
-  await pressButton(/1 change didn’t save/);
+  test('shows its reason', async () => {
+    await openRefusedVote();
 
-  expect(screen.getByRole('alert')).toHaveTextContent('The poll closed before your vote arrived.');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'The poll closed before your vote arrived.',
+    );
+  });
+
+  test('has no Retry button', async () => {
+    await openRefusedVote();
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
+  test('closes the sync sheet when it is discarded', async () => {
+    await openRefusedVote();
+
+    await pressButton('Discard');
+
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+  });
+});
+
+test('a poll on screen closes at its closing time', async () => {
+  jest.setSystemTime(new Date(2027, 4, 1, 10, 0, 55));
+  await renderPoll({ closesAt: new Date(2027, 4, 1, 10, 1).toISOString() });
+
+  await advanceTime(5000);
+
+  expect(screen.getByText('Nobody voted')).toBeOnTheScreen();
 });
 
 test('a poll past its closing time shows a tie', async () => {
@@ -79,4 +108,13 @@ test.each([
   await postPoll(options);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test('a duplicate’s message clears when the other option is edited', async () => {
+  await postPoll(['Leather', 'Leather']);
+
+  fireEvent.changeText(screen.getByLabelText('Option 1'), 'Tennis');
+  await advanceTime();
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });

@@ -2,6 +2,9 @@ import { POLL_LIMITS } from '@toli/domain';
 import { useFieldArray } from 'react-hook-form';
 import { Button, Column, FieldLabel, FormTextField, IconButton } from '../../../components';
 
+// An edit of one option can resolve the error of another, such as a duplicate.
+const OPTION_RULES = { deps: ['options'] };
+
 export function OptionFields({ control }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'options' });
   const canRemove = fields.length > POLL_LIMITS.minOptionCount;
@@ -14,6 +17,7 @@ export function OptionFields({ control }) {
           key={field.id}
           control={control}
           name={`options.${index}.label`}
+          rules={OPTION_RULES}
           label={`Option ${index + 1}`}
           placeholder={`Option ${index + 1}`}
           isLabelHidden
