@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorReply } from '../../../test/fakeApi';
 import { pressButton, pressControl } from '../../../test/pressButton';
-import { renderApp } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const PREVIEW = {
   groupId: 'group-1',
@@ -88,4 +88,14 @@ test('a guest of a full group can be claimed', async () => {
   expect(api.listRequests('POST /invites/join')).toMatchObject([
     { body: { inviteCode: 'K7M4QX', guestId: 'joel' } },
   ]);
+});
+
+test('a removed member can rejoin as soon as an invite arrives', async () => {
+  const { api, socket } = await renderJoin({ ...PREVIEW, guests: [], membershipStatus: 'removed' });
+  api.routes['POST /invites/preview'] = { ...PREVIEW, guests: [], membershipStatus: 'left' };
+
+  socket.emit('changed', { entity: 'notification' });
+  await advanceTime();
+
+  expect(await screen.findByRole('button', { name: 'Rejoin group' })).toBeEnabled();
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildGroup } from '../../../test/factories/groups';
+import { buildGroup, buildMembership } from '../../../test/factories/groups';
 import { buildUser } from '../../../test/factories/users';
 import { pressButton } from '../../../test/pressButton';
 import { renderGroup } from '../../../test/renderGroup';
@@ -77,4 +77,17 @@ test.each([
 
   expect(await screen.findByText('Omkar Jadhav')).toBeOnTheScreen();
   expect(screen.queryAllByRole('button', { name: EDITING_CONTROL_PATTERN })).toEqual([]);
+});
+
+test.each([
+  ['member', 'Room for one more?'],
+  ['guest', 'Their email'],
+])('Invite by email in a full group of %ss shows %j', async (role, expectedText) => {
+  const players = Array.from({ length: 19 }, (_, index) => buildMembership(`Player${index}`, role));
+  const memberships = [buildMembership('Rohan Kulkarni', 'captain'), ...players];
+  await renderGroup({ group: buildGroup({ memberships }) });
+
+  await pressButton('Invite by email');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -88,3 +88,9 @@ test('a notification of an unknown type is listed', async () => {
 
   expect(await screen.findByText('Something new')).toBeOnTheScreen();
 });
+
+test('an invite shows the next step instead of repeating the group’s name', async () => {
+  await renderInbox([buildNotification({ type: 'group_invite' })]);
+
+  expect(screen.getByText('See the group and join')).toBeOnTheScreen();
+});

@@ -9,10 +9,15 @@ const getPollsTabRoute = ({ groupId }) => ['GroupDetail', { groupId, tab: 'polls
 
 /**
  * `getRoute` returns the name and params of the screen that a row opens. `action` names the control
- * in the row. A type without an `icon` shows its sport.
+ * in the row. A type without an `icon` shows its sport, and one without a `caption` its group.
  */
 const NOTIFICATION_TYPES = {
-  group_invite: { getRoute: getInviteRoute, icon: 'email-open-outline', tone: 'primary' },
+  group_invite: {
+    getRoute: getInviteRoute,
+    caption: 'See the group and join',
+    icon: 'email-open-outline',
+    tone: 'primary',
+  },
   guest_claimed: { getRoute: getMembersTabRoute, icon: 'account-check-outline' },
   poll_created: { getRoute: getPollsTabRoute, icon: 'poll' },
   game_scheduled: { getRoute: getGameRoute, action: 'reply' },

@@ -56,7 +56,8 @@ export function JoinGroupScreen({ navigation, route }) {
   const inviteCode = parseInviteCode(code);
   const isMalformed = code.length === CODE_LENGTH && !inviteCode;
   const query = usePreviewInviteQuery(inviteCode, { skip: !inviteCode });
-  useRefetchOnChange(query, []);
+  // An email invite lifts a removal, and its inbox row is the only announcement of that.
+  useRefetchOnChange(query, ['notification']);
   const { currentData: preview, error, isFetching, refetch } = query;
 
   function handleChange(text) {

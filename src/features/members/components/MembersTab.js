@@ -36,7 +36,7 @@ function FirstInviteHint() {
   );
 }
 
-function RosterActions({ group }) {
+function RosterActions({ group, hasGuests }) {
   const { openSheet } = useSheet();
   const showToast = useToast();
   const { guardMemberAddition } = usePlanGate();
@@ -45,6 +45,16 @@ function RosterActions({ group }) {
     openSheet(
       <AddGuestSheet groupId={group.id} onAdded={() => showToast({ message: 'Guest added' })} />,
     );
+  }
+
+  function openInviteSheet() {
+    openSheet(<EmailInviteSheet group={group} />);
+  }
+
+  // An invitee can join a full group only by claiming a guest.
+  function handleInvite() {
+    if (hasGuests) openInviteSheet();
+    else guardMemberAddition(group, openInviteSheet);
   }
 
   return (
@@ -56,12 +66,7 @@ function RosterActions({ group }) {
           variant="secondary"
           onPress={() => guardMemberAddition(group, openGuestSheet)}
         />
-        <Button
-          label="Invite by email"
-          icon="email-outline"
-          isFlexible
-          onPress={() => openSheet(<EmailInviteSheet group={group} />)}
-        />
+        <Button label="Invite by email" icon="email-outline" isFlexible onPress={handleInvite} />
       </Row>
     </ScreenFooter>
   );
@@ -96,7 +101,7 @@ export function MembersTab({ groupId }) {
         ListFooterComponent={players.length === 1 ? <FirstInviteHint /> : null}
         onRefresh={refetch}
       />
-      {isCaptain && <RosterActions group={group} />}
+      {isCaptain && <RosterActions group={group} hasGuests={hasGuests} />}
     </>
   );
 }
