@@ -42,6 +42,16 @@ describe('Payments', () => {
     expect(screen.queryByRole('button', { name: /Confirm|Imran|Omkar|Share dues/ })).toBeNull();
   });
 
+  test('the rest of a waived share is shown with the waived amount', async () => {
+    await renderGameScreen('payments', {
+      totalCostPaise: 80000,
+      payments: [buildPayment('omkar', { status: 'waived' })],
+      shareDetails: { omkar: { settledPaise: 20000 } },
+    });
+
+    expect(await screen.findByText('Owed · ₹50, ₹150 waived')).toBeOnTheScreen();
+  });
+
   test('a cost without payers shows a warning', async () => {
     await renderGameScreen('payments', { rsvps: [] });
 

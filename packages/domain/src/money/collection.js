@@ -11,6 +11,7 @@ function sumNegated(shares, fieldName) {
 /**
  * Returns the totals of one game's `shares`. They reconcile with the split:
  * paid + claimed + owed + waived + shortfall − surplus − refund = sharePaise × payerCount.
+ * A share that is partly paid or waived counts there and as owed, like its amounts.
  */
 export function summarizeCollection(shares) {
   const countShares = (status) => shares.filter((share) => share.status === status).length;
@@ -22,10 +23,10 @@ export function summarizeCollection(shares) {
     refundPaise: sumNegated(shares, 'balancePaise'),
     shortfallPaise: sumPositive(shares, 'differencePaise'),
     surplusPaise: sumNegated(shares, 'differencePaise'),
-    paidCount: shares.filter((share) => share.status === 'paid' && share.paidPaise > 0).length,
+    paidCount: shares.filter((share) => share.paidPaise > 0).length,
     claimedCount: countShares('claimed'),
     owedCount: countShares('owed'),
-    waivedCount: countShares('waived'),
+    waivedCount: shares.filter((share) => share.waivedPaise > 0).length,
     refundCount: shares.filter((share) => share.balancePaise < 0).length,
   };
 }

@@ -47,6 +47,17 @@ describe('after eight of twelve pay ₹150 and the cost becomes ₹2,100', () =>
   });
 });
 
+test.each([
+  ['paid', { paidCount: 1, paidPaise: 15000 }],
+  ['waived', { waivedCount: 1, waivedPaise: 15000 }],
+])('a partly %s share is counted with its amount', (status, expectedTotals) => {
+  const payments = [buildPayment('player-0', { status })];
+
+  const game = settleGame(buildCostedGame({ totalCostPaise: 210000, payments }));
+
+  expect(summarizeGame(game)).toMatchObject(expectedTotals);
+});
+
 test('a claimed share is kept like a paid one', () => {
   const payments = [buildPayment('player-0', { status: 'claimed' })];
 
