@@ -95,3 +95,11 @@ test('saved attendance is counted as present', async () => {
 
   expect(await screen.findByText('1 present')).toBeOnTheScreen();
 });
+
+test('a user who declined an empty game is not asked to be the first', async () => {
+  await renderHome();
+
+  await pressButton('Can’t make it');
+
+  expect(screen.getByText('Nobody’s in yet.')).toBeOnTheScreen();
+});

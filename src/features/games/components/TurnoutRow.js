@@ -19,7 +19,11 @@ export function TurnoutRow({ game, rsvp, isOnPrimary }) {
   if (attendeeIds.length === 0) {
     return (
       <Row style={styles.row}>
-        <Text>{canJoin ? 'Nobody’s in yet. Be the first.' : 'Nobody’s in yet.'}</Text>
+        <Text>
+          {canJoin && rsvp.status === 'unanswered'
+            ? 'Nobody’s in yet. Be the first.'
+            : 'Nobody’s in yet.'}
+        </Text>
       </Row>
     );
   }
