@@ -3,5 +3,5 @@ export const CARD_MESSAGES = {
   player_not_in_match: 'They didn’t play in this match. Pick someone who did.',
   player_of_match_required: 'A captain needs to pick the Player of the Match first.',
   card_already_posted: 'This match already has a card. A captain can replace it.',
-  invalid_image: 'Toli couldn’t read that card. Open it and post it again.',
+  invalid_image: 'That card is out of date or couldn’t be read. Open it and post it again.',
 };
