@@ -1,19 +1,10 @@
-import { createContext, useContext, useMemo, useRef, useState } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { createContext, useContext } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useIsMotionReduced, useTheme } from '../theme';
 import { Toast } from './Toast';
-
-// `onModalHide` precedes the native dismissal, and iOS drops whatever is presented in between.
-const NATIVE_DISMISSAL_MS = Platform.OS === 'ios' ? 50 : 0;
+import { useSheetStack } from './useSheetStack';
 
 const SheetContext = createContext(null);
 
@@ -22,7 +13,8 @@ export const SheetStatusContext = createContext(null);
 
 /**
  * Returns the functions that control the app's one bottom sheet:
- * - `openSheet(element)` shows `element` instead of any open sheet.
+ * - `openSheet(element)` shows `element` instead of any open sheet, and returns its key.
+ * - `updateSheet(key, element)` replaces that sheet's element, for useLiveSheet. Null closes it.
  * - `pushSheet(element)` shows it over the open sheet, which keeps its state.
  * - `closeSheet()` closes the top sheet.
  * - `closeAllSheets()` resolves once they are hidden. iOS presents a share sheet, a picker or a
@@ -30,63 +22,6 @@ export const SheetStatusContext = createContext(null);
  */
 export function useSheet() {
   return useContext(SheetContext);
-}
-
-function useSheetStack() {
-  // `sheets` outlives `isVisible` by the exit animation.
-  const [stack, setStack] = useState({ sheets: [], isVisible: false });
-  const [status, setStatus] = useState('entering');
-  const lastKeyRef = useRef(0);
-  const isPresentedRef = useRef(false);
-  const hideListenersRef = useRef([]);
-
-  const controls = useMemo(() => {
-    function createSheet(element) {
-      Keyboard.dismiss();
-      return { element, key: ++lastKeyRef.current };
-    }
-    return {
-      openSheet: (element) => setStack({ sheets: [createSheet(element)], isVisible: true }),
-      pushSheet(element) {
-        const sheet = createSheet(element);
-        setStack(({ sheets, isVisible }) => ({
-          sheets: isVisible ? [...sheets, sheet] : [sheet],
-          isVisible: true,
-        }));
-      },
-      closeSheet: () =>
-        setStack((current) =>
-          current.sheets.length > 1
-            ? { ...current, sheets: current.sheets.slice(0, -1) }
-            : { ...current, isVisible: false },
-        ),
-      async closeAllSheets() {
-        setStack((current) => ({ ...current, isVisible: false }));
-        if (isPresentedRef.current)
-          await new Promise((resolve) => hideListenersRef.current.push(resolve));
-      },
-    };
-  }, []);
-
-  function handleWillShow() {
-    isPresentedRef.current = true;
-  }
-
-  function handleHide() {
-    isPresentedRef.current = false;
-    setStack((current) => (current.isVisible ? current : { sheets: [], isVisible: false }));
-    setStatus('entering');
-    for (const listener of hideListenersRef.current.splice(0)) {
-      setTimeout(listener, NATIVE_DISMISSAL_MS);
-    }
-  }
-
-  const modalHandlers = {
-    onModalWillShow: handleWillShow,
-    onModalShow: () => setStatus('shown'),
-    onModalHide: handleHide,
-  };
-  return { ...stack, status, controls, modalHandlers };
 }
 
 /** Unlike the default backdrop, this is not an unlabelled stop for screen readers. */

@@ -53,3 +53,4 @@ export * from './Touchable';
 export * from './UnavailableScreen';
 export * from './useDatePicker';
 export * from './useDiscardGuard';
+export * from './useLiveSheet';

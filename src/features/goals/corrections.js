@@ -1,5 +1,4 @@
 import { getLeader, KINDS_BY_SPORT } from '@toli/domain';
-import { useSheet } from '../../components';
 import { sportIcons } from '../../theme';
 import { CardSheet } from './components/CardSheet';
 import { ScoreSheet } from './components/ScoreSheet';
@@ -9,15 +8,14 @@ import { getScoreNoun } from './goalsLabels';
 export const SHEETS_BY_TYPE = { score: ScoreSheet, card: CardSheet };
 
 /** Returns the menu items that add to a match's record. The first adds a goal or a basket. */
-export function useCorrectionItems(session) {
-  const { openSheet } = useSheet();
+export function listCorrectionItems(session) {
   const { sport, rules, score } = session.state;
   const isEnteredDraw =
     getLeader(score) === 'draw' && session.events.some((event) => event.type === 'result_entered');
   const buildItem = (icon, title, Sheet) => ({
     icon,
     title,
-    onPress: () => openSheet(<Sheet session={session} />),
+    onPress: () => session.openSheet(Sheet),
   });
 
   return [

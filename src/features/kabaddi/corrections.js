@@ -1,22 +1,20 @@
-import { useSheet } from '../../components';
 import { RaidSheet } from './components/RaidSheet';
 import { TechnicalPointSheet } from './components/TechnicalPointSheet';
 
 export const SHEETS_BY_TYPE = { raid: RaidSheet, technical_point: TechnicalPointSheet };
 
 /** Returns the menu items that add a raid and a technical point. */
-export function useCorrectionItems(session) {
-  const { openSheet } = useSheet();
+export function listCorrectionItems(session) {
   return [
     {
       icon: 'run-fast',
       title: 'Add a raid',
-      onPress: () => openSheet(<RaidSheet session={session} />),
+      onPress: () => session.openSheet(RaidSheet),
     },
     {
       icon: 'plus-circle-outline',
       title: 'Technical point',
-      onPress: () => openSheet(<TechnicalPointSheet session={session} />),
+      onPress: () => session.openSheet(TechnicalPointSheet),
     },
   ];
 }

@@ -10,7 +10,7 @@ import { createSnapshotSelector, selectMatch } from './matchSelectors';
 import { enqueueEvents } from './matchThunks';
 import { useWriter } from './useWriter';
 
-/** Each action reads the store when it is called, so an open sheet can keep an earlier session. */
+/** Each action reads the store when it is called, so a double tap or a closing sheet gets the next seq. */
 function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
   const store = useStore();
   const showErrorToast = useErrorToast();

@@ -1,6 +1,6 @@
 import { countEntriesByKind, ENTRY_KINDS, getShootoutScore, sumScore } from '@toli/domain';
 import { TimedScorecard } from '../../timed/components/TimedScorecard';
-import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
+import { listCorrectionItems, SHEETS_BY_TYPE } from '../corrections';
 import { isBasketSport, PLAYER_COLUMNS } from '../goalsLabels';
 import { ShootoutCard } from './ShootoutCard';
 
@@ -21,7 +21,7 @@ export function GoalsScorecard({ session }) {
       sheetsByType={SHEETS_BY_TYPE}
       playerColumns={PLAYER_COLUMNS}
       comparisonRows={listComparisonRows(state)}
-      correctionItems={useCorrectionItems(session)}
+      correctionItems={listCorrectionItems(session)}
       timelineTabLabel={isBasketSport(state.sport) ? 'Play by play' : undefined}
     >
       {getShootoutScore(state) && <ShootoutCard session={session} />}

@@ -1,27 +1,18 @@
 import { formatPeriodRules, getTeamName, SPORT_NAMES, TEAMS } from '@toli/domain';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  CourtIllustration,
-  MenuSheet,
-  TeamBadge,
-  Text,
-  useSheet,
-} from '../../../components';
+import { Button, Card, CourtIllustration, MenuSheet, TeamBadge, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { BreakKeypad } from '../../timed/components/BreakKeypad';
 import { TimedScorer } from '../../timed/components/TimedScorer';
 import { Timeline } from '../../timed/components/Timeline';
-import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
+import { listCorrectionItems, SHEETS_BY_TYPE } from '../corrections';
 import { getScoreNoun, isBasketSport, PLAYER_COLUMNS } from '../goalsLabels';
 import { BasketKeypad } from './BasketKeypad';
 import { GoalKeypad } from './GoalKeypad';
 import { ShootoutCard } from './ShootoutCard';
 import { ShootoutKeypad } from './ShootoutKeypad';
 
-function ShootoutButton({ session: { match, recordEvents } }) {
-  const { openSheet } = useSheet();
+function ShootoutButton({ session: { match, openSheet, recordEvents } }) {
   const items = TEAMS.map((team) => ({
     leading: <TeamBadge team={team} name={getTeamName(match, team)} />,
     title: getTeamName(match, team),
@@ -32,7 +23,7 @@ function ShootoutButton({ session: { match, recordEvents } }) {
       label="Start shoot-out"
       variant="secondary"
       isFlexible
-      onPress={() => openSheet(<MenuSheet title="Who goes first?" items={items} />)}
+      onPress={() => openSheet(MenuSheet, { title: 'Who goes first?', items })}
     />
   );
 }
@@ -54,7 +45,7 @@ function CurrentKeypad({ session }) {
 export function GoalsScorer({ session }) {
   const { sport, rules, shootout } = session.state;
   const rulesText = formatPeriodRules(rules);
-  const [addScoreItem] = useCorrectionItems(session);
+  const [addScoreItem] = listCorrectionItems(session);
   return (
     <TimedScorer
       session={session}

@@ -9,7 +9,6 @@ import {
   TeamBadge,
   Text,
   Touchable,
-  useSheet,
 } from '../../../components';
 import { sizes } from '../../../theme';
 import { formatKick } from '../goalsLabels';
@@ -18,14 +17,13 @@ import { KickSheet } from './KickSheet';
 const MARK_SIZE = 28;
 
 function KickMark({ session, kick }) {
-  const { openSheet } = useSheet();
   const isGoal = kick.kind === 'shootout_goal';
   return (
     <Touchable
       aria-label={formatKick(session, kick)}
       isDisabled={!session.canCorrect}
       style={styles.mark}
-      onPress={() => openSheet(<KickSheet session={session} kick={kick} />)}
+      onPress={() => session.openSheet(KickSheet, { kick })}
     >
       <Icon
         name={isGoal ? 'check-circle' : 'close-circle'}

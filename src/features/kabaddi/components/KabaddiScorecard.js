@@ -1,5 +1,5 @@
 import { TimedScorecard } from '../../timed/components/TimedScorecard';
-import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
+import { listCorrectionItems, SHEETS_BY_TYPE } from '../corrections';
 import { listPointSourceRows, PLAYER_COLUMNS } from '../kabaddiLabels';
 
 export function KabaddiScorecard({ session }) {
@@ -9,7 +9,7 @@ export function KabaddiScorecard({ session }) {
       sheetsByType={SHEETS_BY_TYPE}
       playerColumns={PLAYER_COLUMNS}
       comparisonRows={listPointSourceRows(session.state)}
-      correctionItems={useCorrectionItems(session)}
+      correctionItems={listCorrectionItems(session)}
       timelineTabLabel="Raid by raid"
     />
   );

@@ -3,7 +3,7 @@ import { BreakKeypad } from '../../timed/components/BreakKeypad';
 import { TimedScorer } from '../../timed/components/TimedScorer';
 import { Timeline } from '../../timed/components/Timeline';
 import { findLastEntry } from '../../timed/timedSession';
-import { SHEETS_BY_TYPE, useCorrectionItems } from '../corrections';
+import { listCorrectionItems, SHEETS_BY_TYPE } from '../corrections';
 import { PLAYER_COLUMNS } from '../kabaddiLabels';
 import { useRaidDraft } from '../useRaidDraft';
 import { MatCard } from './MatCard';
@@ -12,7 +12,7 @@ import { RaidKeypad } from './RaidKeypad';
 export function KabaddiScorer({ session }) {
   const { match, state } = session;
   const [draft, changeDraft] = useRaidDraft(session);
-  const correctionItems = useCorrectionItems(session);
+  const correctionItems = listCorrectionItems(session);
   const isBreak = state.timer.status === 'break';
   const defendingTeam = getOpponent(draft.team);
   const switchItem = !isBreak && {

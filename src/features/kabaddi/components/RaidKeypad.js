@@ -83,7 +83,7 @@ export function RaidKeypad({ session, draft, onChange }) {
           onChange={(value) => onChange({ hasBonus: value })}
         />
       </Row>
-      <RaidKeys match={match} mat={mat} team={team} onRecord={recordRaid} />
+      <RaidKeys session={session} mat={mat} team={team} onRecord={recordRaid} />
     </Keypad>
   );
 }

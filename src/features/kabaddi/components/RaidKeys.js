@@ -1,5 +1,5 @@
 import { countOnMat, getOpponent, getTacklePoints, getTeamName } from '@toli/domain';
-import { MenuSheet, Row, useSheet } from '../../../components';
+import { MenuSheet, Row } from '../../../components';
 import { teamTones } from '../../../theme';
 import { Key } from '../../matches/components/Key';
 import { useIsShortScreen } from '../../timed/useIsShortScreen';
@@ -8,8 +8,7 @@ const KEYED_TOUCH_COUNTS = [1, 2, 3];
 const MIN_LISTED_TOUCH_COUNT = 4;
 
 /** The results of a raid by `team` on `mat`. `onRecord` receives `{ points, isRaiderOut }`. */
-export function RaidKeys({ match, mat, team, onRecord }) {
-  const { openSheet } = useSheet();
+export function RaidKeys({ session, mat, team, onRecord }) {
   const isShortScreen = useIsShortScreen();
   const opponent = getOpponent(team);
   const defenderCount = countOnMat(mat[opponent]);
@@ -21,7 +20,7 @@ export function RaidKeys({ match, mat, team, onRecord }) {
   };
   const resultKeyProps = { variant: 'title', height: isShortScreen ? 56 : 68 };
 
-  function askTouchCount() {
+  function selectTouchCount() {
     const items = Array.from({ length: defenderCount - MIN_LISTED_TOUCH_COUNT + 1 }, (_, index) => {
       const points = MIN_LISTED_TOUCH_COUNT + index;
       return {
@@ -32,7 +31,7 @@ export function RaidKeys({ match, mat, team, onRecord }) {
       };
     });
     if (items.length === 1) onRecord({ points: MIN_LISTED_TOUCH_COUNT });
-    else openSheet(<MenuSheet title="How many touches?" items={items} />);
+    else session.openSheet(MenuSheet, { title: 'How many touches?', items });
   }
 
   return (
@@ -54,7 +53,7 @@ export function RaidKeys({ match, mat, team, onRecord }) {
           caption="touches"
           isDisabled={defenderCount < MIN_LISTED_TOUCH_COUNT}
           {...touchKeyProps}
-          onPress={askTouchCount}
+          onPress={selectTouchCount}
         />
       </Row>
       <Row>
@@ -66,7 +65,7 @@ export function RaidKeys({ match, mat, team, onRecord }) {
         />
         <Key
           label="Tackled"
-          caption={`+${getTacklePoints(mat[opponent])} to ${getTeamName(match, opponent)}`}
+          caption={`+${getTacklePoints(mat[opponent])} to ${getTeamName(session.match, opponent)}`}
           hapticType={getHapticType(countOnMat(mat[team]) === 1)}
           {...resultKeyProps}
           {...teamTones[opponent]}

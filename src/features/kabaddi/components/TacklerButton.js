@@ -3,26 +3,32 @@ import { BottomSheet, Button, useSheet } from '../../../components';
 import { PlayerPicker } from '../../matches/components/PlayerPicker';
 import { listTeamPlayers } from '../../matches/matchTeams';
 
-/** Credits the tackle of the raid `event` to a defender. */
-export function TacklerButton({ session, event }) {
-  const { openSheet, closeSheet } = useSheet();
+function TacklerSheet({ session, event }) {
+  const { closeSheet } = useSheet();
 
   function saveTackler(tacklerId) {
     closeSheet();
     session.amendEvent(event.id, { ...event.payload, tacklerId });
   }
 
-  function askTackler() {
-    openSheet(
-      <BottomSheet title="Who made the tackle?" caption="The point is already counted">
-        <PlayerPicker
-          label="Tackled by"
-          players={listTeamPlayers(session, getOpponent(event.payload.team))}
-          onChange={saveTackler}
-        />
-      </BottomSheet>,
-    );
-  }
+  return (
+    <BottomSheet title="Who made the tackle?" caption="The point is already counted">
+      <PlayerPicker
+        label="Tackled by"
+        players={listTeamPlayers(session, getOpponent(event.payload.team))}
+        onChange={saveTackler}
+      />
+    </BottomSheet>
+  );
+}
 
-  return <Button label="Who tackled?" variant="secondary" onPress={askTackler} />;
+/** Credits the tackle of the raid `event` to a defender. */
+export function TacklerButton({ session, event }) {
+  return (
+    <Button
+      label="Who tackled?"
+      variant="secondary"
+      onPress={() => session.openSheet(TacklerSheet, { event })}
+    />
+  );
 }

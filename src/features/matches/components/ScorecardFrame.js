@@ -8,7 +8,7 @@ import {
   MenuSheet,
   Screen,
   ScreenFooter,
-  useSheet,
+  useLiveSheet,
 } from '../../../components';
 import { formatDay } from '../../../utils/dates';
 import { PlayerOfMatchFooter } from '../../cards/components/PlayerOfMatchFooter';
@@ -22,7 +22,7 @@ import { TabbedBody } from './TabbedBody';
 function ScorecardActions({ session, sportItems }) {
   const { game, match, roster, outcome, canUndo } = session;
   const navigation = useNavigation();
-  const { openSheet } = useSheet();
+
   const { shareScorecard } = useMatchSharing(session);
   const reopenItem = outcome &&
     canUndo && {
@@ -38,15 +38,17 @@ function ScorecardActions({ session, sportItems }) {
     ...useCaptainMenuItems(session),
   ];
 
+  const openMenu = useLiveSheet(() => (
+    <MenuSheet title="Match options" caption={formatFixture(match)} items={items} />
+  ));
+  const openShareSheet = useLiveSheet(() => (
+    <ShareScorecardSheet session={session} onSendMessage={shareScorecard} />
+  ));
+
   function handleShare() {
     const canPost = outcome && roster.viewer && !match.post;
-    if (canPost)
-      openSheet(<ShareScorecardSheet session={session} onSendMessage={shareScorecard} />);
+    if (canPost) openShareSheet();
     else shareScorecard();
-  }
-
-  function openMenu() {
-    openSheet(<MenuSheet title="Match options" caption={formatFixture(match)} items={items} />);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatFixture, listOpenTeams } from '@toli/domain';
-import { AppBarButton, Button, MenuSheet, Row, useSheet } from '../../../components';
+import { AppBarButton, Button, MenuSheet, Row, useLiveSheet, useSheet } from '../../../components';
 import { buildGameMenuItem, openScorecard } from '../matchNavigation';
 import { useCaptainMenuItems } from '../useCaptainMenuItems';
 import { useMatchSharing } from '../useMatchSharing';
@@ -11,7 +11,7 @@ import { LatePlayerSheet } from './LatePlayerSheet';
 export function ScorerMenuButton({ session, sportItems }) {
   const { game, match, state, canScore } = session;
   const navigation = useNavigation();
-  const { openSheet, closeSheet } = useSheet();
+  const { closeSheet } = useSheet();
   const { shareScorecard } = useMatchSharing(session);
   const captainItems = useCaptainMenuItems(session);
 
@@ -20,12 +20,12 @@ export function ScorerMenuButton({ session, sportItems }) {
     listOpenTeams(state.players, match.sport).length > 0 && {
       icon: 'account-plus-outline',
       title: 'Add a late player',
-      onPress: () => openSheet(<LatePlayerSheet session={session} />),
+      onPress: () => session.openSheet(LatePlayerSheet),
     },
     {
       icon: 'account-arrow-right-outline',
       title: 'Hand over scoring',
-      onPress: () => openSheet(<HandOverSheet session={session} />),
+      onPress: () => session.openSheet(HandOverSheet),
     },
   ];
   const viewerItems = [
@@ -38,7 +38,7 @@ export function ScorerMenuButton({ session, sportItems }) {
   }
 
   // The two most used actions are pinned, because a sport's list can be longer than the screen.
-  const menu = (
+  const openMenu = useLiveSheet(() => (
     <MenuSheet
       title="Match options"
       caption={formatFixture(match)}
@@ -62,15 +62,13 @@ export function ScorerMenuButton({ session, sportItems }) {
               icon="flag-checkered"
               variant="inverse"
               isFlexible
-              onPress={() => openSheet(<EndMatchSheet session={session} />)}
+              onPress={() => session.openSheet(EndMatchSheet)}
             />
           )}
         </Row>
       }
     />
-  );
+  ));
 
-  return (
-    <AppBarButton icon="dots-vertical" label="Match options" onPress={() => openSheet(menu)} />
-  );
+  return <AppBarButton icon="dots-vertical" label="Match options" onPress={openMenu} />;
 }

@@ -1,5 +1,6 @@
 import { getErrorMessage } from '../../../api/errorMessages';
 import { PendingScreen, UnavailableScreen } from '../../../components';
+import { MatchView } from '../components/MatchView';
 import { getEngineViews } from '../engineViews';
 import { useMatchQuery } from '../useMatchQuery';
 
@@ -20,6 +21,6 @@ export function MatchScreen({ route }) {
   if (!session) return <PendingScreen errorTitle="Couldn’t load this match" query={query} />;
 
   const { Scorer, Scorecard } = getEngineViews(session.match.sport);
-  const MatchView = route.name === 'Scorer' ? Scorer : Scorecard;
-  return <MatchView key={session.match.id} session={session} />;
+  const View = route.name === 'Scorer' ? Scorer : Scorecard;
+  return <MatchView key={session.match.id} View={View} session={session} />;
 }

@@ -1,5 +1,5 @@
 import { findWinnerBySets } from '@toli/domain';
-import { Text, useSheet } from '../../../components';
+import { Text } from '../../../components';
 import { FinalScoreCard } from '../../matches/components/FinalScoreCard';
 import { ScorecardFrame } from '../../matches/components/ScorecardFrame';
 import { listRallyTabs } from '../rallyTabs';
@@ -25,11 +25,10 @@ function ScorecardTab({ session }) {
 }
 
 export function RallyScorecard({ session }) {
-  const { openSheet } = useSheet();
   const correctionItem = {
     icon: 'pencil-outline',
     title: 'Correct the score',
-    onPress: () => openSheet(<SetScoresSheet session={session} />),
+    onPress: () => session.openSheet(SetScoresSheet),
   };
   return (
     <ScorecardFrame

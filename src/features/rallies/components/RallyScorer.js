@@ -1,4 +1,3 @@
-import { useSheet } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { ScorerFrame } from '../../matches/components/ScorerFrame';
 import { listRallyTabs } from '../rallyTabs';
@@ -12,7 +11,6 @@ import { TennisBoard } from './TennisBoard';
 
 export function RallyScorer({ session }) {
   const { state, outcome, canScore, recordEvents } = session;
-  const { openSheet } = useSheet();
   const { haptics } = useServices();
   const isInPlay = canScore && !state.clock.isPaused && !state.isTossDue;
   const Board = state.sport === 'tennis' ? TennisBoard : PointsBoard;
@@ -31,12 +29,12 @@ export function RallyScorer({ session }) {
     {
       icon: 'swap-vertical',
       title: 'Change server',
-      onPress: () => openSheet(<ServeSheet session={session} />),
+      onPress: () => session.openSheet(ServeSheet),
     },
     {
       icon: 'pencil-outline',
       title: 'Correct the score',
-      onPress: () => openSheet(<SetScoresSheet session={session} />),
+      onPress: () => session.openSheet(SetScoresSheet),
     },
   ];
 

@@ -1,5 +1,5 @@
 import { getLeader, getPeriodName, isFinalPeriod } from '@toli/domain';
-import { Button, Row, useSheet } from '../../../components';
+import { Button, Row } from '../../../components';
 import { EndMatchSheet } from '../../matches/components/EndMatchSheet';
 import { Keypad } from '../../matches/components/Keypad';
 import { LastEventRow } from '../../matches/components/LastEventRow';
@@ -7,7 +7,6 @@ import { formatLastEvent } from '../timedText';
 
 /** The keypad between periods. `tiebreakButton` is a sport's alternative to extra time. */
 export function BreakKeypad({ session, tiebreakButton }) {
-  const { openSheet } = useSheet();
   const { rules, score, timer } = session.state;
   const isFullTime = isFinalPeriod(rules, timer.period);
   const isTiebreakOffered = isFullTime && getLeader(score) === 'draw';
@@ -33,7 +32,7 @@ export function BreakKeypad({ session, tiebreakButton }) {
         <Button
           label="End match"
           icon="flag-checkered"
-          onPress={() => openSheet(<EndMatchSheet session={session} />)}
+          onPress={() => session.openSheet(EndMatchSheet)}
         />
       ) : (
         <Button icon="play" {...startProps} />

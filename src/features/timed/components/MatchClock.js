@@ -2,8 +2,8 @@ import { getPeriodAbbreviation, readTimer } from '@toli/domain';
 import { Chip, Column, Icon, Row, Text, Touchable } from '../../../components';
 import { createStyles, radius, sizes, spacing } from '../../../theme';
 import { useNow } from '../../../utils/useNow';
+import { getPeriodEndControl } from '../periodEnd';
 import { formatPhase } from '../timedText';
-import { usePeriodEnd } from '../usePeriodEnd';
 
 // Under a second, so that timer drift cannot skip a displayed second.
 const TICK_INTERVAL_MS = 500;
@@ -36,7 +36,7 @@ function PauseButton({ session }) {
 function PeriodClock({ session }) {
   const { state, canScore } = session;
   const styles = useStyles();
-  const periodEnd = usePeriodEnd(session);
+  const periodEnd = getPeriodEndControl(session);
   const { text, isTimeUp } = readTimer(state, useNow(TICK_INTERVAL_MS));
   const isPaused = state.timer.status === 'paused';
   const isPlayStopped = isPaused || isTimeUp;

@@ -1,5 +1,5 @@
 import { formatPeriodRules, getScoreProgress } from '@toli/domain';
-import { LinkButton, SectionHeader, useSheet } from '../../../components';
+import { LinkButton, SectionHeader } from '../../../components';
 import { FinalScoreCard } from '../../matches/components/FinalScoreCard';
 import { PlayerTables } from '../../matches/components/PlayerTables';
 import { ScorecardFrame } from '../../matches/components/ScorecardFrame';
@@ -26,7 +26,6 @@ export function TimedScorecard({
   children,
 }) {
   const { match, state, canCorrect } = session;
-  const { openSheet } = useSheet();
   const progress = getScoreProgress(state);
   // Goals without a player or a minute only repeat the score, unless the user can complete them.
   const hasTimeline = state.entries.some((entry) => canCorrect || entry.clock || entry.scorerId);
@@ -34,7 +33,7 @@ export function TimedScorecard({
   const totalsItem = state.totals.length > 0 && {
     icon: 'pencil-outline',
     title: 'Edit the score',
-    onPress: () => openSheet(<TotalsSheet session={session} />),
+    onPress: () => session.openSheet(TotalsSheet),
   };
 
   const summary = (

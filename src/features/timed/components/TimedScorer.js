@@ -3,7 +3,7 @@ import { Column } from '../../../components';
 import { spacing } from '../../../theme';
 import { PlayerTables } from '../../matches/components/PlayerTables';
 import { ScorerFrame } from '../../matches/components/ScorerFrame';
-import { usePeriodEnd } from '../usePeriodEnd';
+import { getPeriodEndControl } from '../periodEnd';
 import { MatchClock } from './MatchClock';
 import { Scoreline } from './Scoreline';
 
@@ -18,7 +18,7 @@ export function TimedScorer({
   children,
 }) {
   const { match, state } = session;
-  const periodEnd = usePeriodEnd(session);
+  const periodEnd = getPeriodEndControl(session);
   // The frame's menu already has End match.
   const periodEndItem = state.timer.status !== 'break' &&
     !periodEnd.isMatchEnd && {

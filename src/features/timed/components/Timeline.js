@@ -1,6 +1,6 @@
 import { listTimelineRows } from '@toli/domain';
 import { StyleSheet, View } from 'react-native';
-import { Column, ListCardItem, ScreenList, useSheet } from '../../../components';
+import { Column, ListCardItem, ScreenList } from '../../../components';
 import { spacing } from '../../../theme';
 import { BreakRow, EntryRow } from './TimelineRow';
 
@@ -9,14 +9,13 @@ import { BreakRow, EntryRow } from './TimelineRow';
  * `sheetsByType[entry.type]` for a user who can correct the match.
  */
 export function Timeline({ session, sheetsByType, isNewestFirst, header, footer, emptyState }) {
-  const { openSheet } = useSheet();
   const { state, canCorrect } = session;
   const rows = state.entries.length > 0 ? listTimelineRows(state) : [];
   if (isNewestFirst) rows.reverse();
 
   function editEntry(entry) {
     const Sheet = sheetsByType[entry.type];
-    openSheet(<Sheet session={session} entry={entry} />);
+    session.openSheet(Sheet, { entry });
   }
 
   function renderRow({ item: row, index }) {

@@ -9,7 +9,7 @@ import {
 } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { markFirstAndLast } from '../../../../utils/collections';
-import { useEntryEditor } from '../../useEntryEditor';
+import { getEntryEditor } from '../../entryEditor';
 import { CommentaryRow, listCommentaryItems } from './CommentaryRow';
 
 function listInningsItems(innings) {
@@ -19,7 +19,7 @@ function listInningsItems(innings) {
 }
 
 export function BallByBallList({ session }) {
-  const editEntry = useEntryEditor(session);
+  const editEntry = getEntryEditor(session);
   const items = [...session.state.innings].reverse().flatMap(listInningsItems);
 
   function renderItem({ item }) {

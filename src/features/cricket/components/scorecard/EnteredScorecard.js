@@ -1,5 +1,5 @@
 import { formatCount, getTeamName } from '@toli/domain';
-import { Avatar, Button, ListCard, ListRow, Text, useSheet } from '../../../../components';
+import { Avatar, Button, ListCard, ListRow, Text } from '../../../../components';
 import { FinalScoreCard } from '../../../matches/components/FinalScoreCard';
 import { ScorecardFrame } from '../../../matches/components/ScorecardFrame';
 import { EditResultSheet } from '../sheets/EditResultSheet';
@@ -13,7 +13,6 @@ function formatPerformance({ runs, wickets }) {
 
 export function EnteredScorecard({ session }) {
   const { match, state, roster, canCorrect } = session;
-  const { openSheet } = useSheet();
   const { performances } = state.enteredResult;
 
   return (
@@ -41,7 +40,7 @@ export function EnteredScorecard({ session }) {
           label="Edit result"
           icon="pencil-outline"
           variant="secondary"
-          onPress={() => openSheet(<EditResultSheet session={session} />)}
+          onPress={() => session.openSheet(EditResultSheet)}
         />
       )}
     </ScorecardFrame>

@@ -7,7 +7,7 @@ import {
 } from '@toli/domain';
 import { formatDay } from '../../../../utils/dates';
 import { ScorerFrame } from '../../../matches/components/ScorerFrame';
-import { useScorerMenuItems } from '../../useScorerMenuItems';
+import { listScorerMenuItems } from '../../scorerMenuItems';
 import { MatchCharts } from '../charts/MatchCharts';
 import { InningsTables } from '../scorecard/InningsTables';
 import { DeliveryKeypad } from './DeliveryKeypad';
@@ -40,7 +40,7 @@ export function CricketScorer({ session }) {
       subtitle={
         startTitle ? `${formatDay(game.startsAt)} · ${game.venue}` : formatSituation(session)
       }
-      menuItems={useScorerMenuItems(session)}
+      menuItems={listScorerMenuItems(session)}
       viewerTabs={[
         { label: 'Scorecard', content: <InningsTables session={session} /> },
         { label: 'Charts', content: <MatchCharts session={session} /> },

@@ -1,11 +1,12 @@
 import { describeOverEntry, EXTRA_NAMES, formatCount, getCurrentInnings } from '@toli/domain';
-import { Row, useSheet } from '../../../../components';
+import { Row } from '../../../../components';
 import { sizes } from '../../../../theme';
 import { Key } from '../../../matches/components/Key';
 import { Keypad } from '../../../matches/components/Keypad';
 import { LastEventRow } from '../../../matches/components/LastEventRow';
 import { useRecordDelivery } from '../../useRecordDelivery';
 import { useScorerLayout } from '../../useScorerLayout';
+import { RetireSheet } from '../sheets/RetireSheet';
 import { WicketSheet } from '../sheets/WicketSheet';
 import { ExtraRunsRow, findOpenExtra } from './ExtraRunsRow';
 
@@ -31,10 +32,13 @@ function describeLastEvent({ state, events, roster }) {
 }
 
 export function DeliveryKeypad({ session }) {
-  const { openSheet } = useSheet();
   const { runKeyHeight, isCompact } = useScorerLayout();
   const recordDelivery = useRecordDelivery(session);
   const openExtra = findOpenExtra(session);
+
+  function openWicketSheet() {
+    session.openSheet(WicketSheet, { onRetire: () => session.openSheet(RetireSheet) });
+  }
 
   function renderRunKey(runs) {
     return (
@@ -77,7 +81,7 @@ export function DeliveryKeypad({ session }) {
           content="white"
           variant="title"
           height={runKeyHeight}
-          onPress={() => openSheet(<WicketSheet session={session} />)}
+          onPress={openWicketSheet}
         />
       </Row>
     </Keypad>

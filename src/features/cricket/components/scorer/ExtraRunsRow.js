@@ -14,7 +14,6 @@ import {
   Row,
   Text,
   Touchable,
-  useSheet,
 } from '../../../../components';
 import { createStyles, radius, sizes, spacing, useTheme } from '../../../../theme';
 import { BallChip } from '../BallChip';
@@ -56,7 +55,6 @@ function ExtraChip({ text, color, isSelected, style, ...touchableProps }) {
 /** Adds runs or a wicket to the extra in `entry`. Pressing the selected runs removes them. */
 export function ExtraRunsRow({ session, entry, hasUndo = false }) {
   const styles = useStyles();
-  const { openSheet } = useSheet();
   const delivery = entry.payload;
   const { byeType = 'none' } = delivery;
   const minRuns = getMinCompletedRuns(delivery);
@@ -70,14 +68,12 @@ export function ExtraRunsRow({ session, entry, hasUndo = false }) {
   }
 
   function openRunTypeSheet() {
-    openSheet(
-      <OptionSheet
-        title="How did the runs come?"
-        options={NO_BALL_RUN_TYPES.map(({ value, label }) => ({ value, title: label }))}
-        value={byeType}
-        onSelect={(value) => amendDelivery({ byeType: value })}
-      />,
-    );
+    session.openSheet(OptionSheet, {
+      title: 'How did the runs come?',
+      options: NO_BALL_RUN_TYPES.map(({ value, label }) => ({ value, title: label })),
+      value: byeType,
+      onSelect: (value) => amendDelivery({ byeType: value }),
+    });
   }
 
   return (
@@ -117,7 +113,7 @@ export function ExtraRunsRow({ session, entry, hasUndo = false }) {
           aria-label="Wicket off this ball"
           color="danger"
           style={styles.wicketChip}
-          onPress={() => openSheet(<WicketSheet session={session} entry={entry} />)}
+          onPress={() => session.openSheet(WicketSheet, { entry })}
         />
       </Row>
     </Column>

@@ -5,7 +5,7 @@ import {
   listCreaseIds,
   proposeBatters,
 } from '@toli/domain';
-import { Avatar, Button, ListCard, ListRow, useSheet } from '../../../../components';
+import { Avatar, Button, ListCard, ListRow } from '../../../../components';
 import { EndInningsSheet } from '../sheets/EndInningsSheet';
 import { PromptPanel } from './PromptPanel';
 
@@ -20,7 +20,6 @@ function formatDeparture(innings, getPlayer) {
 
 export function NextBatterPanel({ session }) {
   const { state, roster, recordEvents } = session;
-  const { openSheet } = useSheet();
   const innings = getCurrentInnings(state);
   const batters = listAvailableBatterIds(state).map(roster.getPlayer);
 
@@ -61,7 +60,7 @@ export function NextBatterPanel({ session }) {
         <Button
           label="End the innings"
           variant="secondary"
-          onPress={() => openSheet(<EndInningsSheet session={session} />)}
+          onPress={() => session.openSheet(EndInningsSheet)}
         />
       )}
     </PromptPanel>

@@ -1,6 +1,6 @@
 import { formatInningsScore, getCurrentInnings, isOverComplete, listCreaseIds } from '@toli/domain';
 import { Text } from '../../../../components';
-import { useEntryEditor } from '../../useEntryEditor';
+import { getEntryEditor } from '../../entryEditor';
 import { BowlerList } from './BowlerList';
 import { OverChips } from './OverChips';
 import { PromptPanel } from './PromptPanel';
@@ -17,7 +17,7 @@ export function NextBowlerPanel({ session }) {
       title={`${isOverComplete(currentOver) ? 'End' : 'Rest'} of over ${currentOver.index + 1}`}
       caption={`${formatInningsScore(innings)} · ${striker.shortName} on strike`}
     >
-      <OverChips over={currentOver} onEdit={useEntryEditor(session)} />
+      <OverChips over={currentOver} onEdit={getEntryEditor(session)} />
       <Text role="heading" variant="heading">
         Who bowls next?
       </Text>

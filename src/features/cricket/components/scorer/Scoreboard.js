@@ -1,6 +1,6 @@
 import { getCricketPhase, getCurrentInnings, listCreaseIds } from '@toli/domain';
-import { Column, useSheet } from '../../../../components';
-import { useEntryEditor } from '../../useEntryEditor';
+import { Column } from '../../../../components';
+import { getEntryEditor } from '../../entryEditor';
 import { useScorerLayout } from '../../useScorerLayout';
 import { BattersSheet } from '../sheets/BattersSheet';
 import { BowlerSheet } from '../sheets/BowlerSheet';
@@ -12,9 +12,8 @@ import { ScoreHeader } from './ScoreHeader';
 
 export function Scoreboard({ session }) {
   const { state, roster, canScore, canCorrect, outcome } = session;
-  const { openSheet } = useSheet();
   const { isCompact, hasPartnership } = useScorerLayout();
-  const editEntry = useEntryEditor(session);
+  const editEntry = getEntryEditor(session);
   const innings = getCurrentInnings(state);
   const openExtra = findOpenExtra(session);
   const header = <ScoreHeader state={state} isCompact={isCompact} />;
@@ -36,15 +35,13 @@ export function Scoreboard({ session }) {
           getPlayer={roster.getPlayer}
           hasPartnership={hasPartnership && !(canCorrect && openExtra)}
           isLive={!outcome}
-          onPressStriker={
-            canScore ? () => openSheet(<BattersSheet session={session} />) : undefined
-          }
+          onPressStriker={canScore ? () => session.openSheet(BattersSheet) : undefined}
           onPressNonStriker={canScore ? swapStrike : undefined}
         />
         <BowlerCard
           innings={innings}
           getPlayer={roster.getPlayer}
-          onPressBowler={canScore ? () => openSheet(<BowlerSheet session={session} />) : undefined}
+          onPressBowler={canScore ? () => session.openSheet(BowlerSheet) : undefined}
           onEdit={editEntry}
         />
         {outcome && canCorrect && openExtra && <ExtraRunsRow session={session} entry={openExtra} />}

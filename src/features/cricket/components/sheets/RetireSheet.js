@@ -10,7 +10,7 @@ const STATUS_OPTIONS = [
 
 export function RetireSheet({ session }) {
   const batters = listCreaseIds(getCurrentInnings(session.state)).map(session.roster.getPlayer);
-  const [batterId, setBatterId] = useState(batters[0].id);
+  const [batterId, setBatterId] = useState(() => batters[0].id);
   const [isOut, setIsOut] = useState(false);
 
   return (

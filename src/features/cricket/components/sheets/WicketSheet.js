@@ -21,7 +21,6 @@ import { updateById } from '../../../../utils/collections';
 import { BallChip } from '../BallChip';
 import { DismissalFields } from './DismissalFields';
 import { NextBatterFields } from './NextBatterFields';
-import { RetireSheet } from './RetireSheet';
 
 const COMPLETED_RUN_OPTIONS = [0, 1, 2, 3, 4].map((runs) => ({ value: runs, label: String(runs) }));
 
@@ -39,10 +38,10 @@ function findIncomingId(state, selectedId) {
 }
 
 /** Records a wicket off the next delivery or, with `entry`, adds one to that extra. */
-export function WicketSheet({ session, entry }) {
+export function WicketSheet({ session, entry, onRetire }) {
   const { state, roster } = session;
   const { haptics } = useServices();
-  const { openSheet, closeSheet } = useSheet();
+  const { closeSheet } = useSheet();
   const baseDelivery = entry?.payload ?? proposeDelivery(state);
   const { isFreeHit } = entry ?? getCurrentInnings(state);
   const wicketTypes = listPossibleDismissals(baseDelivery, isFreeHit);
@@ -88,7 +87,7 @@ export function WicketSheet({ session, entry }) {
         delivery={delivery}
         wicketTypes={wicketTypes}
         onChange={(changes) => setDismissal({ ...dismissal, ...changes })}
-        onRetire={entry ? undefined : () => openSheet(<RetireSheet session={session} />)}
+        onRetire={onRetire}
       />
       {isRunning && (
         <SegmentedRow

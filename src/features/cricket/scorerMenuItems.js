@@ -1,5 +1,4 @@
 import { isCricketEventAllowed } from '@toli/domain';
-import { useSheet } from '../../components';
 import { BattersSheet } from './components/sheets/BattersSheet';
 import { BowlerSheet } from './components/sheets/BowlerSheet';
 import { EndInningsSheet } from './components/sheets/EndInningsSheet';
@@ -39,13 +38,12 @@ const MENU_ITEMS = [
 ];
 
 /** Returns the menu items whose events the match allows now. */
-export function useScorerMenuItems(session) {
-  const { openSheet } = useSheet();
+export function listScorerMenuItems(session) {
   return MENU_ITEMS.filter(({ eventType }) => isCricketEventAllowed(session.state, eventType)).map(
     ({ icon, title, Sheet }) => ({
       icon,
       title,
-      onPress: () => openSheet(<Sheet session={session} />),
+      onPress: () => session.openSheet(Sheet),
     }),
   );
 }

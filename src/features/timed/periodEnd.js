@@ -1,13 +1,11 @@
 import { getLeader, getPeriodNoun, isFinalPeriod } from '@toli/domain';
-import { useSheet } from '../../components';
 import { EndMatchSheet } from '../matches/components/EndMatchSheet';
 
 /**
  * Returns `{ label, isMatchEnd, onPress }` for the control that ends the current period. A final
  * period with a leader ends the match; a level one leads to the choice of a tiebreak.
  */
-export function usePeriodEnd(session) {
-  const { openSheet } = useSheet();
+export function getPeriodEndControl(session) {
   const { rules, score, timer } = session.state;
   const isFinal = isFinalPeriod(rules, timer.period);
 
@@ -15,7 +13,7 @@ export function usePeriodEnd(session) {
     return {
       label: 'End match',
       isMatchEnd: true,
-      onPress: () => openSheet(<EndMatchSheet session={session} />),
+      onPress: () => session.openSheet(EndMatchSheet),
     };
   }
   return {
