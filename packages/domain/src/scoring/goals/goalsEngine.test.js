@@ -120,6 +120,25 @@ describe('player figures', () => {
   });
 });
 
+describe('a sending-off', () => {
+  test('counts once when a red card follows the second yellow', () => {
+    const cards = ['yellow_card', 'yellow_card', 'red_card'].map((kind) =>
+      buildCard('A', { kind, playerId: 'a1' }),
+    );
+
+    expect(getFigures('football', cards).a1.redCardCount).toBe(1);
+  });
+
+  test('is the later yellow card by minute, for any recording order', () => {
+    const cards = ['30', '10'].map((clock) => buildCard('A', { playerId: 'a1', clock }));
+
+    expect(playMatch('football', cards).entries).toMatchObject([
+      { clock: '10', isSendingOff: false },
+      { clock: '30', isSendingOff: true },
+    ]);
+  });
+});
+
 describe('violations', () => {
   test.each([
     [buildScore('A', { kind: 'three_pointer' }), 'Football has no three-pointer.'],

@@ -7,10 +7,13 @@ function buildZeroFigures(sport) {
   return Object.fromEntries([...names, 'assistCount'].map((name) => [name, 0]));
 }
 
-function listIncrements({ kind, scorerId, assistId, playerId, isSendingOff }) {
+function listIncrements({ type, kind, scorerId, assistId, playerId, isSendingOff }) {
   const { figures } = ENTRY_KINDS[kind];
   return [
-    [scorerId ?? playerId, isSendingOff ? { ...figures, redCardCount: 1 } : figures],
+    [
+      scorerId ?? playerId,
+      type === 'card' ? { ...figures, redCardCount: Number(isSendingOff) } : figures,
+    ],
     [assistId, { assistCount: 1 }],
   ];
 }

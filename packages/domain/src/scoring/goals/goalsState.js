@@ -12,24 +12,34 @@ export function createGoalsState() {
   return { ...INITIAL_TIMED_STATE, shootout: null };
 }
 
-function addEntry(state, entry) {
-  const entries = insertEntry(state.entries, entry);
-  return { ...state, entries, score: addScores(state.score, entry.scoreChange) };
-}
-
 function addScore(state, event) {
   const scoreChange = buildTeamScore(getCreditedTeam(event.payload), event.payload.points);
-  return addEntry(state, { ...buildEntry(state.rules, event), scoreChange });
+  const entries = insertEntry(state.entries, { ...buildEntry(state.rules, event), scoreChange });
+  return { ...state, entries, score: addScores(state.score, scoreChange) };
 }
 
-function addCard(state, event) {
-  const { kind, playerId } = event.payload;
+/** A player is sent off once. `earlierEntries` precede `card` in match order. */
+function isSendingOff(card, earlierEntries, rules) {
+  const earlierCards = earlierEntries.filter(
+    ({ playerId }) => playerId && playerId === card.playerId,
+  );
+  if (earlierCards.some((earlierCard) => earlierCard.isSendingOff)) return false;
   const isSecondYellow =
-    kind === 'yellow_card' &&
-    Boolean(playerId) &&
-    state.entries.some((entry) => entry.kind === kind && entry.playerId === playerId);
-  const isSendingOff = kind === 'red_card' || (isSecondYellow && state.rules.isSecondYellowRed);
-  return addEntry(state, { ...buildEntry(state.rules, event), isSendingOff });
+    card.kind === 'yellow_card' && earlierCards.some(({ kind }) => kind === 'yellow_card');
+  return card.kind === 'red_card' || (isSecondYellow && rules.isSecondYellowRed);
+}
+
+/** A card that is added for an earlier minute can make a later one the second yellow. */
+function addCard(state, event) {
+  const entries = [];
+  for (const entry of insertEntry(state.entries, buildEntry(state.rules, event))) {
+    entries.push(
+      entry.type === 'card'
+        ? { ...entry, isSendingOff: isSendingOff(entry, entries, state.rules) }
+        : entry,
+    );
+  }
+  return { ...state, entries };
 }
 
 function enterResult(state, event) {
