@@ -25,3 +25,7 @@ export function buildEvents(entries) {
     ...entry,
   }));
 }
+
+export function buildEnding(ending) {
+  return { type: 'match_ended', payload: { ending } };
+}

@@ -1,4 +1,4 @@
-import { buildEvents, buildMatch } from '../../test/matchFactories.js';
+import { buildEnding, buildEvents, buildMatch } from '../../test/matchFactories.js';
 import { buildRallyEntries } from '../../test/rallyFactories.js';
 import { reduceMatch } from './matchState.js';
 import { summarizeMatch, summarizePlayers } from './matchSummary.js';
@@ -7,10 +7,6 @@ const MATCH = buildMatch({
   sport: 'volleyball',
   players: { A: ['a1', 'shared'], B: ['b1', 'shared'] },
 });
-
-function buildEnding(ending) {
-  return { type: 'match_ended', payload: { ending } };
-}
 
 function reduceEntries(entries) {
   return reduceMatch(MATCH, buildEvents(entries));

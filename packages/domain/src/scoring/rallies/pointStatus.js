@@ -16,11 +16,16 @@ export function getPointStake(state, team) {
   return team === state.serve.team ? 'game' : 'break';
 }
 
-/** True when the sides are level within one point of the target. A tiebreak has no deuce. */
+/**
+ * True when the sides are level within one point of the target. A tiebreak has no deuce, and nor
+ * does a set whose cap equals its target.
+ */
 export function isDeuce(state) {
   const { score, points } = state.sets.at(-1);
   const isLevelNearTarget = ({ A, B }, { target }) => A === B && A >= target - 1;
-  if (state.sport !== 'tennis')
-    return isLevelNearTarget(score, getSetLimits(state, state.sets.length - 1));
+  if (state.sport !== 'tennis') {
+    const limits = getSetLimits(state, state.sets.length - 1);
+    return limits.cap !== limits.target && isLevelNearTarget(score, limits);
+  }
   return !isTiebreakInPlay(state) && isLevelNearTarget(points, getGameLimits(state));
 }

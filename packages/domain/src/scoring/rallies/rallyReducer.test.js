@@ -1,3 +1,4 @@
+import { buildEnding } from '../../../test/matchFactories.js';
 import { buildWinners, reduceRallies } from '../../../test/rallyFactories.js';
 import { getMatchOutcome } from '../matchState.js';
 import { getPlayDurationMs } from './playClock.js';
@@ -7,10 +8,6 @@ import { ralliesEngine } from './ralliesEngine.js';
 const BADMINTON = { sport: 'badminton' };
 const BEST_OF_THREE = { sport: 'badminton', rulesJson: { setsToWin: 2 } };
 const RALLY = { type: 'rally', payload: { team: 'A' } };
-
-function buildEnding(ending) {
-  return { type: 'match_ended', payload: { ending } };
-}
 
 test.each([
   ['badminton', 21, 19, { winner: 'A', marginText: '21–19' }],
@@ -88,6 +85,12 @@ test.each([
   [20, true],
 ])('isDeuce at %i all is %s', (points, expectedValue) => {
   expect(isDeuce(reduceRallies(BADMINTON, buildWinners(points, points)))).toBe(expectedValue);
+});
+
+test('a set whose pointCap equals its target has no deuce', () => {
+  const state = reduceRallies({ ...BADMINTON, rulesJson: { pointCap: 21 } }, buildWinners(20, 20));
+
+  expect(isDeuce(state)).toBe(false);
 });
 
 test('the playing time excludes a pause', () => {
