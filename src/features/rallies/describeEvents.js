@@ -1,4 +1,4 @@
-import { formatCount, formatScoreline } from '@toli/domain';
+import { formatCount, formatScoreline, resolveEvents } from '@toli/domain';
 import { PointChips } from './components/PointChips';
 
 function listRunningCounts(teams) {
@@ -11,8 +11,11 @@ function listRunningCounts(teams) {
 
 /** Describes unsent `events` in enough detail to score them again on another phone. */
 export function describeEvents(events) {
-  const teams = events.filter((event) => event.type === 'rally').map((event) => event.payload.team);
-  const setScores = events.findLast((event) => event.payload.sets)?.payload.sets;
+  const resolvedEvents = resolveEvents(events);
+  const teams = resolvedEvents
+    .filter((event) => event.type === 'rally')
+    .map((event) => event.payload.team);
+  const setScores = resolvedEvents.findLast((event) => event.payload.sets)?.payload.sets;
   const scoresText = setScores?.map((score) => formatScoreline(score)).join(', ');
   if (teams.length === 0)
     return { title: formatCount(events.length, 'score change'), caption: scoresText };

@@ -1,4 +1,4 @@
-import { formatClock, formatCount } from '@toli/domain';
+import { formatClock, formatCount, resolveEvents } from '@toli/domain';
 import { Badge, Row } from '../../components';
 
 function EntryBadge({ engine, event: { type, payload } }) {
@@ -9,7 +9,7 @@ function EntryBadge({ engine, event: { type, payload } }) {
 
 /** Returns the sync sheet's row for `events`, with a badge for each one of `entryTypes`. */
 export function describeTimedEvents(events, { engine, entryTypes }) {
-  const entryEvents = events.filter((event) => entryTypes.includes(event.type));
+  const entryEvents = resolveEvents(events).filter((event) => entryTypes.includes(event.type));
   if (entryEvents.length === 0) return { title: formatCount(events.length, 'match update') };
   return {
     title: formatCount(entryEvents.length, 'score entry', 'score entries'),
