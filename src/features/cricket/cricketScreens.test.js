@@ -1,24 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { playCricket } from '../../../packages/domain/test/cricketFactories';
-import { buildGroup } from '../../../test/factories/groups';
 import { buildMatchReply } from '../../../test/factories/matches';
 import { buildUser } from '../../../test/factories/users';
 import { pressButton, pressControl } from '../../../test/pressButton';
-import { renderApp } from '../../../test/renderApp';
-
-const SCORECARD_PATH = 'games/game-1/matches/match-1';
+import { renderMatch, SCORECARD_PATH } from '../../../test/renderMatch';
 
 /** Rohan bats alone against Arjun. */
 function renderCricket(steps, options) {
   const { events } = playCricket(steps, { players: { A: ['rohan'], B: ['arjun'] } });
-  return renderApp({
-    path: `${SCORECARD_PATH}/live`,
-    routes: {
-      'GET /groups/group-1': { group: buildGroup() },
-      'GET /matches/match-1/events': buildMatchReply({ sport: 'cricket', entries: events }),
-    },
-    ...options,
-  });
+  return renderMatch(buildMatchReply({ sport: 'cricket', entries: events }), options);
 }
 
 test('a four counts when its direction is skipped', async () => {
@@ -49,6 +39,17 @@ test('the last wicket opens the innings break', async () => {
 
   expect(screen.getByText('Strikers need')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start the chase' })).toBeOnTheScreen();
+});
+
+test('pressing the selected fielder clears the selection', async () => {
+  await renderCricket([0]);
+  await pressButton('Wicket');
+  await pressControl('radio', 'Caught');
+  await pressControl('radio', 'Arjun Nair');
+
+  await pressControl('radio', 'Arjun Nair');
+
+  expect(screen.getByRole('radio', { name: 'Arjun Nair' })).not.toBeChecked();
 });
 
 test('the charts have text for screen readers', async () => {

@@ -1,8 +1,9 @@
 import { SegmentedControl } from '../../../components';
+import { PlayerPicker } from '../../matches/components/PlayerPicker';
 import { listTeamPlayers } from '../../matches/matchTeams';
-import { OptionalPlayerField, TeamField } from '../../timed/components/EntryFields';
 import { EntryMarker } from '../../timed/components/EntryMarker';
 import { EntrySheet } from '../../timed/components/EntrySheet';
+import { TeamField } from '../../timed/components/TeamField';
 import { useFields } from '../../timed/useFields';
 import { listKindOptions } from '../goalsLabels';
 
@@ -28,7 +29,7 @@ export function CardSheet({ session, entry }) {
         value={team}
         onChange={(value) => changeFields({ team: value, playerId: undefined })}
       />
-      <OptionalPlayerField
+      <PlayerPicker
         label="Shown to"
         players={listTeamPlayers(session, team)}
         value={playerId}

@@ -1,7 +1,7 @@
 import { getTeamName } from '@toli/domain';
 import { SegmentedControl } from '../../../components';
+import { PlayerPicker } from '../../matches/components/PlayerPicker';
 import { listTeamPlayers } from '../../matches/matchTeams';
-import { OptionalPlayerField } from '../../timed/components/EntryFields';
 import { EntrySheet } from '../../timed/components/EntrySheet';
 import { useFields } from '../../timed/useFields';
 
@@ -22,7 +22,7 @@ export function KickSheet({ session, kick }) {
       caption={getTeamName(session.match, team)}
       hasClock={false}
     >
-      <OptionalPlayerField
+      <PlayerPicker
         label="Taken by"
         players={listTeamPlayers(session, team)}
         value={scorerId}

@@ -6,10 +6,11 @@ import {
   KINDS_BY_SPORT,
 } from '@toli/domain';
 import { SegmentedControl } from '../../../components';
+import { PlayerPicker } from '../../matches/components/PlayerPicker';
 import { listTeamPlayers } from '../../matches/matchTeams';
-import { OptionalPlayerField, TeamField } from '../../timed/components/EntryFields';
 import { EntryMarker } from '../../timed/components/EntryMarker';
 import { EntrySheet } from '../../timed/components/EntrySheet';
+import { TeamField } from '../../timed/components/TeamField';
 import { useFields } from '../../timed/useFields';
 import { getScoreNoun, listKindOptions } from '../goalsLabels';
 
@@ -27,12 +28,12 @@ export function ScoreSheet({ session, entry, initialKind, isOptional, ...sheetPr
   const { creditedTeam, kind } = fields;
   const team = getScorerTeam(creditedTeam, kind);
   const players = listTeamPlayers(session, team);
-  const keepIfInTeam = (id) => players.find((player) => player.id === id)?.id;
+  const findTeamPlayerId = (id) => players.find((player) => player.id === id)?.id;
   const payload = buildScorePayload({
     team,
     kind,
-    scorerId: keepIfInTeam(fields.scorerId),
-    assistId: keepIfInTeam(fields.assistId),
+    scorerId: findTeamPlayerId(fields.scorerId),
+    assistId: findTeamPlayerId(fields.assistId),
   });
 
   return (
@@ -56,14 +57,14 @@ export function ScoreSheet({ session, entry, initialKind, isOptional, ...sheetPr
           onChange={(value) => changeFields({ creditedTeam: value })}
         />
       )}
-      <OptionalPlayerField
+      <PlayerPicker
         label={kind === 'own_goal' ? 'Own goal by' : 'Scored by'}
         players={players}
         value={payload.scorerId}
         onChange={(scorerId) => changeFields({ scorerId })}
       />
       {canHaveAssist(kind) && players.length > 1 && (
-        <OptionalPlayerField
+        <PlayerPicker
           label="Assist"
           players={players.filter((player) => player.id !== payload.scorerId)}
           value={payload.assistId}

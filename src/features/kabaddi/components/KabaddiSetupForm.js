@@ -1,5 +1,5 @@
 import { Card, StepperRow } from '../../../components';
-import { TeamField } from '../../timed/components/EntryFields';
+import { TeamField } from '../../timed/components/TeamField';
 import { TimedSetupForm } from '../../timed/components/TimedSetupForm';
 import { useFields } from '../../timed/useFields';
 

@@ -1,8 +1,9 @@
 import { getOpponent, getRaidingTeam } from '@toli/domain';
 import { ListCard, StepperRow, SwitchRow } from '../../../components';
+import { PlayerPicker } from '../../matches/components/PlayerPicker';
 import { listTeamPlayers } from '../../matches/matchTeams';
-import { OptionalPlayerField, TeamField } from '../../timed/components/EntryFields';
 import { EntrySheet } from '../../timed/components/EntrySheet';
+import { TeamField } from '../../timed/components/TeamField';
 import { useFields } from '../../timed/useFields';
 
 /** Adds a raid, or edits `entry`. */
@@ -29,7 +30,7 @@ export function RaidSheet({ session, entry }) {
           changeFields({ team: value, scorerId: undefined, tacklerId: undefined })
         }
       />
-      <OptionalPlayerField
+      <PlayerPicker
         label="Raider"
         players={listTeamPlayers(session, team)}
         value={scorerId}
@@ -59,7 +60,7 @@ export function RaidSheet({ session, entry }) {
         />
       </ListCard>
       {isRaiderOut && (
-        <OptionalPlayerField
+        <PlayerPicker
           label="Tackled by"
           players={listTeamPlayers(session, getOpponent(team))}
           value={tacklerId}

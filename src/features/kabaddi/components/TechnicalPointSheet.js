@@ -1,6 +1,6 @@
 import { StepperRow } from '../../../components';
-import { TeamField } from '../../timed/components/EntryFields';
 import { EntrySheet } from '../../timed/components/EntrySheet';
+import { TeamField } from '../../timed/components/TeamField';
 import { useFields } from '../../timed/useFields';
 
 const MAX_TECHNICAL_POINTS = 5;

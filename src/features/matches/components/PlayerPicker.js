@@ -13,7 +13,8 @@ function PlayerOption({ player, isSelected, onPress }) {
       onPress={onPress}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <Avatar player={player} size={40} isInverse={isSelected} />
+        {/* The current user's yellow fill would read as the selection. */}
+        <Avatar player={{ ...player, isCurrentUser: false }} size={40} isInverse={isSelected} />
       </View>
       <Text
         variant="label"
@@ -27,7 +28,7 @@ function PlayerOption({ player, isSelected, onPress }) {
   );
 }
 
-/** Selects one of `players` from a row of avatars. `value` is a membership id. */
+/** A row of avatars. `value` is a membership id, and pressing the selected player clears it. */
 export function PlayerPicker({ label, players, value, onChange }) {
   const styles = useStyles();
   return (
@@ -45,7 +46,7 @@ export function PlayerPicker({ label, players, value, onChange }) {
             key={player.id}
             player={player}
             isSelected={player.id === value}
-            onPress={() => onChange(player.id)}
+            onPress={() => onChange(player.id === value ? undefined : player.id)}
           />
         ))}
       </ScrollView>
@@ -56,7 +57,7 @@ export function PlayerPicker({ label, players, value, onChange }) {
 const useStyles = createStyles((colors) => ({
   // The row scrolls through the gutter, so that a cropped avatar shows that there are more.
   scroller: { marginHorizontal: -spacing.lg },
-  options: { gap: spacing.xxs, paddingHorizontal: spacing.md },
+  options: { gap: spacing.xs, paddingHorizontal: spacing.md },
   option: { minWidth: 50, maxWidth: 76, alignItems: 'center', gap: spacing.xxs },
   ring: { padding: 2, borderRadius: radius.pill, borderWidth: 2, borderColor: colors.transparent },
   selectedRing: { borderColor: colors.accentText },

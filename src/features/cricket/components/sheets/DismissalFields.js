@@ -75,7 +75,7 @@ export function DismissalFields({ session, delivery, wicketTypes, onChange, onRe
           label={FIELDER_LABELS[wicketType]}
           players={fielderIds.map(roster.getPlayer)}
           value={delivery.fielderId}
-          onChange={(id) => onChange({ fielderId: id ?? undefined })}
+          onChange={(fielderId) => onChange({ fielderId })}
         />
       )}
     </>

@@ -1,5 +1,4 @@
 import { Column, FieldLabel, SegmentedControl } from '../../../components';
-import { PlayerPicker } from '../../matches/components/PlayerPicker';
 import { listTeamOptions } from '../../matches/matchTeams';
 
 /** `teams` is a match or a lineup. */
@@ -9,16 +8,5 @@ export function TeamField({ label, teams, ...controlProps }) {
       <FieldLabel>{label}</FieldLabel>
       <SegmentedControl label={label} options={listTeamOptions(teams)} {...controlProps} />
     </Column>
-  );
-}
-
-/** Pressing the selected player clears `value`. */
-export function OptionalPlayerField({ value, onChange, ...pickerProps }) {
-  return (
-    <PlayerPicker
-      value={value}
-      onChange={(id) => onChange(id === value ? undefined : id)}
-      {...pickerProps}
-    />
   );
 }
