@@ -4,6 +4,12 @@ import {
   buildRallyEntries,
   buildWinners,
 } from '../../packages/domain/test/rallyFactories.js';
+import {
+  buildRaid,
+  buildScore,
+  PERIOD_ENDED,
+  PERIOD_STARTED,
+} from '../../packages/domain/test/timedFactories.js';
 import { createMember } from '../../server/test/factories/groups.js';
 import {
   buildPlayers,
@@ -40,7 +46,6 @@ const BOWLED = { wicketType: 'bowled' };
 const WIDE = { extraType: 'wide' };
 const FIRST_INNINGS = [1, 4, 0, 6, BOWLED, 2, WIDE, 1, 1, 4, 2, 0, 1, 1, BOWLED, 6, 1, 4, 2];
 const CHASE = [4, 1, 6, 0, 2, 1, BOWLED, 1, WIDE, 6, 4, 2, 0, 1, 4, 1];
-const PERIOD_STARTED = { type: 'period_started' };
 
 async function playMatch({ captain, game, playerIds }, buildEntries, { sideSize = 5, ...fields }) {
   const players = buildPlayers({
@@ -157,14 +162,6 @@ test('the live page of a cricket match', async ({ page, server }) => {
   await captureScreen(page, 'matches-live-page-finished');
 });
 
-function buildScore(team, scorerId, clock) {
-  return { type: 'score', payload: { team, kind: 'goal', points: 1, scorerId, clock } };
-}
-
-function buildRaid(team, scorerId, points, clock) {
-  return { type: 'raid', payload: { team, kind: 'raid', points, scorerId, clock } };
-}
-
 const LIVE_PAGES = {
   football: {
     groupName: 'Saturday Sevens',
@@ -172,10 +169,10 @@ const LIVE_PAGES = {
     teamB: 'Pashan FC',
     buildEntries: (ids) => [
       PERIOD_STARTED,
-      buildScore('A', ids[1], '6'),
-      buildScore('B', ids[5], '14'),
-      buildScore('A', ids[2], '21'),
-      { type: 'period_ended' },
+      buildScore('A', { scorerId: ids[1], clock: '6' }),
+      buildScore('B', { scorerId: ids[5], clock: '14' }),
+      buildScore('A', { scorerId: ids[2], clock: '21' }),
+      PERIOD_ENDED,
       PERIOD_STARTED,
     ],
   },
@@ -185,8 +182,8 @@ const LIVE_PAGES = {
     teamB: 'Garuds',
     buildEntries: (ids) => [
       PERIOD_STARTED,
-      buildRaid('A', ids[1], 2, '1'),
-      buildRaid('B', ids[5], 1, '1'),
+      buildRaid('A', { scorerId: ids[1], points: 2, clock: '1' }),
+      buildRaid('B', { scorerId: ids[5], points: 1, clock: '1' }),
     ],
   },
   badminton: {

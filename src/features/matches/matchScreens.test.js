@@ -5,7 +5,7 @@ import { buildGroup } from '../../../test/factories/groups';
 import { buildMatchReply } from '../../../test/factories/matches';
 import { buildUser } from '../../../test/factories/users';
 import { buildErrorReply } from '../../../test/fakeApi';
-import { pressButton } from '../../../test/pressButton';
+import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { renderMatch, SCORECARD_PATH } from '../../../test/renderMatch';
 
@@ -174,6 +174,15 @@ describe('a new match', () => {
     await pressButton('Start singles match');
 
     expect(api.listRequests('POST /games/game-1/matches')[0].body.rulesJson.setsToWin).toBe(2);
+  });
+
+  test('says that unchanged rules are the last match’s', async () => {
+    await renderNewMatch();
+    await pressButton('Use these teams');
+
+    await pressControl('radio', '3');
+
+    expect(screen.getByText('Same as last match')).toBeOnTheScreen();
   });
 
   test('a member is told that a captain starts it', async () => {

@@ -8,3 +8,8 @@ export function listTeamPlayers({ state, roster }, team) {
 export function listTeamOptions(teams, getName = getTeamName) {
   return TEAMS.map((team) => ({ value: team, label: getName(teams, team) }));
 }
+
+/** True for a name such as "Sneha and Rohan", which makes a list of `players` redundant. */
+export function isNamedAfterPlayers(teamName, players) {
+  return players.every((player) => teamName.includes(player.shortName));
+}

@@ -1,6 +1,6 @@
 import { getOpponent, getTeamName, isOnBothSides, isRacketSport, TEAMS } from '@toli/domain';
-import { useEffect, useRef } from 'react';
 import { Avatar, MenuSheet, useSheet } from '../../components';
+import { useStableCallback } from '../../utils/useStableCallback';
 import { AddPlayersSheet } from './components/AddPlayersSheet';
 import { TeamNameSheet } from './components/TeamNameSheet';
 
@@ -8,10 +8,7 @@ import { TeamNameSheet } from './components/TeamNameSheet';
 export function useLineupSheets({ game, sport, lineup, editor }) {
   const { openSheet } = useSheet();
   // A guest who is created in the roster sheet is missing from the editor that opened the sheet.
-  const latestEditorRef = useRef(editor);
-  useEffect(() => {
-    latestEditorRef.current = editor;
-  });
+  const addArrivals = useStableCallback(editor.addArrivals);
 
   function openPlayerMenu(player) {
     const isShared = isOnBothSides(editor.sides, player.id);
@@ -73,7 +70,7 @@ export function useLineupSheets({ game, sport, lineup, editor }) {
       <AddPlayersSheet
         groupId={game.groupId}
         excludedIds={editor.availableIds}
-        onAdd={(ids) => latestEditorRef.current.addArrivals(ids)}
+        onAdd={addArrivals}
       />,
     );
   }

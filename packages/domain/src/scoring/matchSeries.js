@@ -8,7 +8,7 @@ import { getShortTeamName, getTeamName, TEAMS } from './sides.js';
 export function formatSeriesHeadline({ matches, status }) {
   const teamNames = new Set(matches.flatMap((match) => [match.teamA, match.teamB]));
   const winnerNames = matches
-    .filter((match) => match.winner === 'A' || match.winner === 'B')
+    .filter((match) => TEAMS.includes(match.winner))
     .map((match) => getTeamName(match, match.winner));
   if (teamNames.size !== 2 || winnerNames.length === 0) return null;
 

@@ -77,7 +77,7 @@ export function findSidesViolation(sides, sport) {
   const sideSizes = TEAMS.map((team) => sides[team].length);
   if (Math.min(...sideSizes) === 0) return 'Each side needs at least one player.';
   if (listPlayingIds(sides).length === 1) return 'A match needs at least two players.';
-  if (isRacketSport(sport) && Math.max(...sideSizes) > DOUBLES_SIDE_SIZE) {
+  if (Math.max(...sideSizes) > getMaxSideSize(sport)) {
     return 'Two a side at most. Move a player or sit one out.';
   }
   return null;

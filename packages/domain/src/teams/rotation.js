@@ -24,7 +24,7 @@ function countMatches(history, id) {
 }
 
 function findLastMatchIndex(history, id) {
-  return history.map((sides) => listPlayingIds(sides).includes(id)).lastIndexOf(true);
+  return history.findLastIndex((sides) => listPlayingIds(sides).includes(id));
 }
 
 function countMatchesTogether(history, ids) {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { TEAMS } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Button, Column, IconTile, Row, ScreenFooter, Text } from '../../../components';
 import { spacing } from '../../../theme';
@@ -10,7 +11,7 @@ import { UndoButton } from './UndoButton';
 export function MatchOverPanel({ session }) {
   const { game, match, roster, canUndo } = session;
   const navigation = useNavigation();
-  const hasWinner = match.winner === 'A' || match.winner === 'B';
+  const hasWinner = TEAMS.includes(match.winner);
 
   return (
     <ScreenFooter isPanel style={styles.panel}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Divider, Icon, Row, TeamBadge, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { useColumnScale } from '../../../utils/useColumnScale';
-import { listTeamPlayers } from '../matchTeams';
+import { isNamedAfterPlayers, listTeamPlayers } from '../matchTeams';
 
 const DEFAULT_CELL_WIDTH = 36;
 const MAX_ABBREVIATION_LENGTH = 3;
@@ -68,8 +68,7 @@ function TeamTable({ session, team, columns, figuresById }) {
     .filter((player) => !hasFigures(player))
     .map((player) => player.shortName);
   const hasRows = rankedPlayers.length > 0;
-  const isNamedAfterPlayers = players.every((player) => teamName.includes(player.shortName));
-  if (columns.length === 0 && isNamedAfterPlayers) return null;
+  if (columns.length === 0 && isNamedAfterPlayers(teamName, players)) return null;
 
   return (
     <Card gap="sm">

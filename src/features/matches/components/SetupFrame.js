@@ -15,18 +15,18 @@ import {
 import { spacing } from '../../../theme';
 import { formatDay } from '../../../utils/dates';
 import { formatNameList } from '../../../utils/names';
+import { isNamedAfterPlayers } from '../matchTeams';
 import { TeamHeading } from './TeamHeading';
 
 function LineupHeading({ setup: { lineup, roster }, team }) {
-  const sides = convertPlayersToSides(lineup.players);
-  const names = sides[team].map((id) => roster.getPlayer(id).shortName);
+  const players = convertPlayersToSides(lineup.players)[team].map(roster.getPlayer);
+  const names = players.map((player) => player.shortName);
   const teamName = getTeamName(lineup, team);
-  const isNamedAfterPlayers = names.every((name) => teamName.includes(name));
   return (
     <TeamHeading
       team={team}
       name={teamName}
-      caption={!isNamedAfterPlayers && formatNameList(names)}
+      caption={!isNamedAfterPlayers(teamName, players) && formatNameList(names)}
     />
   );
 }

@@ -3,7 +3,7 @@ import { Button } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 import { radius } from '../../../theme';
 
-export function UndoButton({ session, ...buttonProps }) {
+export function UndoButton({ session }) {
   const { haptics } = useServices();
 
   function handlePress() {
@@ -20,7 +20,6 @@ export function UndoButton({ session, ...buttonProps }) {
       isDisabled={!session.canUndo}
       style={styles.button}
       onPress={handlePress}
-      {...buttonProps}
     />
   );
 }

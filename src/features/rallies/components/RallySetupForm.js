@@ -1,5 +1,6 @@
-import { convertPlayersToSides, getTeamName } from '@toli/domain';
+import { convertPlayersToSides } from '@toli/domain';
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { SectionHeader } from '../../../components';
 import { CoinFlipButton } from '../../matches/components/CoinFlipButton';
 import { SetupFrame } from '../../matches/components/SetupFrame';
@@ -34,12 +35,7 @@ export function RallySetupForm({ setup }) {
       />
       <SectionHeader
         title="First serve"
-        action={
-          <CoinFlipButton
-            formatResult={(team) => `${getTeamName(lineup, team)} won the toss`}
-            onFlip={(team) => setServe({ team })}
-          />
-        }
+        action={<CoinFlipButton lineup={lineup} onFlip={(team) => setServe({ team })} />}
       />
       <ServeFields
         sport={sport}
@@ -51,7 +47,7 @@ export function RallySetupForm({ setup }) {
       />
       <SectionHeader
         title="Rules"
-        note={hasLastRules && rules === initialRules ? 'Same as last match' : null}
+        note={hasLastRules && shallowEqual(rules, initialRules) && 'Same as last match'}
       />
       <RallyRuleFields sport={sport} rules={rules} onChange={setRules} />
     </SetupFrame>

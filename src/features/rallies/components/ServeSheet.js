@@ -1,25 +1,22 @@
 import { getServePlayerIds, isRacketSport } from '@toli/domain';
 import { useState } from 'react';
-import { BottomSheet, Button, useSheet } from '../../../components';
+import { RecordEventSheet } from '../../matches/components/RecordEventSheet';
 import { ServeFields } from './ServeFields';
 
-export function ServeSheet({ session: { match, state, roster, recordEvents } }) {
-  const { closeSheet } = useSheet();
+export function ServeSheet({ session }) {
+  const { match, state, roster } = session;
   const [serve, setServe] = useState({
     team: state.serve.team,
     ...(isRacketSport(state.sport) && getServePlayerIds(state)),
   });
 
-  function saveServe() {
-    closeSheet();
-    recordEvents([{ type: 'serve_changed', payload: serve }]);
-  }
-
   return (
-    <BottomSheet
+    <RecordEventSheet
+      session={session}
+      event={{ type: 'serve_changed', payload: serve }}
       title="Who serves next?"
       caption="The score stays as it is"
-      footer={<Button label="Save server" onPress={saveServe} />}
+      submitLabel="Save server"
     >
       <ServeFields
         sport={state.sport}
@@ -29,6 +26,6 @@ export function ServeSheet({ session: { match, state, roster, recordEvents } }) 
         value={serve}
         onChange={setServe}
       />
-    </BottomSheet>
+    </RecordEventSheet>
   );
 }

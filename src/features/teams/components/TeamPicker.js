@@ -106,7 +106,7 @@ export function TeamPicker({ game, sport, lineup, defaults, onChange, onDone }) 
       />
       <ScreenFooter>
         <FieldError message={violation} />
-        <Button label="Use these teams" isDisabled={Boolean(violation)} onPress={() => onDone()} />
+        <Button label="Use these teams" isDisabled={Boolean(violation)} onPress={onDone} />
       </ScreenFooter>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { getMaxPlayersPerSide, MAX_OVER_COUNT, MIN_PLAYERS_PER_SIDE } from '@toli/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Card, FieldLabel, Row, SectionHeader, Stepper } from '../../../../components';
 import { spacing } from '../../../../theme';
 import { SetupFrame } from '../../../matches/components/SetupFrame';
@@ -24,7 +25,7 @@ export function CricketSetupForm({ setup }) {
   const [toss, setToss] = useState({ tossWinner: 'A', tossDecision: 'bat' });
   const [ruleChanges, setRuleChanges] = useState({});
   const rules = { ...initialRules, ...ruleChanges };
-  const isUnchanged = Object.keys(rules).every((key) => rules[key] === initialRules[key]);
+  const isUnchanged = shallowEqual(rules, initialRules);
 
   function handleRuleChange(changes) {
     setRuleChanges({ ...ruleChanges, ...changes });

@@ -1,6 +1,5 @@
-import { getShortTeamName, getTeamName } from '@toli/domain';
+import { getShortTeamName } from '@toli/domain';
 import { Card, SectionHeader, SegmentedRow } from '../../../../components';
-import { useServices } from '../../../../services/ServicesContext';
 import { CoinFlipButton } from '../../../matches/components/CoinFlipButton';
 import { listTeamOptions } from '../../../matches/matchTeams';
 
@@ -10,21 +9,14 @@ const DECISION_OPTIONS = [
 ];
 
 export function TossFields({ lineup, toss, onChange }) {
-  const { haptics } = useServices();
-
-  function handleFlip(tossWinner) {
-    onChange({ ...toss, tossWinner });
-    haptics.triggerFeedback('impactLight');
-  }
-
   return (
     <>
       <SectionHeader
         title="Toss"
         action={
           <CoinFlipButton
-            formatResult={(team) => `${getTeamName(lineup, team)} win the toss`}
-            onFlip={handleFlip}
+            lineup={lineup}
+            onFlip={(tossWinner) => onChange({ ...toss, tossWinner })}
           />
         }
       />

@@ -6,8 +6,8 @@ import {
   proposeBatters,
 } from '@toli/domain';
 import { useState } from 'react';
+import { RecordEventSheet } from '../../../matches/components/RecordEventSheet';
 import { PlayerFields } from '../PlayerFields';
-import { RecordEventSheet } from './RecordEventSheet';
 
 export function BattersSheet({ session }) {
   const { state } = session;

@@ -1,7 +1,7 @@
 import { formatCount, getCurrentInnings, getTeamName } from '@toli/domain';
 import { useState } from 'react';
 import { Stepper } from '../../../../components';
-import { RecordEventSheet } from './RecordEventSheet';
+import { RecordEventSheet } from '../../../matches/components/RecordEventSheet';
 
 const STANDARD_PENALTY_RUNS = 5;
 

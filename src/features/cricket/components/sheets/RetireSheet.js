@@ -1,7 +1,7 @@
 import { getCurrentInnings, listCreaseIds } from '@toli/domain';
 import { useState } from 'react';
 import { SegmentedRow } from '../../../../components';
-import { RecordEventSheet } from './RecordEventSheet';
+import { RecordEventSheet } from '../../../matches/components/RecordEventSheet';
 
 const STATUS_OPTIONS = [
   { value: false, label: 'Not out' },

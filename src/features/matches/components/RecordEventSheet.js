@@ -1,4 +1,4 @@
-import { BottomSheet, Button, useSheet } from '../../../../components';
+import { BottomSheet, Button, useSheet } from '../../../components';
 
 /** A sheet whose button records `event`. It stays open if the playing rules refuse the event. */
 export function RecordEventSheet({ session, event, submitLabel, ...sheetProps }) {
