@@ -1,15 +1,16 @@
 import { Children, createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { fontFamilies, typography, useTheme } from '../theme';
+import { formatSpaces } from '../utils/formatSpaces';
 
 const RUPEE_SIGN = '₹';
 
 const ParentTextContext = createContext({ variant: 'body', color: 'textDefault' });
 
 /** Outfit has no ₹ glyph and the fallback glyph is thin, so it is set in the system font. */
-function styleRupeeSigns(child, weight) {
-  if (typeof child !== 'string' || !child.includes(RUPEE_SIGN)) return child;
-  return child.split(/(₹)/).map((part, index) =>
+function styleRupeeSigns(text, weight) {
+  if (!text.includes(RUPEE_SIGN)) return text;
+  return text.split(/(₹)/).map((part, index) =>
     part === RUPEE_SIGN ? (
       <NativeText key={index} style={{ fontFamily: 'System', fontWeight: String(weight) }}>
         {part}
@@ -43,7 +44,9 @@ export function Text({ variant, color, weight, align, isTabular, style, children
       {...textProps}
     >
       <ParentTextContext value={tokens}>
-        {Children.map(children, (child) => styleRupeeSigns(child, fontWeight))}
+        {Children.map(children, (child) =>
+          typeof child === 'string' ? styleRupeeSigns(formatSpaces(child), fontWeight) : child,
+        )}
       </ParentTextContext>
     </NativeText>
   );

@@ -32,14 +32,9 @@ export function NotificationRow({
             <Text variant={isRead ? 'body' : 'bodyStrong'} numberOfLines={3}>
               {title}
             </Text>
-            <Row gap="xs">
-              <Text variant="caption" color="textSubtle" numberOfLines={1} style={styles.caption}>
-                {caption}
-              </Text>
-              <Text variant="caption" color="textSubtle">
-                · {timeText}
-              </Text>
-            </Row>
+            <Text variant="caption" color="textSubtle" numberOfLines={2}>
+              {caption} · {timeText}
+            </Text>
           </Column>
           {!control && !children && <Icon name="chevron-right" size={22} color="textSubtle" />}
         </Touchable>
@@ -60,6 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   dot: { top: -4, left: -4 },
-  caption: { flexShrink: 1 },
   actions: { paddingLeft: LEADING_SIZE + spacing.md, paddingBottom: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Logo } from '../../../../components';
+import { formatSpaces } from '../../../../utils/formatSpaces';
 import { CARD_GUTTER, CARD_WIDTH } from '../../cardLayout';
 import { useCardCanvas } from './CardCanvas';
 import { CardText } from './CardText';
@@ -43,7 +44,7 @@ export function ResultBand({ title, detail }) {
         color={palette.bandText}
         maxWidth={TEXT_WIDTH}
       >
-        {detail}
+        {formatSpaces(detail)}
       </CardText>
       <View style={logoStyle}>
         <Logo size={LOGO_SIZE * scale} isInverse={!palette.isBandInset} />
