@@ -4,7 +4,8 @@ const sharedColors = {
   black: '#000000',
   white: '#FFFFFF',
   transparent: 'transparent',
-  keyEdge: 'rgba(0, 0, 0, 0.2)',
+  // Grey darkens a bright key and lightens a dark one.
+  keyEdge: 'rgba(90, 90, 90, 0.35)',
   deliveryRuns: '#72BBFF',
   deliveryFour: '#4CC064',
   deliverySix: '#FFCC00',

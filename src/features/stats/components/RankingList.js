@@ -1,13 +1,18 @@
 import { formatInteger } from '@toli/domain';
-import { StyleSheet } from 'react-native';
 import { Avatar, ListCardItem, ListRow, Row, ScreenList, Text } from '../../../components';
+import { useColumnScale } from '../../../utils/useColumnScale';
 
-function RankingRow({ entry, player }) {
+const DIGIT_WIDTH = 9.5;
+const MIN_RANK_DIGIT_COUNT = 2;
+
+function RankingRow({ entry, player, maxRank }) {
+  const digitCount = Math.max(String(maxRank).length, MIN_RANK_DIGIT_COUNT);
+  const rankWidth = digitCount * DIGIT_WIDTH * useColumnScale();
   return (
     <ListRow
       leading={
         <Row>
-          <Text variant="bodyStrong" color="textSubtle" isTabular style={styles.rank}>
+          <Text variant="bodyStrong" color="textSubtle" isTabular style={{ minWidth: rankWidth }}>
             {entry.rank}
           </Text>
           <Avatar player={player} />
@@ -32,12 +37,14 @@ export function RankingList({ entries, getPlayer, ...listProps }) {
       keyExtractor={(entry) => entry.membershipId}
       renderItem={({ item: entry, index }) => (
         <ListCardItem isFirst={index === 0} isLast={index === entries.length - 1}>
-          <RankingRow entry={entry} player={getPlayer(entry.membershipId)} />
+          <RankingRow
+            entry={entry}
+            player={getPlayer(entry.membershipId)}
+            maxRank={entries.at(-1).rank}
+          />
         </ListCardItem>
       )}
       {...listProps}
     />
   );
 }
-
-const styles = StyleSheet.create({ rank: { minWidth: 18 } });

@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Column, Row, Text, useChartWidth } from '../../../../components';
 import { useTheme } from '../../../../theme';
+import { useColumnScale } from '../../../../utils/useColumnScale';
 
 const BAR_HEIGHT = 18;
 const BAR_RADIUS = 5;
 const BAR_GAP = 2;
-// The width that the month and the amounts need beside the longest bar.
-const LABELS_WIDTH = 150;
+// The width that the month and one or two amounts need beside a bar.
+const LABELS_WIDTH = 106;
+const PENDING_LABELS_WIDTH = 150;
 
 function MonthRow({ collection, widthPerPaisa }) {
   const { colors } = useTheme();
@@ -43,8 +45,15 @@ function MonthRow({ collection, widthPerPaisa }) {
 
 /** A bar for each of `collections`, as listMonthlyCollections returns them. */
 export function CollectionChart({ collections }) {
-  const maxPaise = Math.max(...collections.map((collection) => collection.totalPaise));
-  const widthPerPaisa = (useChartWidth() - LABELS_WIDTH) / maxPaise;
+  const chartWidth = useChartWidth();
+  const scale = useColumnScale();
+
+  function getMaxWidthPerPaisa({ pendingPaise, totalPaise }) {
+    const labelsWidth = pendingPaise > 0 ? PENDING_LABELS_WIDTH : LABELS_WIDTH;
+    return (chartWidth - labelsWidth * scale) / totalPaise;
+  }
+
+  const widthPerPaisa = Math.min(...collections.map(getMaxWidthPerPaisa));
   return (
     <Column gap="md">
       {collections.map((collection) => (
