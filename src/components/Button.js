@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, sizes, spacing, useTheme } from '../theme';
+import { useIsTextEnlarged } from '../utils/useIsTextEnlarged';
 import { FillFade } from './FillFade';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -30,6 +31,8 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
+  // In a shared row, an enlarged label needs the icon's space.
+  const isIconHidden = useIsTextEnlarged() && isFlexible;
   const {
     fill,
     content,
@@ -52,7 +55,7 @@ export function Button({
     >
       <FillFade color={fill} borderRadius={isSmall ? radius.sm : radius.md} />
       <Row justify="center" style={isLoading && styles.hidden}>
-        {icon && <Icon name={icon} color={content} />}
+        {icon && !isIconHidden && <Icon name={icon} color={content} />}
         <Text
           variant={isSmall ? 'bodyStrong' : 'subtitle'}
           color={content}
@@ -73,6 +76,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radius.md,
     borderWidth: 1,
   },

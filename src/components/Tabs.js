@@ -4,6 +4,9 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// The largest scale at which the longest label fits a third of a narrow screen.
+const MAX_FONT_SCALE = 1.2;
+
 /** Selects a page. `options` is `[{ value, label }]`. */
 export function Tabs({ options, value, onChange }) {
   const styles = useStyles();
@@ -23,6 +26,7 @@ export function Tabs({ options, value, onChange }) {
               weight={isSelected ? 600 : 500}
               color={isSelected ? 'textDefault' : 'textSubtle'}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {option.label}
             </Text>

@@ -1,15 +1,21 @@
 import { Avatar, Column, Text, Touchable } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
 import { getPlayerLabel } from '../../../utils/names';
+import { useIsTextEnlarged } from '../../../utils/useIsTextEnlarged';
 
 const COLUMN_COUNT = 6;
-const MAX_CELL_COUNT = 3 * COLUMN_COUNT;
+const ENLARGED_TEXT_COLUMN_COUNT = 4;
+const MAX_ROW_COUNT = 3;
 const AVATAR_SIZE = 40;
 
 /** Up to three rows of `players`, the user first. The last cell counts those who do not fit. */
 export function PlayerGrid({ players, onPress }) {
   const styles = useStyles();
-  const visibleCount = players.length > MAX_CELL_COUNT ? MAX_CELL_COUNT - 1 : players.length;
+  const columnCount = useIsTextEnlarged() ? ENLARGED_TEXT_COLUMN_COUNT : COLUMN_COUNT;
+  // Rounded down, so that the cells of a row never add up to more than its width.
+  const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }];
+  const maxCellCount = MAX_ROW_COUNT * columnCount;
+  const visibleCount = players.length > maxCellCount ? maxCellCount - 1 : players.length;
   const visiblePlayers = [
     ...players.filter((player) => player.isCurrentUser),
     ...players.filter((player) => !player.isCurrentUser),
@@ -18,7 +24,7 @@ export function PlayerGrid({ players, onPress }) {
   return (
     <Touchable style={styles.grid} onPress={onPress}>
       {visiblePlayers.map((player) => (
-        <Column key={player.id} gap="xxs" align="center" style={styles.cell}>
+        <Column key={player.id} gap="xxs" align="center" style={cellStyle}>
           <Avatar player={player} size={AVATAR_SIZE} />
           <Text variant="label" weight={500} color="textSubtle" numberOfLines={1}>
             {getPlayerLabel(player)}
@@ -26,7 +32,7 @@ export function PlayerGrid({ players, onPress }) {
         </Column>
       ))}
       {players.length > visibleCount && (
-        <Column gap="xxs" align="center" style={styles.cell}>
+        <Column gap="xxs" align="center" style={cellStyle}>
           <Column align="center" justify="center" style={styles.overflow}>
             <Text variant="label">+{players.length - visibleCount}</Text>
           </Column>
@@ -40,9 +46,14 @@ export function PlayerGrid({ players, onPress }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, paddingBottom: spacing.md },
-  // Rounded down, so that the cells of a row never add up to more than its width.
-  cell: { width: `${Math.floor(1000 / COLUMN_COUNT) / 10}%` },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  cell: { paddingHorizontal: 1 },
   overflow: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,

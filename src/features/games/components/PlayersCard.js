@@ -57,7 +57,7 @@ export function PlayersCard({ game }) {
     <ListCard>
       <View>
         <Row justify="space-between" isWrapped style={styles.header}>
-          <Text role="heading" variant="subtitle">
+          <Text role="heading" variant="subtitle" style={styles.title}>
             {`${attendeeIds.length} ${attendeeTitle.toLowerCase()}`}
             {isCapShown && <Text color="textSubtle" weight={400}>{` of ${game.playerCap}`}</Text>}
           </Text>
@@ -89,7 +89,8 @@ export function PlayersCard({ game }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 48, alignContent: 'center' },
+  header: { rowGap: 0 },
+  title: { paddingVertical: sizes.cardInset },
   sectionRow: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   names: { flex: 1, marginLeft: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components';
+import { useIsTextEnlarged } from '../../../utils/useIsTextEnlarged';
 import { useOpenCreateGroup } from '../useOpenCreateGroup';
 
 /** The Join and Create actions in the headers of Home and Groups. */
@@ -8,7 +8,7 @@ export function GroupEntryChips() {
   const navigation = useNavigation();
   const openCreateGroup = useOpenCreateGroup();
   // Enlarged labels need the icons' space.
-  const hasIcons = useWindowDimensions().fontScale <= 1;
+  const hasIcons = !useIsTextEnlarged();
   return (
     <>
       <Chip

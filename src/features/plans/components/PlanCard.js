@@ -38,7 +38,7 @@ export function PlanCard({ plan, product, isCurrent, isSelected, onPress }) {
         <Price plan={plan} product={product} />
       </Row>
       <Column gap="sm" style={styles.details}>
-        <Row align="flex-start" justify="space-between">
+        <Row align="flex-start" justify="space-between" isWrapped>
           <PlanFigure variant="subtitle" value={limits.groupCount} caption="groups" />
           <PlanFigure variant="subtitle" value={limits.memberCount} caption="players a group" />
           <PlanFigure variant="subtitle" value={formatGameQuota(limits)} caption="games a month" />

@@ -1,7 +1,18 @@
 import { StyleSheet } from 'react-native';
-import { ListCard, ListRow, SegmentedControl, SwitchRow } from '../../../components';
+import {
+  Icon,
+  ListCard,
+  ListRow,
+  Row,
+  SegmentedControl,
+  SwitchRow,
+  Text,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { useColumnScale } from '../../../utils/useColumnScale';
 
 const ROW_HEIGHT = 68;
+const MIN_THEME_CONTROL_WIDTH = 196;
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -10,6 +21,7 @@ const THEME_OPTIONS = [
 ];
 
 export function SettingsCard({ profile, theme, onEditUpiId, onThemeChange, onEmailChange }) {
+  const scale = useColumnScale();
   return (
     <ListCard>
       <ListRow
@@ -20,20 +32,17 @@ export function SettingsCard({ profile, theme, onEditUpiId, onThemeChange, onEma
         minHeight={ROW_HEIGHT}
         onPress={onEditUpiId}
       />
-      <ListRow
-        icon="theme-light-dark"
-        title="Theme"
-        minHeight={ROW_HEIGHT}
-        control={
-          <SegmentedControl
-            label="Theme"
-            options={THEME_OPTIONS}
-            value={theme}
-            style={styles.themeControl}
-            onChange={onThemeChange}
-          />
-        }
-      />
+      <Row gap="md" isWrapped style={styles.themeRow}>
+        <Icon name="theme-light-dark" size={22} color="textSubtle" />
+        <Text variant="bodyStrong">Theme</Text>
+        <SegmentedControl
+          label="Theme"
+          options={THEME_OPTIONS}
+          value={theme}
+          style={{ flexGrow: 1, flexBasis: MIN_THEME_CONTROL_WIDTH * scale }}
+          onChange={onThemeChange}
+        />
+      </Row>
       <SwitchRow
         icon="email-outline"
         title="Email reminders"
@@ -46,4 +55,4 @@ export function SettingsCard({ profile, theme, onEditUpiId, onThemeChange, onEma
   );
 }
 
-const styles = StyleSheet.create({ themeControl: { width: '66%' } });
+const styles = StyleSheet.create({ themeRow: { paddingVertical: spacing.md } });

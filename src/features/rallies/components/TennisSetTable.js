@@ -6,7 +6,7 @@ import {
   listSetScores,
 } from '@toli/domain';
 import { Card, Divider, Icon, Row, TeamBadge, Text } from '../../../components';
-import { createStyles, radius, spacing } from '../../../theme';
+import { createStyles, radius, spacing, typography } from '../../../theme';
 import { PlayDuration } from './PlayDuration';
 
 function SetCell({ state, setIndex, team, isCurrent }) {
@@ -76,7 +76,14 @@ export function TennisSetTable({ session }) {
           <PlayDuration clock={state.clock} {...headingProps} />
         )}
         {listPlayedSets(state).map((_, index) => (
-          <Text key={index} variant="label" color="textSubtle" align="center" style={styles.column}>
+          <Text
+            key={index}
+            variant="label"
+            color="textSubtle"
+            align="center"
+            maxFontSizeMultiplier={typography.display.maxScale}
+            style={styles.column}
+          >
             {isMatchTiebreak(state, index) ? 'TB' : `Set ${index + 1}`}
           </Text>
         ))}
