@@ -1,5 +1,5 @@
 import { buildPlayerIds } from '../../test/moneyFactories.js';
-import { computeSplit, estimateSplit, isMissingPayers } from './split.js';
+import { computeSplit, estimateSplit, isMissingPayers, isSplitEstimated } from './split.js';
 
 test('the cost is divided equally among the attendees', () => {
   const split = computeSplit({ totalCostPaise: 70000, attendeeIds: buildPlayerIds(7) });
@@ -62,4 +62,14 @@ test('an estimate counts each sponsor as one of the players', () => {
   });
 
   expect(split).toMatchObject({ payerCount: 13, sharePaise: 15400 });
+});
+
+test.each([
+  ['scheduled', '2027-05-02T01:29:00Z', true],
+  ['scheduled', '2027-05-02T01:30:00Z', false],
+  ['completed', '2027-05-02T01:29:00Z', false],
+])('isSplitEstimated for a %s game at %s is %s', (status, time, expected) => {
+  const game = { status, startsAt: '2027-05-02T01:30:00Z' };
+
+  expect(isSplitEstimated(game, new Date(time))).toBe(expected);
 });
