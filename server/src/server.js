@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { createHttpServerOptions } from './http/httpServerOptions.js';
+import { createSocketRelay } from './live/socketRelay.js';
 import { createSocketServer } from './live/socketServer.js';
 
 /**
@@ -10,7 +11,7 @@ import { createSocketServer } from './live/socketServer.js';
  */
 export async function startServer(baseDependencies, listenOptions, wrapApp = (app) => app) {
   const io = createSocketServer(baseDependencies);
-  const dependencies = { ...baseDependencies, io };
+  const dependencies = { ...baseDependencies, io, runSocketCommand: createSocketRelay(io) };
   const app = createApp(dependencies);
   // Mounting `app` in another one changes its prototypes, so it precedes the options.
   const requestListener = wrapApp(app, dependencies);

@@ -11,28 +11,36 @@ export function getGroupRoom(groupId) {
   return `group:${groupId}`;
 }
 
-export function announceToGroup({ io, runAfterCommit }, groupId, announcement) {
-  runAfterCommit(() => io.to(getGroupRoom(groupId)).emit('changed', announcement));
+function runCommandAfterCommit({ runSocketCommand, runAfterCommit }, command) {
+  runAfterCommit(() => runSocketCommand(command));
+}
+
+function announceToRooms(context, audience, announcement) {
+  runCommandAfterCommit(context, { ...audience, method: 'emit', args: ['changed', announcement] });
+}
+
+export function announceToGroup(context, groupId, announcement) {
+  announceToRooms(context, { rooms: [getGroupRoom(groupId)] }, announcement);
 }
 
 /** Like announceToGroup, without the acting user's phones. */
-export function announceToOtherMembers({ io, runAfterCommit, user }, groupId, announcement) {
-  const excludedRooms = user ? [getUserRoom(user.id)] : [];
-  runAfterCommit(() =>
-    io.to(getGroupRoom(groupId)).except(excludedRooms).emit('changed', announcement),
-  );
+export function announceToOtherMembers(context, groupId, announcement) {
+  const excludedRooms = context.user ? [getUserRoom(context.user.id)] : [];
+  announceToRooms(context, { rooms: [getGroupRoom(groupId)], excludedRooms }, announcement);
 }
 
-export function announceToUsers({ io, runAfterCommit }, userIds, announcement) {
+export function announceToUsers(context, userIds, announcement) {
   // socket.io sends to every client when the room list is empty.
   if (userIds.length === 0) return;
-  runAfterCommit(() => io.to(userIds.map(getUserRoom)).emit('changed', announcement));
+  announceToRooms(context, { rooms: userIds.map(getUserRoom) }, announcement);
 }
 
-export function subscribeUserToGroup({ io, runAfterCommit }, userId, groupId) {
-  runAfterCommit(() => io.in(getUserRoom(userId)).socketsJoin(getGroupRoom(groupId)));
+export function subscribeUserToGroup(context, userId, groupId) {
+  const rooms = [getUserRoom(userId)];
+  runCommandAfterCommit(context, { rooms, method: 'socketsJoin', args: [getGroupRoom(groupId)] });
 }
 
-export function unsubscribeUserFromGroup({ io, runAfterCommit }, userId, groupId) {
-  runAfterCommit(() => io.in(getUserRoom(userId)).socketsLeave(getGroupRoom(groupId)));
+export function unsubscribeUserFromGroup(context, userId, groupId) {
+  const rooms = [getUserRoom(userId)];
+  runCommandAfterCommit(context, { rooms, method: 'socketsLeave', args: [getGroupRoom(groupId)] });
 }
