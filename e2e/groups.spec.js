@@ -113,6 +113,7 @@ test('an emailed link opens a page that leads to the Join screen', async ({
   const { captain, group } = await createGroup(server);
   const email = generateEmail();
   await captain.post(`/groups/${group.id}/invites`, { email });
+  await server.runDueJobs();
   const [inviteUrl] = server.inbox.listMessages(email)[0].text.match(/http\S+/);
 
   const invitePage = await openPhone(null, { path: inviteUrl });

@@ -5,7 +5,9 @@ paths:
     post:
       operationId: sendInvite
       summary: Invite an address by email (captain)
-      description: The response is the same whether or not the address has an account.
+      description: The mail is queued. The response is the same whether or not the address has an account.
+      parameters:
+        - $ref: './common.yaml#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:

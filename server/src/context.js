@@ -1,4 +1,8 @@
-import { createDatabase, rethrowDriverError } from './database/database.js';
+import {
+  createDatabase,
+  createPipelinedDatabase,
+  rethrowDriverError,
+} from './database/database.js';
 
 /**
  * Returns the first argument of every service function: the server's dependencies, with
@@ -19,7 +23,7 @@ export function createContext(dependencies, user = null) {
  */
 export async function runInTransaction(context, callback) {
   const client = await context.pool.connect().catch(rethrowDriverError);
-  const database = createDatabase(client);
+  const database = createPipelinedDatabase(client);
   const commitListeners = [];
   let result;
   try {
@@ -29,9 +33,9 @@ export async function runInTransaction(context, callback) {
       database,
       runAfterCommit: (listener) => commitListeners.push(listener),
     });
-    await database.executeStatement('COMMIT');
+    await database.queryRows('COMMIT');
   } catch (error) {
-    await database.executeStatement('ROLLBACK');
+    await database.queryRows('ROLLBACK');
     throw error;
   } finally {
     client.release();

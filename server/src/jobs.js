@@ -1,11 +1,20 @@
 import { deleteExpiredRows } from './cleanup.js';
 import { createContext } from './context.js';
 import { GAME_JOBS } from './features/games/gamesJobs.js';
+import { INVITE_JOBS } from './features/invites/invitesJobs.js';
 import { NOTIFICATION_JOBS } from './features/notifications/notificationsJobs.js';
 import { PAYMENT_JOBS } from './features/payments/paymentsJobs.js';
+import { STATS_JOBS } from './features/stats/statsJobs.js';
 
 // Notification jobs come last, so that they send what the earlier jobs create.
-const JOBS = [deleteExpiredRows, ...GAME_JOBS, ...PAYMENT_JOBS, ...NOTIFICATION_JOBS];
+const JOBS = [
+  deleteExpiredRows,
+  ...INVITE_JOBS,
+  ...GAME_JOBS,
+  ...PAYMENT_JOBS,
+  ...STATS_JOBS,
+  ...NOTIFICATION_JOBS,
+];
 
 /**
  * Runs every job for the work that is due at `now`. A job takes a context and is safe to run in

@@ -1,6 +1,7 @@
 import { getFirstName } from '@toli/domain';
 import { createContext, runInTransaction } from '../../src/context.js';
 import { createSampleUsers } from '../../src/features/example/sampleData/sampleUsers.js';
+import { distributeAllNotifications } from '../../src/features/notifications/groupNotificationsQueries.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { BADMINTON_MEMBER_NAMES, seedBadmintonGroup } from './badmintonGroup.js';
 import { CRICKET_MEMBER_NAMES, seedCricketGroup } from './cricketGroup.js';
@@ -32,6 +33,7 @@ export function seedIfEmpty(dependencies) {
     await seedFootballGroup(context, usersByName);
     await seedKabaddiGroup(context, usersByName);
     await assignPlans(database, TEST_LOGINS);
+    await distributeAllNotifications(database);
     await rebuildInboxes(database, now);
   });
 }

@@ -24,19 +24,62 @@ export function rethrowDriverError(error) {
   throw Object.assign(apiError, { cause: error });
 }
 
-/** Wraps a pool or a client. `text` must be a constant; every variable goes in `values`. */
-export function createDatabase(connection) {
-  function runQuery(text, values) {
-    return connection
-      .query({ name: getStatementName(text), text, values })
-      .catch(rethrowDriverError);
+function sendQuery(connection, text, values) {
+  const query = values ? { name: getStatementName(text), text, values } : text;
+  return connection.query(query).catch(rethrowDriverError);
+}
+
+/** In each method, `text` must be a constant; every variable goes in `values`. */
+function buildQueryMethods(getResult) {
+  return {
+    queryRows: async (text, values) => (await getResult(text, values)).rows,
+    /** Returns the first row, or undefined. */
+    queryRow: async (text, values) => (await getResult(text, values)).rows[0],
+    /** Returns the column `json` of the first row, or undefined. */
+    queryJson: async (text, values) => (await getResult(text, values)).rows[0]?.json,
+    /** Returns the number of affected rows. */
+    queryRowCount: async (text, values) => (await getResult(text, values)).rowCount,
+  };
+}
+
+/** Returns a database in which each statement is its own transaction. */
+export function createDatabase(pool) {
+  return {
+    ...buildQueryMethods((text, values) => sendQuery(pool, text, values)),
+    async executeStatement(text, values) {
+      await sendQuery(pool, text, values);
+    },
+  };
+}
+
+/**
+ * Returns a database for one transaction on `client`. Statements run in order, but executeStatement
+ * does not wait for a response: it shares the round trip of the next query, which throws its error.
+ */
+export function createPipelinedDatabase(client) {
+  const socket = client.connection.stream;
+  // PostgreSQL aborts the transaction at the first error, so any later one is only a consequence.
+  let firstError = null;
+
+  function sendPipelinedQuery(text, values) {
+    // The statements of one tick leave in one socket write.
+    socket.cork();
+    process.nextTick(() => socket.uncork());
+    return sendQuery(client, text, values).catch((error) => {
+      firstError ??= error;
+    });
+  }
+
+  async function getResult(text, values) {
+    const result = await sendPipelinedQuery(text, values);
+    if (firstError) throw firstError;
+    return result;
   }
 
   return {
-    queryRows: async (text, values) => (await runQuery(text, values)).rows,
-    /** Returns the first row, or undefined. */
-    queryRow: async (text, values) => (await runQuery(text, values)).rows[0],
-    /** Returns the number of affected rows. */
-    executeStatement: async (text, values) => (await runQuery(text, values)).rowCount,
+    ...buildQueryMethods(getResult),
+    async executeStatement(text, values) {
+      sendPipelinedQuery(text, values);
+    },
   };
 }

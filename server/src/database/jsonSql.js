@@ -5,7 +5,15 @@ export function buildJsonArray(selectSql) {
   return `(SELECT coalesce(json_agg(item), '[]') FROM (${selectSql}) item)`;
 }
 
-/** Returns an SQL expression for the select list `columnsSql` as the text of a JSON object. */
+/**
+ * Returns an SQL expression for the select list `columnsSql` as a JSON object. `pg` parses one JSON
+ * column faster than a row of many columns.
+ */
+export function buildJsonObject(columnsSql) {
+  return `(SELECT row_to_json(item) FROM (SELECT ${columnsSql}) item)`;
+}
+
+/** Like buildJsonObject, as text that `pg` does not parse. */
 export function buildJsonText(columnsSql) {
-  return `(SELECT row_to_json(item)::text FROM (SELECT ${columnsSql}) item)`;
+  return `${buildJsonObject(columnsSql)}::text`;
 }

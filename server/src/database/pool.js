@@ -37,6 +37,7 @@ export function createPool(databaseUrl, logger) {
     // A connection holds the prepared statements, so it stays open between one ball and the next.
     idleTimeoutMillis: 0,
     onConnect: configureClient,
+    pipeline: true,
     types,
   });
   // The adapter releases its client at shutdown, and handleClientErrors must not repeat that.

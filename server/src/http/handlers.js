@@ -1,14 +1,14 @@
 import { createContext, runInTransaction } from '../context.js';
 import { serializeObject } from './rawJson.js';
 
-/** Returns false if this user has already completed a request with `key`. */
-async function claimIdempotencyKey({ database, user, now }, key) {
-  const rowCount = await database.executeStatement(
-    `INSERT INTO idempotency_keys (user_id, key, created_at) VALUES ($1, $2, $3)
-     ON CONFLICT DO NOTHING`,
+const IDEMPOTENCY_CONSTRAINT = 'idempotency_keys_pkey';
+
+/** Violates IDEMPOTENCY_CONSTRAINT if this user has already completed a request with `key`. */
+function insertIdempotencyKey({ database, user, now }, key) {
+  return database.executeStatement(
+    'INSERT INTO idempotency_keys (user_id, key, created_at) VALUES ($1, $2, $3)',
     [user.id, key, now],
   );
-  return rowCount === 1;
 }
 
 function sendJson({ isResponseValidationEnabled }, response, text) {
@@ -36,14 +36,21 @@ export function handleRequest(respond) {
 
 /**
  * Returns an Express handler that runs `write` and then `read` in one transaction and responds with
- * the result of `read`. A repeated Idempotency-Key skips `write`, so a retry returns current state.
+ * the result of `read`. A repeated Idempotency-Key aborts the transaction before `write` changes
+ * anything, so a retry returns current state.
  */
 export function handleWrite(write, read = () => undefined) {
-  return handleRequest((requestContext, request) =>
-    runInTransaction(requestContext, async (context) => {
-      const key = request.get('Idempotency-Key');
-      if (!key || (await claimIdempotencyKey(context, key))) await write(context, request);
-      return read(context, request);
-    }),
-  );
+  return handleRequest(async (requestContext, request) => {
+    const key = request.get('Idempotency-Key');
+    try {
+      return await runInTransaction(requestContext, async (context) => {
+        if (key) await insertIdempotencyKey(context, key);
+        await write(context, request);
+        return read(context, request);
+      });
+    } catch (error) {
+      if (error.constraint !== IDEMPOTENCY_CONSTRAINT) throw error;
+      return read(requestContext, request);
+    }
+  });
 }

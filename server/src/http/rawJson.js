@@ -5,9 +5,14 @@ export class RawJson {
   }
 }
 
+/** Unlike Array.prototype.join, concatenation does not copy the texts, which reach 80 KB. */
+function joinWithCommas([firstText = '', ...otherTexts]) {
+  return otherTexts.reduce((result, text) => `${result},${text}`, firstText);
+}
+
 /** Returns the array whose elements have the JSON `texts`. */
 export function joinRawJson(texts) {
-  return new RawJson(`[${texts.join()}]`);
+  return new RawJson(`[${joinWithCommas(texts)}]`);
 }
 
 /** Like JSON.stringify, for an object whose top-level fields can be RawJson. */
@@ -18,5 +23,5 @@ export function serializeObject(object) {
       const text = value instanceof RawJson ? value.text : JSON.stringify(value);
       return `${JSON.stringify(key)}:${text}`;
     });
-  return `{${members.join()}}`;
+  return `{${joinWithCommas(members)}}`;
 }

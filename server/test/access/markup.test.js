@@ -46,6 +46,7 @@ test('an invite mails markup in names as plain text', async () => {
   const email = generateEmail();
 
   await captain.post(`/groups/${group.id}/invites`, { email });
+  await server.runDueJobs();
 
   expect(server.inbox.listMessages(email)).toMatchObject([
     { subject: `${MARKUP} invited you to ${MARKUP} on Toli`, html: false },
@@ -69,6 +70,7 @@ test('a line break in a name adds no mail header', async () => {
   const email = generateEmail();
 
   await inviter.captain.post(`/groups/${inviter.group.id}/invites`, { email });
+  await server.runDueJobs();
 
   expect(server.inbox.listMessages(email)).toMatchObject([
     { subject: 'Rohan Kulkarni invited you to Baner Bcc: other@example.com on Toli' },

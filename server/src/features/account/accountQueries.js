@@ -1,7 +1,7 @@
 export const USER_COLUMNS = `
   users.id, users.email, users.display_name AS "displayName", users.upi_id AS "upiId", users.plan,
-  users.plan_period AS "planPeriod", users.plan_expires_at AS "planExpiresAt",
-  users.is_email_enabled AS "isEmailEnabled", users.created_at AS "createdAt"`;
+  users.plan_period AS "planPeriod", format_iso(users.plan_expires_at) AS "planExpiresAt",
+  users.is_email_enabled AS "isEmailEnabled", format_iso(users.created_at) AS "createdAt"`;
 
 export function findUser(database, userId) {
   return database.queryRow(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
@@ -23,6 +23,7 @@ export function anonymizeUser(database, { id, email }) {
   return database.executeStatement(
     `WITH deleted_sessions AS (DELETE FROM sessions WHERE user_id = $1),
        deleted_codes AS (DELETE FROM sign_in_codes WHERE email = $2),
+       deleted_invites AS (DELETE FROM invite_mails WHERE sender_id = $1 OR email = $2),
        deleted_notifications AS (DELETE FROM notifications WHERE user_id = $1 OR author_id = $1)
      UPDATE users
      SET auth_id = NULL, email = NULL, display_name = NULL, upi_id = NULL, push_token = NULL

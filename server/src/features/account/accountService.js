@@ -5,6 +5,7 @@ import { parseField } from '../../parseField.js';
 import { deleteMediaNamingUser } from '../cards/cardsQueries.js';
 import { announceUserChange } from '../groups/groupAccess.js';
 import { anonymizeUserMemberships } from '../members/memberArchive.js';
+import { deleteAuthoredGroupNotifications } from '../notifications/groupNotificationsQueries.js';
 import { replaceCollectorUpiId } from '../payments/collector.js';
 import { eraseCollectorUpiIds } from '../payments/upiIdErasure.js';
 import { countOwnedGroups, lockUserPlan } from '../plans/plansQueries.js';
@@ -44,6 +45,8 @@ export async function deleteUser(context) {
   await deleteMediaNamingUser(database, user.id);
   await eraseCollectorUpiIds(context, user.id);
   await anonymizeUserMemberships(context, user.id);
+  // This waits for a concurrent distribution, whose rows anonymizeUser then deletes.
+  await deleteAuthoredGroupNotifications(database, user.id);
   await queries.anonymizeUser(database, user);
   // The user's other phones refetch the account, receive status 401 and sign out.
   announceToUsers(context, [user.id], { entity: 'account' });

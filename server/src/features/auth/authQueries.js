@@ -1,3 +1,4 @@
+import { buildJsonObject } from '../../database/jsonSql.js';
 import { USER_COLUMNS } from '../account/accountQueries.js';
 
 export function upsertCode(database, { email, codeHash, expiresAt }) {
@@ -20,7 +21,7 @@ export function recordAttempt(database, { email, now, maxAttemptCount }) {
 
 /** Returns whether a code with `codeHash` existed. */
 export async function deleteCode(database, email, codeHash) {
-  const rowCount = await database.executeStatement(
+  const rowCount = await database.queryRowCount(
     'DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2',
     [email, codeHash],
   );
@@ -44,8 +45,9 @@ export function insertSession(database, { tokenHash, userId, expiresAt }) {
 }
 
 export function findSessionUser(database, tokenHash, now) {
-  return database.queryRow(
-    `SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = sessions.user_id
+  return database.queryJson(
+    `SELECT ${buildJsonObject(USER_COLUMNS)} AS json
+     FROM sessions JOIN users ON users.id = sessions.user_id
      WHERE token_hash = $1 AND expires_at > $2`,
     [tokenHash, now],
   );

@@ -1,5 +1,5 @@
 import { createNotFoundError } from '../../apiError.js';
-import { buildJsonArray, buildJsonText } from '../../database/jsonSql.js';
+import { buildJsonArray, buildJsonObject, buildJsonText } from '../../database/jsonSql.js';
 import { buildPage, decodeCursor } from '../../http/pagination.js';
 import { joinRawJson, RawJson } from '../../http/rawJson.js';
 import { requireGroupReader } from '../groups/groupAccess.js';
@@ -40,7 +40,10 @@ export const GAME_JSON = buildJsonText(`${GAME_COLUMNS}, ${GAME_MATCH_COLUMNS}`)
 
 /** Returns the GAME_COLUMNS without an access check, or undefined. */
 export function findGame(database, gameId) {
-  return database.queryRow(`SELECT ${GAME_COLUMNS} FROM games WHERE id = $1`, [gameId]);
+  return database.queryJson(
+    `SELECT ${buildJsonObject(GAME_COLUMNS)} AS json FROM games WHERE id = $1`,
+    [gameId],
+  );
 }
 
 /** Returns the game document. Throws status 404 unless the user may read its group. */

@@ -1,16 +1,19 @@
+import { buildJsonObject } from '../../database/jsonSql.js';
+
 /** The select list that a write to a game and its notifications need, for a query over `games`. */
 export const BOOKING_COLUMNS = `
   games.id, games.version, games.group_id AS "groupId", games.sport, venue, status,
-  starts_at AS "startsAt", total_cost_paise AS "totalCostPaise", player_cap AS "playerCap",
-  collector_id AS "collectorId", collector_upi_id AS "collectorUpiId", series_id AS "seriesId",
-  (SELECT name FROM groups WHERE groups.id = games.group_id) AS "groupName"`;
+  format_iso(starts_at) AS "startsAt", total_cost_paise AS "totalCostPaise",
+  player_cap AS "playerCap", collector_id AS "collectorId", collector_upi_id AS "collectorUpiId",
+  series_id AS "seriesId", (SELECT name FROM groups WHERE groups.id = games.group_id) AS "groupName"`;
+
+const LOCKED_GAME_JSON = buildJsonObject(`${BOOKING_COLUMNS},
+  (SELECT json_build_object('id', actor.id, 'role', role, 'isArchived', is_archived)
+   FROM memberships actor WHERE actor.group_id = games.group_id AND user_id = $2) AS actor`);
 
 export function incrementGameVersion(database, gameId, userId) {
-  return database.queryRow(
-    `UPDATE games SET version = version + 1 WHERE id = $1
-     RETURNING ${BOOKING_COLUMNS},
-       (SELECT json_build_object('id', actor.id, 'role', role, 'isArchived', is_archived)
-        FROM memberships actor WHERE actor.group_id = games.group_id AND user_id = $2) AS actor`,
+  return database.queryJson(
+    `UPDATE games SET version = version + 1 WHERE id = $1 RETURNING ${LOCKED_GAME_JSON} AS json`,
     [gameId, userId],
   );
 }

@@ -61,5 +61,4 @@ export async function cancelGame(context, gameId) {
 export async function finishGame(context, gameId) {
   requireNotCancelled(await lockGameAsCaptain(context, gameId));
   await queries.updateGameStatus(context.database, gameId, 'completed');
-  await storeShares(context, gameId);
 }

@@ -22,7 +22,7 @@ export async function listUserIds(database, membershipIds) {
  * its position in the reply order.
  */
 export async function upsertRsvp(database, game, { membershipId, response, now }) {
-  const rowCount = await database.executeStatement(
+  const rowCount = await database.queryRowCount(
     `INSERT INTO rsvps (group_id, game_id, membership_id, response, response_version, updated_at)
      SELECT group_id, $2, id, $4, $5, $6 FROM memberships
      WHERE group_id = $1 AND id = $3 AND NOT is_archived

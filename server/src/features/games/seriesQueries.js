@@ -89,7 +89,7 @@ export function findDueSeries(database, seriesId, now) {
 
 /** Adds to `series` a one-off game of its sport at `startsAt`. Returns whether there was one. */
 export async function linkMatchingGame(database, series, { startsAt, occurrenceDate }) {
-  const rowCount = await database.executeStatement(
+  const rowCount = await database.queryRowCount(
     `UPDATE games SET version = version + 1, series_id = $1, occurrence_date = $2
      WHERE id = (
        SELECT id FROM games

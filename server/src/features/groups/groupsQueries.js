@@ -20,7 +20,7 @@ export async function isGroupReadable(database, groupId, userId) {
 
 /** Returns false, and inserts nothing, if another group has `inviteCode`. */
 export async function insertGroup(database, group) {
-  const rowCount = await database.executeStatement(
+  const rowCount = await database.queryRowCount(
     `INSERT INTO groups (id, name, sport, invite_code, upi_id, upi_qr_payload, owner_id, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT (invite_code) DO NOTHING`,
@@ -49,7 +49,7 @@ export function updateGroup(database, { id, name, sport, upiId, upiQrPayload, ow
 
 /** Returns false, and changes nothing, if any group has `inviteCode`. */
 export async function updateInviteCode(database, groupId, inviteCode) {
-  const rowCount = await database.executeStatement(
+  const rowCount = await database.queryRowCount(
     `UPDATE groups SET invite_code = $2
      WHERE id = $1 AND NOT EXISTS (SELECT FROM groups WHERE invite_code = $2)`,
     [groupId, inviteCode],
@@ -67,7 +67,7 @@ export function incrementGroupVersion(database, groupId, userId) {
      FROM memberships actor
      WHERE groups.id = $1 AND actor.group_id = $1 AND actor.user_id = $2 AND NOT actor.is_archived
      RETURNING groups.id, version, name, sport, upi_id AS "upiId",
-       upi_qr_payload AS "upiQrPayload", owner_id AS "ownerId",
+       upi_qr_payload AS "upiQrPayload", owner_id AS "ownerId", invite_code AS "inviteCode",
        json_build_object('id', actor.id, 'role', actor.role) AS actor`,
     [groupId, userId],
   );

@@ -1,15 +1,14 @@
 import { buildInviteUrl, getFirstName } from '@toli/domain';
-import { createNotFoundError } from '../../apiError.js';
-import { runInTransaction } from '../../context.js';
 import { lockGroup, requireCaptain } from '../groups/groupAccess.js';
 import { findMembershipByUser, updateMembership } from '../members/membersQueries.js';
 import { notifyUsers } from '../notifications/notify.js';
+import { insertInviteMail } from './inviteMailQueries.js';
 import * as queries from './invitesQueries.js';
 
 function buildInviteMail({ user, publicUrl }, { name, inviteCode }) {
   return {
     subject: `${user.displayName} invited you to ${name} on Toli`,
-    text: [
+    body: [
       `${user.displayName} invited you to ${name}. Toli is where the group replies to games, keeps score and splits the cost.`,
       `Open this link on your phone to sign up and join:\n${buildInviteUrl(publicUrl, inviteCode)}`,
       `Already have Toli? Tap Join and enter ${inviteCode}.`,
@@ -21,8 +20,6 @@ function buildInviteMail({ user, publicUrl }, { name, inviteCode }) {
 /** If `email` has an account outside the group, lifts any removal and adds an inbox row. */
 async function inviteExistingUser(context, group, email) {
   const { database, user } = context;
-  // Locked for every address: otherwise the group's version would reveal that an account exists.
-  await lockGroup(context, group.id);
   const invitee = await queries.findUserByEmail(database, email);
   if (!invitee) return;
   const membership = await findMembershipByUser(database, group.id, invitee.id);
@@ -39,13 +36,12 @@ async function inviteExistingUser(context, group, email) {
   });
 }
 
-/** Mails the invite first, so that no lock is held during SMTP and a failure stores nothing. */
+/** Queues the mail for sendDueInvites. Nothing that the sender observes depends on `email`. */
 export async function sendInvite(context, groupId, email) {
-  const group = await queries.findInvitingGroup(context.database, groupId, context.user.id);
-  if (!group) throw createNotFoundError('groupId', groupId);
+  const { database, user, now } = context;
+  const group = await lockGroup(context, groupId);
   requireCaptain(group.actor);
-  await context.mailer.sendMail({ to: email, ...buildInviteMail(context, group) });
-  await runInTransaction(context, (transactionContext) =>
-    inviteExistingUser(transactionContext, group, email),
-  );
+  const mail = buildInviteMail(context, group);
+  await insertInviteMail(database, { ...mail, groupId, senderId: user.id, email, dueAt: now });
+  await inviteExistingUser(context, group, email);
 }

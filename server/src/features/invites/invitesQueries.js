@@ -33,17 +33,6 @@ export function findGroupByCode(database, inviteCode, now) {
   );
 }
 
-/** Returns the group with the user's membership as `actor`, or undefined for a non-member. */
-export function findInvitingGroup(database, groupId, userId) {
-  return database.queryRow(
-    `SELECT groups.id, name, invite_code AS "inviteCode",
-       json_build_object('id', actor.id, 'role', actor.role) AS actor
-     FROM groups JOIN memberships actor ON group_id = groups.id
-     WHERE groups.id = $1 AND user_id = $2 AND NOT is_archived`,
-    [groupId, userId],
-  );
-}
-
 export function findUserByEmail(database, email) {
   return database.queryRow('SELECT id FROM users WHERE email = $1', [email]);
 }

@@ -2,7 +2,7 @@ import { parseEmail, parseInviteCode } from '@toli/domain';
 import { Router } from 'express';
 import { DAY_MS, HOUR_MS } from '../../clock.js';
 import { runInTransaction } from '../../context.js';
-import { handleRequest } from '../../http/handlers.js';
+import { handleRequest, handleWrite } from '../../http/handlers.js';
 import { limitRate } from '../../http/rateLimit.js';
 import { parseField } from '../../parseField.js';
 import { sendInvite } from './emailInvites.js';
@@ -31,9 +31,7 @@ invitesRouter.post(
     windowMs: DAY_MS,
     getKey: (request) => `${getUserId(request)}:${getEmail(request)}`,
   }),
-  handleRequest((context, request) =>
-    sendInvite(context, request.params.groupId, getEmail(request)),
-  ),
+  handleWrite((context, request) => sendInvite(context, request.params.groupId, getEmail(request))),
 );
 
 invitesRouter.post(

@@ -1,20 +1,22 @@
+import { buildJsonObject } from '../../database/jsonSql.js';
 import { buildReaderCondition } from '../groups/groupsQueries.js';
 import { MATCH_COLUMNS } from './gameMatchColumns.js';
 
 const RECORD_MATCH_COUNT = 30;
 
+const LOCKED_MATCH_JSON = buildJsonObject(`${MATCH_COLUMNS},
+  ordinal, group_id AS "groupId", game_id AS "gameId", log_byte_count AS "logByteCount"`);
+
 export function lockMatchRow(database, matchId) {
-  return database.queryRow(
-    `SELECT ${MATCH_COLUMNS}, ordinal, group_id AS "groupId", game_id AS "gameId",
-       log_byte_count AS "logByteCount"
-     FROM matches WHERE id = $1 FOR NO KEY UPDATE`,
+  return database.queryJson(
+    `SELECT ${LOCKED_MATCH_JSON} AS json FROM matches WHERE id = $1 FOR NO KEY UPDATE`,
     [matchId],
   );
 }
 
 /** Returns false, and inserts nothing, if the game already has `maxMatchCount` matches. */
 export async function insertMatch(database, match, maxMatchCount) {
-  const rowCount = await database.executeStatement(
+  const rowCount = await database.queryRowCount(
     `INSERT INTO matches (id, group_id, game_id, sport, team_a, team_b, rules_json, players,
        entered_live, status, result_text, scores, scorer_id, scorer_installation_id, created_at)
      SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, 'live', '', $10, $11, $12, $13
@@ -54,11 +56,12 @@ export async function countMatches(database, gameId) {
 /** `players` are rows from summarizePlayers. */
 export function upsertPlayers(database, match, players) {
   return database.executeStatement(
-    `INSERT INTO match_players (group_id, match_id, membership_id, team, result, figures)
-     SELECT $1, $2, "membershipId", team, result, figures
-     FROM json_to_recordset($3) AS player ("membershipId" uuid, team text, result text, figures jsonb)
-     ON CONFLICT (match_id, membership_id) DO UPDATE
-     SET team = excluded.team, result = excluded.result, figures = excluded.figures`,
+    `MERGE INTO match_players
+     USING json_to_recordset($3) AS player ("membershipId" uuid, team text, result text, figures jsonb)
+       ON match_id = $2 AND membership_id = "membershipId"
+     WHEN MATCHED THEN UPDATE SET team = player.team, result = player.result, figures = player.figures
+     WHEN NOT MATCHED THEN INSERT (group_id, match_id, membership_id, team, result, figures)
+       VALUES ($1, $2, "membershipId", team, result, figures)`,
     [match.groupId, match.id, JSON.stringify(players)],
   );
 }

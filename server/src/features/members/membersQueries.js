@@ -24,7 +24,7 @@ export function insertMembership(database, { id, groupId, userId, role, joinedAt
 
 /** Inserts a guest, or updates the same guest's archived row. Returns false if `id` is another row's. */
 export async function upsertGuest(database, { id, groupId, guestName, archiveReason, joinedAt }) {
-  const rowCount = await database.executeStatement(
+  const rowCount = await database.queryRowCount(
     `INSERT INTO memberships (id, group_id, guest_name, role, archive_reason, joined_at)
      VALUES ($1, $2, $3, 'guest', $4, $5)
      ON CONFLICT (id) DO UPDATE SET archive_reason = $4

@@ -1,5 +1,6 @@
 import { buildPage, decodeCursor, PAGE_SIZE } from '../../http/pagination.js';
 import { announceToUsers } from '../../live/announcements.js';
+import { distributeUserNotifications } from './groupNotificationsQueries.js';
 import * as queries from './notificationsQueries.js';
 
 // Sorts after the id of every notification.
@@ -17,6 +18,7 @@ export async function listNotifications({ database, user }, cursor) {
 
 export async function markNotificationsRead(context, { firstId, lastId }) {
   const { database, now, user } = context;
+  await distributeUserNotifications(database, user.id);
   const rowCount = await queries.markNotificationsRead(database, {
     userId: user.id,
     firstId,

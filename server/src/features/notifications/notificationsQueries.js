@@ -1,42 +1,37 @@
 const MAX_UNREAD_COUNT = 100;
 
-/** `recipientsSql` is an array of user ids. Skips a user who cannot sign in, as in the example. */
-function buildInsert(recipientsSql) {
-  return `
-    INSERT INTO notifications
-      (user_id, group_id, type, title, body, subject, author_id, created_at, push_due_at)
-    SELECT id, $2, $3, $4, $5, $6, $7, $8, $9
-    FROM unnest(${recipientsSql}) id JOIN users USING (id) WHERE auth_id IS NOT NULL`;
-}
+export const CONTENT_COLUMNS =
+  'group_id, type, title, body, subject, author_id, created_at, push_due_at';
 
-const INSERT_FOR_USERS = buildInsert('$1::uuid[]');
+/** Selects the rows of group_notifications that the user $1 receives. */
+export const USER_GROUP_CONDITION = `
+  group_id = ANY (ARRAY(SELECT group_id FROM memberships WHERE user_id = $1))
+  AND $1 = ANY (user_ids)`;
 
-const INSERT_FOR_GROUP = buildInsert(`ARRAY(
-  SELECT user_id FROM memberships
-  WHERE group_id = $2 AND NOT is_archived AND user_id IS DISTINCT FROM $1
-)`);
-
-function listValues({ groupId, type, title, body, subject = {}, authorId, isPushed }, now) {
+/** Returns the values of CONTENT_COLUMNS. */
+export function listContentValues(notification, now) {
+  const { groupId, type, title, body, subject = {}, authorId, isPushed } = notification;
   return [groupId, type, title, body, subject, authorId, now, isPushed ? now : null];
 }
 
+/** Skips a user who cannot sign in, as in the example group. */
 export function insertUserNotifications(database, userIds, notification, now) {
-  return database.executeStatement(INSERT_FOR_USERS, [userIds, ...listValues(notification, now)]);
-}
-
-/** Inserts a row for each active member of `notification.groupId` other than `actorUserId`. */
-export function insertGroupNotifications(database, actorUserId, notification, now) {
-  return database.executeStatement(INSERT_FOR_GROUP, [
-    actorUserId,
-    ...listValues(notification, now),
-  ]);
+  return database.executeStatement(
+    `INSERT INTO notifications (user_id, ${CONTENT_COLUMNS})
+     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9
+     FROM unnest($1::uuid[]) id JOIN users USING (id) WHERE auth_id IS NOT NULL`,
+    [userIds, ...listContentValues(notification, now)],
+  );
 }
 
 /** The count stops at MAX_UNREAD_COUNT, so that its cost does not grow with the inbox. */
 export async function countUnreadNotifications(database, userId) {
   const row = await database.queryRow(
     `SELECT count(*) FROM (
-       SELECT FROM notifications WHERE user_id = $1 AND read_at IS NULL LIMIT ${MAX_UNREAD_COUNT}
+       SELECT FROM notifications WHERE user_id = $1 AND read_at IS NULL
+       UNION ALL
+       SELECT FROM group_notifications WHERE ${USER_GROUP_CONDITION}
+       LIMIT ${MAX_UNREAD_COUNT}
      ) unread`,
     [userId],
   );
@@ -49,7 +44,12 @@ export function listNotifications(database, { userId, beforeId, maxCount }) {
        coalesce(games.sport, groups.sport) AS sport, games.starts_at AS "startsAt", subject,
        page.created_at AS "createdAt", read_at IS NOT NULL AS "isRead"
      FROM (
-       SELECT * FROM notifications WHERE user_id = $1 AND id < $2 ORDER BY id DESC LIMIT $3
+       (SELECT id, ${CONTENT_COLUMNS}, read_at FROM notifications
+        WHERE user_id = $1 AND id < $2 ORDER BY id DESC LIMIT $3)
+       UNION ALL
+       SELECT id, ${CONTENT_COLUMNS}, NULL FROM group_notifications
+       WHERE ${USER_GROUP_CONDITION} AND id < $2
+       ORDER BY id DESC LIMIT $3
      ) page
      JOIN groups ON groups.id = page.group_id
      LEFT JOIN games ON games.id = (subject ->> 'gameId')::uuid
@@ -60,7 +60,7 @@ export function listNotifications(database, { userId, beforeId, maxCount }) {
 
 /** Returns the number of notifications that were unread. */
 export function markNotificationsRead(database, { userId, firstId, lastId, readAt }) {
-  return database.executeStatement(
+  return database.queryRowCount(
     `UPDATE notifications SET read_at = $4
      WHERE user_id = $1 AND id BETWEEN $2 AND $3 AND read_at IS NULL`,
     [userId, firstId, lastId, readAt],

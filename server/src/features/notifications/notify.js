@@ -1,5 +1,6 @@
 import { announceToOtherMembers, announceToUsers } from '../../live/announcements.js';
-import * as queries from './notificationsQueries.js';
+import { insertGroupNotification } from './groupNotificationsQueries.js';
+import { insertUserNotifications } from './notificationsQueries.js';
 
 /**
  * @typedef {object} Notification
@@ -14,13 +15,13 @@ import * as queries from './notificationsQueries.js';
 
 /** Stores `notification` for each of `userIds` in the caller's transaction. */
 export async function notifyUsers(context, userIds, notification) {
-  await queries.insertUserNotifications(context.database, userIds, notification, context.now);
+  await insertUserNotifications(context.database, userIds, notification, context.now);
   announceToUsers(context, userIds, { entity: 'notification' });
 }
 
 /** Notifies every active member of `notification.groupId` except the acting user. */
 export async function notifyGroup(context, notification) {
   const { database, user, now } = context;
-  await queries.insertGroupNotifications(database, user?.id, notification, now);
+  await insertGroupNotification(database, user?.id, notification, now);
   announceToOtherMembers(context, notification.groupId, { entity: 'notification' });
 }

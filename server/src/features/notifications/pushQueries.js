@@ -9,12 +9,14 @@ export function lockDueNotifications(database, now, maxCount) {
   );
 }
 
-/** `outcomes` is `[{ id, dueAt, failureCount }]`. */
+/** `outcomes` is `[{ id, userId, dueAt, failureCount }]`. */
 export function updatePushOutcomes(database, outcomes) {
   return database.executeStatement(
     `UPDATE notifications SET push_due_at = "dueAt", push_failure_count = "failureCount"
-     FROM json_to_recordset($1) AS outcome (id bigint, "dueAt" timestamptz, "failureCount" integer)
-     WHERE notifications.id = outcome.id`,
+     FROM json_to_recordset($1) AS outcome (
+       id bigint, "userId" uuid, "dueAt" timestamptz, "failureCount" integer
+     )
+     WHERE user_id = "userId" AND notifications.id = outcome.id`,
     [JSON.stringify(outcomes)],
   );
 }

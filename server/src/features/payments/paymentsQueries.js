@@ -1,3 +1,4 @@
+import { buildJsonArray } from '../../database/jsonSql.js';
 import { GAME_COLUMNS, GAME_JSON } from '../games/gameDocument.js';
 import { buildReaderCondition } from '../groups/groupsQueries.js';
 
@@ -14,17 +15,17 @@ export function incrementGameVersions(database, gameIds, userId) {
   );
 }
 
+const MEMBER_GAMES_JSON = buildJsonArray(`
+  SELECT ${GAME_COLUMNS},
+    (SELECT user_id FROM memberships WHERE id = games.collector_id) AS "collectorUserId",
+    json_build_object('id', actor.id, 'role', actor.role, 'isArchived', actor.is_archived) AS actor
+  FROM games JOIN memberships actor ON actor.group_id = games.group_id AND actor.user_id = $2
+  WHERE games.id = ANY($1)
+  ORDER BY games.starts_at`);
+
 /** Includes the games of groups in which the user is archived, so never send its rows. */
 export function listMemberGames(database, gameIds, userId) {
-  return database.queryRows(
-    `SELECT ${GAME_COLUMNS},
-       (SELECT user_id FROM memberships WHERE id = games.collector_id) AS "collectorUserId",
-       json_build_object('id', actor.id, 'role', actor.role, 'isArchived', actor.is_archived) AS actor
-     FROM games JOIN memberships actor ON actor.group_id = games.group_id AND actor.user_id = $2
-     WHERE games.id = ANY($1)
-     ORDER BY games.starts_at`,
-    [gameIds, userId],
-  );
+  return database.queryJson(`SELECT ${MEMBER_GAMES_JSON} AS json`, [gameIds, userId]);
 }
 
 export function listReadableGames(database, gameIds, userId) {

@@ -1,5 +1,6 @@
 import {
   addPayment,
+  applySettlements,
   canRecordPayment,
   canReviewPayment,
   findPayment,
@@ -8,12 +9,12 @@ import {
 } from '@toli/domain';
 import { ApiError, createNotFoundError } from '../../apiError.js';
 import { joinRawJson } from '../../http/rawJson.js';
+import { findGame } from '../games/gameDocument.js';
 import { loadHomeDues } from './duesService.js';
 import { createAccessError, lockManagedGame, lockPaymentGames } from './paymentLocks.js';
 import { notifyCollectors } from './paymentNotifications.js';
 import * as queries from './paymentsQueries.js';
-import { updateSettledAmounts } from './sharesQueries.js';
-import { storeGameShares, storeShares } from './shareStore.js';
+import { storeGameShares } from './shareStore.js';
 
 // Void and merged records stay in the game document, so their number is bounded.
 const MAX_RECORDS_PER_SHARE = 50;
@@ -95,8 +96,8 @@ export async function reviewPayments(context, { action, payments }) {
 
 export async function settleDifference(context, gameId, settlements) {
   await lockManagedGame(context, gameId);
-  await updateSettledAmounts(context.database, gameId, settlements);
-  await storeShares(context, gameId);
+  const game = await findGame(context.database, gameId);
+  await storeGameShares(context, [applySettlements(game, settlements)]);
 }
 
 /** Returns the games of `entries` (`[{ gameId }]`). An archived member gets their dues instead. */

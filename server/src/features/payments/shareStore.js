@@ -27,6 +27,7 @@ function buildShareRows(game) {
     is_open: isShareOpen(share),
     collector_id: game.collectorId,
     split: { costPaise, sponsoredPaise, payerCount, roundingPaise },
+    settled_paise: game.shareDetails[share.membershipId]?.settledPaise,
   }));
 }
 

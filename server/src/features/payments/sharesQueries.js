@@ -8,6 +8,7 @@ const COMPUTED_COLUMNS = [
   'is_open',
   'collector_id',
   'split',
+  'settled_paise',
 ];
 
 function qualifyColumns(tableName) {
@@ -38,20 +39,11 @@ const REPLACE_SHARES = `
     paid_at = CASE WHEN excluded.status = 'paid' THEN coalesce(shares.paid_at, $3) END,
     last_requested_at =
       CASE WHEN excluded.balance_paise = shares.balance_paise THEN shares.last_requested_at END
-  WHERE (${qualifyColumns('shares')}) <> (${qualifyColumns('excluded')})`;
+  WHERE (${qualifyColumns('shares')}) IS DISTINCT FROM (${qualifyColumns('excluded')})`;
 
 /** Makes `rows` the shares of `gameIds`. Their keys are column names. */
 export function replaceShares(database, gameIds, rows, now) {
   return database.executeStatement(REPLACE_SHARES, [gameIds, JSON.stringify(rows), now]);
-}
-
-export function updateSettledAmounts(database, gameId, settlements) {
-  return database.executeStatement(
-    `UPDATE shares SET settled_paise = "settledPaise"
-     FROM json_to_recordset($2) AS settlement("membershipId" uuid, "settledPaise" integer)
-     WHERE game_id = $1 AND membership_id = "membershipId"`,
-    [gameId, JSON.stringify(settlements)],
-  );
 }
 
 /** Returns the share's token, which is `newToken` unless it has one, or undefined without a share. */

@@ -30,7 +30,7 @@ export function updateUserPlan(database, userId, { plan, planPeriod, planExpires
 
 /** Returns false, and changes nothing, if `transactionId` belongs to another user. */
 export async function upsertPurchase(database, { transactionId, userId, productId, createdAt }) {
-  const rowCount = await database.executeStatement(
+  const rowCount = await database.queryRowCount(
     `INSERT INTO purchases (transaction_id, user_id, product_id, created_at) VALUES ($1, $2, $3, $4)
      ON CONFLICT (transaction_id) DO UPDATE SET product_id = $3 WHERE purchases.user_id = $2`,
     [transactionId, userId, productId, createdAt],

@@ -1,18 +1,22 @@
-import { buildJsonArray } from '../../database/jsonSql.js';
+import { buildJsonArray, buildJsonText } from '../../database/jsonSql.js';
 
 // Above POLL_LIMITS.maxOpenPollCount. Open polls sort first, so every open poll is listed.
 const LISTED_POLL_COUNT = 15;
 
-/** The `polls` field of the group document. `groups` is the outer query's row. */
-export const POLLS_JSON = buildJsonArray(`
-  SELECT id, author_id AS "authorId", question, options, format_iso(closes_at) AS "closesAt",
-    is_closed_early AS "isClosedEarly", format_iso(created_at) AS "createdAt",
-    votes_json AS votes
-  FROM (
-    SELECT * FROM polls WHERE group_id = groups.id
-    ORDER BY closes_at DESC NULLS FIRST, id DESC LIMIT ${LISTED_POLL_COUNT}
-  ) polls
-  ORDER BY created_at, id`);
+const VOTES_JSON = buildJsonArray(`
+  SELECT user_id AS "userId", option_index AS "optionIndex"
+  FROM votes WHERE poll_id = polls.id ORDER BY voted_at, user_id`);
+
+/** The text of a poll in the group document, for a query over `polls`. */
+export const POLL_JSON = buildJsonText(`
+  polls.id, author_id AS "authorId", question, options, format_iso(closes_at) AS "closesAt",
+  is_closed_early AS "isClosedEarly", format_iso(polls.created_at) AS "createdAt",
+  ${VOTES_JSON} AS votes`);
+
+/** The polls of the group document. `groups` is the outer query's row. */
+export const SELECT_LISTED_POLLS = `
+  SELECT * FROM polls WHERE group_id = groups.id
+  ORDER BY closes_at DESC NULLS FIRST, id DESC LIMIT ${LISTED_POLL_COUNT}`;
 
 export function insertPoll(database, poll) {
   const { id, groupId, authorId, question, options, closesAt, createdAt } = poll;

@@ -13,14 +13,27 @@ function buildColumns(names, buildExpression) {
   return names.map((name) => `${buildExpression(name)} AS "${name}"`).join();
 }
 
-const SPORT_TOTALS = `
-  SELECT sport, ${buildColumns(COUNTER_NAMES, (name) => `sum(get_counter(counters, '${name}'))`)}
-  FROM (
-    SELECT membership_id, sport, counters FROM player_totals WHERE $2::timestamptz IS NULL
+function buildCounterSum(name) {
+  return `sum(get_counter(counters, '${name}'))`;
+}
+
+const ALL_TIME_COUNTERS = `(
+  SELECT group_id, membership_id, sport, counters FROM player_totals
+  UNION ALL
+  SELECT group_id, membership_id, sport, counters FROM match_players WHERE NOT is_totalled
+) all_time_counters`;
+
+const PERIOD_COUNTERS = `
+  SELECT played.* FROM viewer, LATERAL (
+    SELECT membership_id, sport, counters FROM ${ALL_TIME_COUNTERS}
+    WHERE group_id = viewer.group_id AND membership_id = viewer.id AND $2::timestamptz IS NULL
     UNION ALL
-    SELECT membership_id, sport, counters FROM match_players WHERE starts_at >= $2
-  ) period_counters
-  WHERE membership_id = ANY (ARRAY(SELECT id FROM viewer)) GROUP BY sport`;
+    SELECT membership_id, sport, counters FROM match_players
+    WHERE membership_id = viewer.id AND starts_at >= $2
+  ) played`;
+
+const SPORT_TOTALS = `
+  SELECT sport, ${buildColumns(COUNTER_NAMES, buildCounterSum)} FROM period_counters GROUP BY sport`;
 
 const RECENT_RESULTS = `
   SELECT result FROM viewer, LATERAL (
@@ -30,22 +43,22 @@ const RECENT_RESULTS = `
   ) latest
   ${LATEST_FIRST} LIMIT ${RECENT_RESULT_COUNT}`;
 
-// player_totals limits the search to the memberships that have played `totals.sport`.
 const RECENT_FIGURES_JSON = `
   SELECT json_agg(figures ORDER BY starts_at, match_ordinal) FROM (
-    SELECT match_id, membership_id FROM player_totals played, LATERAL (
+    SELECT match_id, membership_id
+    FROM (SELECT DISTINCT membership_id FROM period_counters WHERE sport = totals.sport) played,
+    LATERAL (
       SELECT match_id, starts_at, match_ordinal FROM match_players
-      WHERE membership_id = played.membership_id AND sport = played.sport AND ${PERIOD_CONDITION}
+      WHERE membership_id = played.membership_id AND sport = totals.sport AND ${PERIOD_CONDITION}
       ${LATEST_FIRST} LIMIT ${RECENT_FIGURES_COUNT}
     ) latest
-    WHERE membership_id = ANY (ARRAY(SELECT id FROM viewer)) AND sport = totals.sport
     ${LATEST_FIRST} LIMIT ${RECENT_FIGURES_COUNT}
   ) recent JOIN match_players USING (match_id, membership_id)`;
 
 const SELECT_PERSONAL_STATS = `
   WITH viewer AS (
-    SELECT id FROM memberships WHERE user_id = $1 AND NOT is_archived
-  ), totals AS (${SPORT_TOTALS})
+    SELECT id, group_id FROM memberships WHERE user_id = $1 AND NOT is_archived
+  ), period_counters AS (${PERIOD_COUNTERS}), totals AS (${SPORT_TOTALS})
   SELECT ARRAY(${RECENT_RESULTS}) AS "recentResults",
     coalesce(json_agg(json_build_object(
       'sport', sport,
@@ -78,10 +91,9 @@ export function listPlayerTotals(database, { groupId, startTime, sport }) {
   const names = listLeaderboardCounterNames(sport);
   return database.queryRows(
     `SELECT membership_id AS "membershipId",
-       ${buildColumns(names, (name) => `get_counter(counters, '${name}')`)}
-     FROM player_totals
-     WHERE group_id = $1 AND $2::timestamptz IS NULL AND sport = $3
-       AND get_counter(counters, 'matchCount') > 0
+       ${buildColumns(names, buildCounterSum)}
+     FROM ${ALL_TIME_COUNTERS} WHERE group_id = $1 AND $2::timestamptz IS NULL AND sport = $3
+     GROUP BY membership_id HAVING ${buildCounterSum('matchCount')} > 0
      UNION ALL
      SELECT membership_id,
        ${buildColumns(names, (name) => `coalesce(sum((leaderboard)."${name}"), 0)`)}
@@ -89,5 +101,17 @@ export function listPlayerTotals(database, { groupId, startTime, sport }) {
      GROUP BY membership_id
      ORDER BY "membershipId"`,
     [groupId, startTime, sport],
+  );
+}
+
+/** The trigger update_player_totals adds each of the rows to player_totals. */
+export function markPlayersTotalled(database, startedBefore, maxRowCount) {
+  return database.executeStatement(
+    `UPDATE match_players SET is_totalled = true
+     WHERE (match_id, membership_id) IN (
+       SELECT match_id, membership_id FROM match_players WHERE NOT is_totalled AND starts_at <= $1
+       LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
+     )`,
+    [startedBefore, maxRowCount],
   );
 }
