@@ -43,11 +43,12 @@ export async function dropDatabase(databaseUrl) {
   await queryMaintenanceDatabase(databaseUrl, `DROP DATABASE ${name} WITH (FORCE)`);
 }
 
-export async function migrateDatabase(databaseUrl) {
+export async function migrateDatabase(databaseUrl, migrationCount = Infinity) {
   await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
+    count: migrationCount,
     migrationsTable: 'pgmigrations',
     singleTransaction: true,
     advisoryLockMode: 'wait',

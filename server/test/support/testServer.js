@@ -12,8 +12,8 @@ import { startSmtpInbox } from './smtpInbox.js';
 import { createTestDatabase } from './testDatabase.js';
 
 /** Starts the server on loopback with its own database and SMTP inbox. */
-export async function startTestServer({ clock, ...overrides }) {
-  const databaseUrl = await createTestDatabase();
+export async function startTestServer({ clock, migrationCount, ...overrides }) {
+  const databaseUrl = await createTestDatabase(migrationCount);
   const logger = pino({ level: process.env.LOG_LEVEL ?? 'silent' });
   const pool = createPool(databaseUrl, logger);
   const inbox = await startSmtpInbox();
