@@ -9,6 +9,7 @@ import {
   uploadImage,
 } from './factories/cards.js';
 import { joinGroup } from './factories/groups.js';
+import { postEvents } from './factories/matches.js';
 import { getInbox } from './factories/notifications.js';
 import { createSampleMatch } from './factories/sampleMatch.js';
 import { createUser } from './factories/users.js';
@@ -189,6 +190,32 @@ describe('posting a card', () => {
     const { captain, match } = await createMatchWithPick();
     const other = await createFinishedMatch(server);
     const media = await uploadImage(other.captain, other.match);
+
+    const response = await requestPost(captain, match, { mediaId: media.id });
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'invalid_image' } });
+  });
+});
+
+describe('correcting a finished match', () => {
+  function voidGoal(captain, match) {
+    const eventIds = [match.events[0].id];
+    return postEvents(captain, match, [{ type: 'void', payload: { eventIds } }]);
+  }
+
+  test('removes its posted card and keeps the post', async () => {
+    const { captain, match } = await createMatchWithPick();
+    await postCard(captain, match);
+
+    const { post } = await voidGoal(captain, match);
+
+    expect(post).toEqual({ authorId: captain.membershipId, card: null });
+  });
+
+  test('invalidates an image that is uploaded but not posted', async () => {
+    const { captain, match } = await createMatchWithPick();
+    const media = await uploadImage(captain, match);
+    await voidGoal(captain, match);
 
     const response = await requestPost(captain, match, { mediaId: media.id });
 

@@ -52,3 +52,12 @@ export function deleteMediaNamingUser(database, userId) {
     [userId],
   );
 }
+
+/** Stores `post`, and deletes every image of the match, including one whose post is still queued. */
+export function deleteMatchImages(database, matchId, post) {
+  return database.executeStatement(
+    `WITH deleted AS (DELETE FROM media WHERE match_id = $1)
+     UPDATE matches SET post = $2 WHERE id = $1`,
+    [matchId, post],
+  );
+}

@@ -1,6 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { advanceSnapshot, MAX_EVENT_COUNT, summarizePlayers, summarizeWrite } from '@toli/domain';
+import {
+  advanceSnapshot,
+  MAX_EVENT_COUNT,
+  removePostedCard,
+  summarizePlayers,
+  summarizeWrite,
+} from '@toli/domain';
 import { ApiError } from '../../apiError.js';
+import { deleteMatchImages } from '../cards/cardsQueries.js';
 import * as queries from './eventsQueries.js';
 import { requireValidEvents } from './eventValidation.js';
 import { buildWriter, lockMatch, requireScoringLock } from './matchAccess.js';
@@ -73,5 +80,9 @@ export async function appendEvents(context, matchId, batch) {
   const updatedMatch = { ...match, ...summarizeWrite(match, snapshot, writer), logByteCount };
   await queries.appendEvents(database, updatedMatch, newEvents);
   await storePlayerChanges(database, match, stored.state, snapshot.state);
+  if (match.status === 'completed') {
+    // An event after the end is a correction, so a card's image can show an outdated result.
+    await deleteMatchImages(database, match.id, removePostedCard(match.post));
+  }
   context.runAfterCommit(() => cacheSnapshot(updatedMatch, snapshot));
 }
