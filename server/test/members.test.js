@@ -260,3 +260,17 @@ describe('GET /groups/:groupId/game-counts', () => {
     expect((await outsider.get(`/groups/${group.id}/game-counts`)).status).toBe(404);
   });
 });
+
+test('a group with 2,000 archived guests takes no further guest', async () => {
+  const { group, captain } = await createGroup(server);
+  await server.pool.query(
+    `INSERT INTO memberships (id, group_id, guest_name, role, archive_reason, joined_at)
+     SELECT gen_random_uuid(), $1, 'Guest', 'guest', 'removed', $2 FROM generate_series(1, 2000)`,
+    [group.id, server.clock.getNow()],
+  );
+
+  const fields = { id: randomUUID(), guestName: 'Joel', isArchived: true };
+  const response = await captain.post(`/groups/${group.id}/guests`, fields);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'guest_limit_reached' } });
+});

@@ -7,6 +7,7 @@ export const GROUP_MESSAGES = {
   new_owner_limit_reached: 'They already run as many groups as their plan allows.',
   account_required: 'That player is a guest. They need to join on Toli first.',
   guest_required: 'That player has joined on Toli and sets their own name now.',
+  guest_limit_reached: 'This group has had too many guests to add another.',
   claim_required: 'That player is already a guest again.',
   invite_code_not_found: 'No group has that code. Check it, or ask your captain for the new one.',
   member_removed: 'A captain removed you from this group. Ask them for an email invite to rejoin.',

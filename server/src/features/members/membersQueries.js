@@ -56,6 +56,15 @@ export function anonymizeMemberships(database, userId, guestName) {
   );
 }
 
+/** Includes archived guests. */
+export async function countGuests(database, groupId) {
+  const row = await database.queryRow(
+    'SELECT count(*) FROM memberships WHERE group_id = $1 AND user_id IS NULL',
+    [groupId],
+  );
+  return row.count;
+}
+
 export async function listCaptainUserIds(database, groupId) {
   const rows = await database.queryRows(
     `SELECT user_id AS "userId" FROM memberships

@@ -7,6 +7,9 @@ import { getActionTarget } from './memberAccess.js';
 import { archiveMembership, detachUser } from './memberArchive.js';
 import * as queries from './membersQueries.js';
 
+// Bounds the group document, which also lists archived players. It is not a plan limit.
+const MAX_GUEST_COUNT = 2000;
+
 /** Starts a captain's `action`: locks the group and returns the membership that it applies to. */
 async function lockMembership(context, { groupId, membershipId }, action) {
   const group = await lockGroup(context, groupId);
@@ -14,10 +17,18 @@ async function lockMembership(context, { groupId, membershipId }, action) {
   return getActionTarget(context, group, action, membershipId);
 }
 
+async function requireGuestCapacity({ database }, groupId) {
+  if ((await queries.countGuests(database, groupId)) >= MAX_GUEST_COUNT) {
+    const message = `group ${groupId} has ${MAX_GUEST_COUNT} active or archived guests`;
+    throw new ApiError(409, 'guest_limit_reached', message);
+  }
+}
+
 /** An archived guest does not count toward the member limit. */
 export async function addGuest(context, groupId, fields) {
   const group = await lockGroup(context, groupId);
   requireCaptain(group.actor);
+  await requireGuestCapacity(context, groupId);
   if (!fields.isArchived) await requireMemberCapacity(context, group);
   const isStored = await queries.upsertGuest(context.database, {
     id: fields.id,
@@ -26,8 +37,9 @@ export async function addGuest(context, groupId, fields) {
     archiveReason: fields.isArchived ? 'removed' : null,
     joinedAt: context.now,
   });
-  if (!isStored)
+  if (!isStored) {
     throw new ApiError(409, 'already_exists', `membership ${fields.id} already exists`);
+  }
 }
 
 export async function renameGuest(context, ids, fields) {

@@ -23,8 +23,8 @@ export async function requireGroupCapacity({ database, now, user }, userId) {
 
 /** Throws status 403 if `group`, which the caller has locked, cannot take another player. */
 export async function requireMemberCapacity({ database, now, user }, group) {
-  const plan = getEffectivePlan(await queries.findUserPlan(database, group.ownerId), now);
-  const memberCount = await queries.countActiveMemberships(database, group.id);
-  const violation = findLimitViolation(plan, 'memberCount', memberCount + 1);
+  const quota = await queries.findMemberQuota(database, group);
+  const plan = getEffectivePlan(quota, now);
+  const violation = findLimitViolation(plan, 'memberCount', quota.memberCount + 1);
   if (violation) throw createLimitError(violation, { isOwnPlan: group.ownerId === user.id });
 }

@@ -1,11 +1,9 @@
-const SELECT_PLAN = 'SELECT plan, plan_expires_at AS "planExpiresAt" FROM users WHERE id = $1';
-
-export function findUserPlan(database, userId) {
-  return database.queryRow(SELECT_PLAN, [userId]);
-}
+const PLAN_COLUMNS = 'plan, plan_expires_at AS "planExpiresAt"';
 
 export function lockUserPlan(database, userId) {
-  return database.queryRow(`${SELECT_PLAN} FOR NO KEY UPDATE`, [userId]);
+  return database.queryRow(`SELECT ${PLAN_COLUMNS} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [
+    userId,
+  ]);
 }
 
 export async function countOwnedGroups(database, userId) {
@@ -13,12 +11,14 @@ export async function countOwnedGroups(database, userId) {
   return row.count;
 }
 
-export async function countActiveMemberships(database, groupId) {
-  const row = await database.queryRow(
-    'SELECT count(*) FROM memberships WHERE group_id = $1 AND NOT is_archived',
-    [groupId],
+/** Returns the plan of the group's owner, with the group's active `memberCount`. */
+export function findMemberQuota(database, group) {
+  return database.queryRow(
+    `SELECT ${PLAN_COLUMNS},
+       (SELECT count(*) FROM memberships WHERE group_id = $2 AND NOT is_archived) AS "memberCount"
+     FROM users WHERE id = $1`,
+    [group.ownerId, group.id],
   );
-  return row.count;
 }
 
 export function updateUserPlan(database, userId, { plan, planPeriod, planExpiresAt }) {
