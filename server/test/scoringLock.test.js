@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { createFinishedMatch } from './factories/cards.js';
 import { createMember } from './factories/groups.js';
 import { buildBatch, handOverScoring, INSTALLATION_ID, postEvents } from './factories/matches.js';
 import { buildGoal, createSampleMatch, END_BY_SCORE } from './factories/sampleMatch.js';
@@ -153,13 +154,8 @@ describe('takeover', () => {
 });
 
 describe('after the end', () => {
-  async function createFinishedMatch() {
-    const day = await createSampleMatch(server);
-    return { ...day, match: await postEvents(day.captain, day.match, [GOAL, END_BY_SCORE]) };
-  }
-
   test('voiding the end from another phone makes the match live and locks it there', async () => {
-    const { captain, match } = await createFinishedMatch();
+    const { captain, match } = await createFinishedMatch(server);
     const undo = { type: 'void', payload: { eventIds: [match.events[1].id] } };
 
     const { body } = await postFromSecondPhone(captain, match, [undo]);
@@ -172,7 +168,7 @@ describe('after the end', () => {
   });
 
   test('a member who did not score cannot correct the match', async () => {
-    const { group, match } = await createFinishedMatch();
+    const { group, match } = await createFinishedMatch(server);
 
     const { status } = await postFromSecondPhone(await createMember(server, group), match);
 
@@ -180,7 +176,7 @@ describe('after the end', () => {
   });
 
   test('a takeover gets match_finished', async () => {
-    const { captain, match } = await createFinishedMatch();
+    const { captain, match } = await createFinishedMatch(server);
 
     const { body } = await requestTakeover(captain, match);
 

@@ -1,6 +1,6 @@
 import { getExampleGroup } from '../factories/example.js';
 import {
-  buildMemberPath,
+  createCoCaptain,
   createGroup,
   createGuest,
   createMember,
@@ -17,12 +17,6 @@ import { readBody } from '../support/apiClient.js';
 // With the highest plan, only the role can cause a refusal.
 const USER_FIELDS = { plan: 'club' };
 
-async function createCaptain(server, owner, group) {
-  const captain = await createMember(server, group, USER_FIELDS);
-  await readBody(owner.patch(buildMemberPath(group, captain.membershipId), { role: 'captain' }));
-  return captain;
-}
-
 /**
  * Creates a group with one of everything. Returns its `ids`, and `actors`: an account for each role.
  * `ids.membershipId` is `payer`, who has claimed a guest's row and a payment.
@@ -31,8 +25,8 @@ export async function createFixture(server) {
   const { group, captain: owner } = await createGroup(server, { owner: USER_FIELDS });
   const [captain, removedMember, member, outsider, guestId, claimedGuestId, poll] =
     await Promise.all([
-      createCaptain(server, owner, group),
-      createCaptain(server, owner, group),
+      createCoCaptain(server, owner, group, USER_FIELDS),
+      createCoCaptain(server, owner, group, USER_FIELDS),
       createMember(server, group, USER_FIELDS),
       createUser(server, USER_FIELDS),
       createGuest(owner, group),

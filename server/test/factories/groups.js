@@ -57,8 +57,11 @@ export function buildMemberPath(group, membershipId) {
 }
 
 /** Creates a captain who does not own `group`. */
-export async function createCoCaptain(server, owner, group) {
-  const member = await createMember(server, group, { displayName: 'Vikram Rathore' });
+export async function createCoCaptain(server, owner, group, userFields) {
+  const member = await createMember(server, group, {
+    displayName: 'Vikram Rathore',
+    ...userFields,
+  });
   await readBody(owner.patch(buildMemberPath(group, member.membershipId), { role: 'captain' }));
   return member;
 }

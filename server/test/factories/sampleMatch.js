@@ -1,9 +1,10 @@
+import { buildScore } from '../../../packages/domain/test/timedFactories.js';
 import { buildPlayers, createMatch, createMatchDay } from './matches.js';
 
 export const END_BY_SCORE = { type: 'match_ended', payload: { ending: 'by_score' } };
 
 export function buildGoal(team, scorerId) {
-  return { type: 'score', payload: { team, kind: 'goal', points: 1, scorerId } };
+  return buildScore(team, { scorerId });
 }
 
 /**
