@@ -52,6 +52,14 @@ describe('Payments', () => {
     expect(await screen.findByText('Owed · ₹50, ₹150 waived')).toBeOnTheScreen();
   });
 
+  test('a full sponsorship names the cost once', async () => {
+    const sponsors = [{ membershipId: 'imran', mode: 'full', amountPaise: null }];
+
+    await renderGameScreen('payments', { payments, sponsors });
+
+    expect(await screen.findByText('The whole ₹600 is sponsored.')).toBeOnTheScreen();
+  });
+
   test('a cost without payers shows a warning', async () => {
     await renderGameScreen('payments', { rsvps: [] });
 

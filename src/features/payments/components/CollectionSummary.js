@@ -3,6 +3,12 @@ import { Card, Column, Row, SegmentBar, Text } from '../../../components';
 import { tones } from '../../../theme';
 import { STATE_APPEARANCES } from '../dueText';
 
+function formatSponsorship({ costPaise, sponsoredPaise }) {
+  const cost = formatRupees(costPaise);
+  if (sponsoredPaise === costPaise) return `The whole ${cost} is sponsored.`;
+  return `${formatRupees(sponsoredPaise)} of the ${cost} is sponsored.`;
+}
+
 function Headline({ amountPaise, caption }) {
   return (
     <Row align="baseline" isWrapped>
@@ -28,12 +34,11 @@ function StateTotal({ state, count, amountPaise }) {
 
 /** `totals` is the result of summarizeCollection. */
 export function CollectionSummary({ totals, split, isEstimated }) {
-  const { costPaise, sponsoredPaise, roundingPaise } = split;
+  const { sponsoredPaise, roundingPaise } = split;
   const expectedPaise = totals.paidPaise + totals.claimedPaise + totals.owedPaise;
   const notes = [
     isEstimated && 'Shares are estimates until the game starts.',
-    sponsoredPaise > 0 &&
-      `${formatRupees(sponsoredPaise)} of the ${formatRupees(costPaise)} is sponsored.`,
+    sponsoredPaise > 0 && formatSponsorship(split),
     roundingPaise > 0 && `Rounding up adds ${formatRupees(roundingPaise)} in all.`,
     totals.refundPaise > 0 && `${formatRupees(totals.refundPaise)} is to be refunded.`,
   ].filter(Boolean);
