@@ -1,9 +1,15 @@
+import {
+  createFinishedMatch,
+  pickPlayerOfMatch,
+  postCard,
+} from '../server/test/factories/cards.js';
 import { createMember } from '../server/test/factories/groups.js';
 import {
   blockApi,
   getButton,
   getVisibleText,
   pressButton,
+  pressButtons,
   selectOption,
 } from './support/actions.js';
 import {
@@ -53,6 +59,24 @@ test('a card whose upload failed reaches a member after a retry', async ({ openP
   expect((await imageResponse).status()).toBe(200);
   await expect(getVisibleText(memberPage, 'Posted to group')).toBeVisible();
   await expect(getVisibleText(memberPage, '58* off 17 balls')).toBeVisible();
+});
+
+test('a correction removes the posted card from a member’s phone', async ({
+  openPhone,
+  server,
+}) => {
+  const { captain, group, match, vikramId } = await createFinishedMatch(server);
+  await pickPlayerOfMatch(captain, match, vikramId);
+  await postCard(captain, match);
+  const member = await createMember(server, group);
+  const memberPage = await openPhone(member, { path: `/games/${match.gameId}` });
+  await expect(getVisibleText(memberPage, 'Posted to group')).toBeVisible();
+  const page = await openScorecard(openPhone, captain, match);
+
+  await pressButtons(page, [/^Goal by Vikram/, 'Remove']);
+
+  await expect(getButton(memberPage, /^Rohan shared the scorecard/)).toContainText('Match drawn');
+  await expect(getVisibleText(memberPage, 'Posted to group')).toBeHidden();
 });
 
 test('a pick in the result form is saved with the result', async ({ openPhone, server }) => {

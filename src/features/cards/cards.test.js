@@ -10,10 +10,10 @@ const DATA_URI = 'data:image/png;base64,AQID';
 const ARJUN = buildUser({ id: 'user-arjun' });
 
 /** Opens the card of a football match that Arjun's goal won. `options` go to renderApp. */
-function renderCard({ playerOfMatchId = 'arjun', ...options } = {}) {
+function renderCard({ playerOfMatchId = 'arjun', post = null, ...options } = {}) {
   const entries = [buildScore('B', { scorerId: 'arjun', clock: '6' }), MATCH_ENDED];
   const reply = buildMatchReply({ sport: 'football', entries });
-  Object.assign(reply.game.matches[0], { playerOfMatchId });
+  Object.assign(reply.game.matches[0], { playerOfMatchId, post });
   return renderMatch(reply, {
     path: `${SCORECARD_PATH}/card`,
     gallery: { saveImage: jest.fn().mockResolvedValue() },
@@ -57,6 +57,30 @@ describe('the scorecard', () => {
     await pressButton(/^Post to group/);
 
     expect(api.listRequests('PUT /matches/match-1/post')[0].body).toEqual({});
+  });
+});
+
+describe('a correction after the card is posted', () => {
+  async function removeGoal() {
+    const card = { mediaId: 'media-1', url: '/media/media-1.jpg', summary: '1 goal' };
+    await renderCard({ path: SCORECARD_PATH, post: { authorId: 'rohan', card } });
+    await pressButton(/^Goal by Arjun/);
+    await pressButton('Remove');
+  }
+
+  test('shows a toast about the card', async () => {
+    await removeGoal();
+
+    expect(screen.getByText('The old card is down. Post a new one.')).toBeOnTheScreen();
+  });
+
+  test('replaces the card with the scorecard while the server is unreachable', async () => {
+    await removeGoal();
+
+    await pressButton('Match options');
+    await pressButton(/^Open game/);
+
+    expect(screen.getByText('You shared the scorecard')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import { canWriteEvents, getEngine } from '@toli/domain';
+import { canWriteEvents, getEngine, removePostedCard } from '@toli/domain';
 import { sportIcons } from '../../theme';
 import { updateById } from '../../utils/collections';
 import { describeEvents as describeCricketEvents } from '../cricket/describeEvents';
@@ -52,7 +52,8 @@ export const EVENT_WRITES = {
       const match = game.matches.find(({ id }) => id === matchId);
       const isNextEvent = match?.lastSeq === event.seq - 1;
       if (!isNextEvent || !canWriteEvents(match, writer)) return game;
-      return { ...game, matches: updateById(game.matches, matchId, changes) };
+      const post = removePostedCard(match.post);
+      return { ...game, matches: updateById(game.matches, matchId, { ...changes, post }) };
     },
   },
 };

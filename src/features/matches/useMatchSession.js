@@ -2,7 +2,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import { canWriteEvents, getMatchOutcome, listUndoEventIds } from '@toli/domain';
 import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { useErrorToast } from '../../components';
+import { useErrorToast, useToast } from '../../components';
 import { selectGamesById } from '../../sync/documentSelectors';
 import { useGroup } from '../groups/useGroup';
 import { useRoster } from '../groups/useRoster';
@@ -10,9 +10,15 @@ import { createSnapshotSelector, selectMatch } from './matchSelectors';
 import { enqueueEvents } from './matchThunks';
 import { useWriter } from './useWriter';
 
+const CARD_REMOVED_TOAST = {
+  icon: 'image-off-outline',
+  message: 'The old card is down. Post a new one.',
+};
+
 /** Each action reads the store when it is called, so a double tap or a closing sheet gets the next seq. */
 function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
   const store = useStore();
+  const showToast = useToast();
   const showErrorToast = useErrorToast();
 
   return useMemo(() => {
@@ -23,6 +29,7 @@ function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
         ? store.dispatch(enqueueEvents({ gameId, match, snapshot, writer }, entries))
         : { events: [], violation: 'This match was deleted.' };
       if (result.violation) showErrorToast(result.violation);
+      else if (match.post?.card) showToast(CARD_REMOVED_TOAST);
       return result;
     }
 
@@ -40,7 +47,7 @@ function useMatchActions({ gameId, matchId, selectSnapshot, writer }) {
     }
 
     return { recordEvents, amendEvent, voidEvents, undoLastEvent };
-  }, [gameId, matchId, selectSnapshot, showErrorToast, store, writer]);
+  }, [gameId, matchId, selectSnapshot, showErrorToast, showToast, store, writer]);
 }
 
 /** The response to a tap changes only `version`, which no match screen shows. */
