@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildGame } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
+import { buildMatchReply } from '../../../test/factories/matches';
 import { pressButton, pressControl } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
@@ -51,4 +52,24 @@ test('a screen reader opens the player menu without a long press', async () => {
   fireEvent(screen.getByRole('button', { name: 'Arjun Nair, Falcons' }), 'accessibilityAction');
 
   expect(await screen.findByRole('button', { name: /Play for both sides/ })).toBeOnTheScreen();
+});
+
+test('the last teams are marked present in a game without attendees', async () => {
+  const [lastMatch] = buildMatchReply({ sport: 'football' }).game.matches;
+  await renderApp({
+    path: 'games/game-1',
+    routes: {
+      'GET /games/game-1': { game: buildGame({ sport: 'football' }) },
+      'GET /groups/group-1': { group: buildGroup() },
+      'GET /groups/group-1/match-defaults': { lastMatch, recordsById: {} },
+    },
+  });
+  await pressButton('Start scoring');
+  await pressButton('Same teams as last time');
+  await pressButton('Use these teams');
+
+  await pressButton('Start the clock');
+  await pressButton('Back');
+
+  expect(screen.getByText('2 present')).toBeOnTheScreen();
 });
