@@ -97,3 +97,12 @@ test('the shared player list numbers those going and the waitlist', async () => 
     'Going (2 spots)\n1. Arjun Nair\n2. Omkar Jadhav\n\nWaitlist\n1. Imran Shaikh',
   );
 });
+
+test('a result that was entered later shows no overs a side', async () => {
+  const match = { ...LIVE_MATCH, rulesJson: { overCount: 8 }, enteredLive: false };
+  await renderGame('user-rohan', { status: 'live', matches: [match] });
+
+  await screen.findByText('1 match');
+
+  expect(screen.queryByText('8 overs a side')).toBeNull();
+});

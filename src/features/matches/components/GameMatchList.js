@@ -19,7 +19,8 @@ function MatchNumber({ number, winner }) {
 export function GameMatchList({ game }) {
   const navigation = useNavigation();
   if (game.matches.length === 0) return null;
-  const { overCount } = game.matches.at(-1).rulesJson;
+  // The form for a result does not ask for the overs a side, so its rules hold only a default.
+  const overCount = game.matches.findLast((match) => match.enteredLive)?.rulesJson.overCount;
 
   return (
     <Column gap="sm">
