@@ -5,7 +5,7 @@ import { useColumnScale } from '../../../utils/useColumnScale';
 const DIGIT_WIDTH = 9.5;
 const MIN_RANK_DIGIT_COUNT = 2;
 
-function RankingRow({ entry, player, maxRank }) {
+export function RankingRow({ entry, player, maxRank }) {
   const digitCount = Math.max(String(maxRank).length, MIN_RANK_DIGIT_COUNT);
   const rankWidth = digitCount * DIGIT_WIDTH * useColumnScale();
   return (

@@ -11,13 +11,14 @@ import { LeaderboardFallback } from './LeaderboardFallback';
 import { LeaderboardHeading } from './LeaderboardHeading';
 import { PlayedSportChip } from './PlayedSportChip';
 import { Podium, PODIUM_SIZE } from './Podium';
+import { ViewerRankCard } from './ViewerRankCard';
 
 /** `children` precede the filters, and scroll with them. */
 export function Leaderboard({ group, children }) {
   const [period, setPeriod] = useState('all_time');
   const [selectedSport, setSelectedSport] = useState();
   const [counterName, setCounterName] = useState();
-  const { getPlayer } = useRoster(group.id);
+  const { getPlayer, viewer } = useRoster(group.id);
   const query = useGetGroupStatsQuery({ groupId: group.id, period, sport: selectedSport });
   useRefetchOnChange(query, ['game']);
 
@@ -60,6 +61,7 @@ export function Leaderboard({ group, children }) {
           period={period}
         />
       )}
+      <ViewerRankCard entries={entries} viewer={viewer} />
     </Column>
   );
 

@@ -6,13 +6,10 @@ import { createStyles, radius, spacing } from '../../../../theme';
 import { getPlayerLabel } from '../../../../utils/names';
 
 // From left to right: second, first, third.
-const STEPS = [
-  { entryIndex: 1, minHeight: 108 },
-  { entryIndex: 0, minHeight: 140 },
-  { entryIndex: 2, minHeight: 92 },
-];
+const ENTRY_INDEXES = [1, 0, 2];
+const STEP_HEIGHTS_BY_RANK = { 1: 140, 2: 108, 3: 92 };
 
-export const PODIUM_SIZE = STEPS.length;
+export const PODIUM_SIZE = ENTRY_INDEXES.length;
 
 function EmptyStep({ minHeight }) {
   const styles = useStyles();
@@ -68,8 +65,9 @@ function PlayerStep({ entry, player, minHeight }) {
 export function Podium({ entries, getPlayer }) {
   const styles = useStyles();
 
-  function renderStep({ entryIndex, minHeight }) {
+  function renderStep(entryIndex) {
     const entry = entries[entryIndex];
+    const minHeight = STEP_HEIGHTS_BY_RANK[entry?.rank ?? entryIndex + 1];
     if (!entry) return <EmptyStep key={entryIndex} minHeight={minHeight} />;
     const player = getPlayer(entry.membershipId);
     return <PlayerStep key={entryIndex} entry={entry} player={player} minHeight={minHeight} />;
@@ -77,7 +75,7 @@ export function Podium({ entries, getPlayer }) {
 
   return (
     <Row align="flex-end" style={styles.podium}>
-      {STEPS.map(renderStep)}
+      {ENTRY_INDEXES.map(renderStep)}
     </Row>
   );
 }
