@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { radius, teamTones, useTheme } from '../../../theme';
+import { useColumnScale } from '../../../utils/useColumnScale';
+
+const LABEL_WIDTH = 96;
 
 function TeamBar({ team, value, maxValue }) {
   const { colors } = useTheme();
@@ -28,6 +31,7 @@ function TeamBar({ team, value, maxValue }) {
 
 /** Compares the teams in `rows`: `[{ label, score }]`. All bars share one scale. */
 export function ComparisonBars({ match, rows }) {
+  const labelWidth = LABEL_WIDTH * useColumnScale();
   const maxValue = Math.max(1, ...rows.flatMap(({ score }) => [score.A, score.B]));
   return (
     <Column gap="sm">
@@ -40,7 +44,7 @@ export function ComparisonBars({ match, rows }) {
           gap="none"
         >
           <TeamBar team="A" value={score.A} maxValue={maxValue} />
-          <Text variant="caption" color="textSubtle" align="center" style={styles.label}>
+          <Text variant="caption" color="textSubtle" align="center" style={{ width: labelWidth }}>
             {label}
           </Text>
           <TeamBar team="B" value={score.B} maxValue={maxValue} />
@@ -54,5 +58,4 @@ const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse' },
   bar: { height: 6, borderRadius: radius.pill },
   value: { minWidth: 22 },
-  label: { width: 96 },
 });

@@ -3,6 +3,7 @@ import { formatFixture } from '@toli/domain';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, Row, Text } from '../../../components';
 import { spacing, sportIcons } from '../../../theme';
+import { useIsTextEnlarged } from '../../../utils/useIsTextEnlarged';
 import { openScorer } from '../matchNavigation';
 import { formatMatchScores } from '../matchText';
 import { LiveBadge } from './LiveBadge';
@@ -36,7 +37,7 @@ function canUseOneLine({ teamA, teamB, scores: { A, B } }) {
 /** A live match's current score. It opens the match. */
 export function LiveMatchCard({ game, match }) {
   const navigation = useNavigation();
-  const isOneLine = canUseOneLine(match);
+  const isOneLine = !useIsTextEnlarged() && canUseOneLine(match);
   return (
     <Card
       aria-label={`Live: ${formatFixture(match)}. ${formatMatchScores(match)}`}

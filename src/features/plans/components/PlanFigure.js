@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
 import { Column, Text } from '../../../components';
 
 /** A limit or a usage count over its `caption`. `variant` is the typography token of `value`. */
 export function PlanFigure({ value, caption, variant = 'title' }) {
   return (
-    <Column style={styles.figure}>
+    <Column>
       <Text variant={variant}>{value}</Text>
       <Text variant="caption" color="textSubtle">
         {caption}
@@ -12,5 +11,3 @@ export function PlanFigure({ value, caption, variant = 'title' }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ figure: { flexShrink: 1 } });

@@ -11,11 +11,11 @@ function GameCount({ usage: { gamesCreated, month }, maxCount }) {
   const isUnlimited = maxCount === Infinity;
   const noun = gamesCreated === 1 ? 'game' : 'games';
   return (
-    <Row align="baseline">
+    <Row align="baseline" isWrapped style={styles.gameCount}>
       <Text variant="display">
         {isUnlimited ? gamesCreated : `${Math.min(gamesCreated, maxCount)} of ${maxCount}`}
       </Text>
-      <Text color="textSubtle" style={styles.shrinkable}>
+      <Text color="textSubtle">
         {isUnlimited ? noun : 'games used'} in {formatMonthName(month)}
       </Text>
     </Row>
@@ -59,7 +59,7 @@ export function PlanUsageCard({ user, plan, usage, groupCount, onOpenPlans }) {
           <GameCount usage={usage} maxCount={limits.monthlyGameCount} />
           {hasQuota && <QuotaBar usage={usage} limits={limits} />}
         </Column>
-        <Row align="flex-start" justify="space-between">
+        <Row align="flex-start" justify="space-between" isWrapped>
           <PlanFigure value={`${groupCount} of ${limits.groupCount}`} caption="groups you run" />
           {limits.hasBonusGame ? (
             <PlanFigure value={usage.bonusUsed ? 'Used' : '1 left'} caption="bonus game" />
@@ -77,5 +77,5 @@ export function PlanUsageCard({ user, plan, usage, groupCount, onOpenPlans }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.lg, borderRadius: radius.xl },
-  shrinkable: { flexShrink: 1 },
+  gameCount: { rowGap: 0 },
 });

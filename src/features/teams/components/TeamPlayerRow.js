@@ -8,6 +8,9 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'More options' }];
 /** A press switches sides and a long press opens the menu. With `isShared`, both open the menu. */
 export function TeamPlayerRow({ player, team, teamName, isShared, onSwitchSide, onOpenMenu }) {
   const styles = useStyles();
+  const label = getPlayerLabel(player);
+  // A second line would split a single word.
+  const canWrap = !isShared && label.includes(' ');
   const openMenu = () => onOpenMenu(player);
   return (
     <Touchable
@@ -21,8 +24,8 @@ export function TeamPlayerRow({ player, team, teamName, isShared, onSwitchSide, 
     >
       <Avatar player={player} size={32} />
       <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={isShared ? 1 : 2}>
-          {getPlayerLabel(player)}
+        <Text variant="bodyStrong" numberOfLines={canWrap ? 2 : 1}>
+          {label}
         </Text>
         {isShared && (
           <Text variant="label" color="info">

@@ -10,22 +10,24 @@ import { useColumnScale } from '../../../../utils/useColumnScale';
 export function TableRow({ columns, figures, children }) {
   const scale = useColumnScale();
   return (
-    <Row role="row" accessible gap="none" style={styles.row}>
-      <Column isFlexible>{children}</Column>
-      {columns.map(({ title, width, isEmphasized, getValue }) => (
-        <Text
-          key={title}
-          variant={figures ? 'body' : 'label'}
-          color={figures && isEmphasized ? 'textDefault' : 'textSubtle'}
-          weight={figures && isEmphasized ? 700 : undefined}
-          align="right"
-          isTabular
-          maxFontSizeMultiplier={typography.label.maxScale}
-          style={{ width: width * scale }}
-        >
-          {figures ? getValue(figures) : title}
-        </Text>
-      ))}
+    <Row role="row" accessible gap="none" justify="flex-end" isWrapped style={styles.row}>
+      <Column style={styles.firstCell}>{children}</Column>
+      <Row gap="none">
+        {columns.map(({ title, width, isEmphasized, getValue }) => (
+          <Text
+            key={title}
+            variant={figures ? 'body' : 'label'}
+            color={figures && isEmphasized ? 'textDefault' : 'textSubtle'}
+            weight={figures && isEmphasized ? 700 : undefined}
+            align="right"
+            isTabular
+            maxFontSizeMultiplier={typography.label.maxScale}
+            style={{ width: width * scale }}
+          >
+            {figures ? getValue(figures) : title}
+          </Text>
+        ))}
+      </Row>
     </Row>
   );
 }
@@ -40,4 +42,8 @@ export function TableHeader({ title, columns }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 32, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  row: { minHeight: 32, alignContent: 'center', paddingVertical: spacing.xs },
+  // When enlarged columns leave less than this width, they wrap to a second line.
+  firstCell: { width: 100, flexGrow: 1 },
+});
