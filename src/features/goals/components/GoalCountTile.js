@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Text } from '../../../components';
 import { typography } from '../../../theme';
+import { useIsNarrowScreen } from '../../../utils/useIsNarrowScreen';
 import { ScoreTile } from '../../timed/components/ScoreTile';
 
 const MAX_GOAL_COUNT = 40;
 
 export function GoalCountTile({ team, teamName, goalCount, onAdd, onRemove }) {
+  const isCompact = useIsNarrowScreen() || goalCount >= 10;
   return (
     <ScoreTile team={team} teamName={teamName}>
       <Row gap="none" justify="space-between" style={styles.counter}>
@@ -17,7 +19,7 @@ export function GoalCountTile({ team, teamName, goalCount, onAdd, onRemove }) {
           onPress={onRemove}
         />
         <Text
-          variant={goalCount < 10 ? 'scoreLg' : 'display'}
+          variant={isCompact ? 'display' : 'scoreLg'}
           isTabular
           accessibilityLiveRegion="polite"
         >

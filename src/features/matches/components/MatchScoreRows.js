@@ -11,11 +11,13 @@ const LARGE_SIZE = {
   scoreWidth: 48,
 };
 // Several sets in the display size would leave no room for the names.
-const LARGE_SETS_SIZE = { ...LARGE_SIZE, scoreVariant: 'title', scoreWidth: 26 };
+const THREE_SET_SIZE = { ...LARGE_SIZE, scoreVariant: 'heading', scoreWidth: 36 };
+const FIVE_SET_SIZE = { ...LARGE_SIZE, scoreVariant: 'title', scoreWidth: 26 };
 
-function getSize(isLarge, hasSets) {
+function getSize(isLarge, columnCount) {
   if (!isLarge) return REGULAR_SIZE;
-  return hasSets ? LARGE_SETS_SIZE : LARGE_SIZE;
+  if (columnCount === 1) return LARGE_SIZE;
+  return columnCount <= 3 ? THREE_SET_SIZE : FIVE_SET_SIZE;
 }
 
 function TeamScoreRow({ match, team, isLarge, isCompact }) {
@@ -25,7 +27,7 @@ function TeamScoreRow({ match, team, isLarge, isCompact }) {
   const { detail } = match.scores[team];
   const columns = listScoreColumns(match);
   const hasSets = columns.length > 1;
-  const { badgeSize, nameVariant, scoreVariant, scoreWidth } = getSize(isLarge, hasSets);
+  const { badgeSize, nameVariant, scoreVariant, scoreWidth } = getSize(isLarge, columns.length);
 
   return (
     <Row>

@@ -12,6 +12,7 @@ const INDIC_NAME_STYLE = { fontFamily: 'System', fontWeight: '800' };
 const NAME_SIZES = { latin: 54, indic: 40, twoLines: 25 };
 // A slash descends below the digits, and at full size it would touch the caption.
 const SLASHED_FIGURE_FACTOR = 0.84;
+const NOT_OUT_MARK = '*';
 
 function Header({ groupName, startsAt }) {
   const { format, palette } = useCardCanvas();
@@ -67,8 +68,14 @@ function Headline({ figure, caption, isInline }) {
   const size = format.figureSize * (figure.includes('/') ? SLASHED_FIGURE_FACTOR : 1);
   return (
     <>
-      <CardText {...figureProps} y={format.figureY} size={size} maxWidth={186}>
-        {figure}
+      <CardText
+        {...figureProps}
+        y={format.figureY}
+        size={size}
+        maxWidth={186}
+        superscript={figure.endsWith(NOT_OUT_MARK) && NOT_OUT_MARK}
+      >
+        {figure.replace(NOT_OUT_MARK, '')}
       </CardText>
       <CardText y={format.captionY} size={21} maxWidth={170}>
         {caption}

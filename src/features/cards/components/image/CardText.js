@@ -8,6 +8,9 @@ import { useCardCanvas } from './CardCanvas';
 const LINE_BOX_WIDTH = 4000;
 // Tall enough for the marks above and below Devanagari letters.
 const LINE_HEIGHT_FACTOR = 1.6;
+// Fractions of the line's size and height that align a superscript's top with the digits' top.
+const SUPERSCRIPT_SIZE_FACTOR = 0.55;
+const SUPERSCRIPT_HEIGHT_FACTOR = 0.8;
 
 const ALIGNMENTS = {
   left: { alignItems: 'flex-start', anchorFraction: 0 },
@@ -34,6 +37,7 @@ export function CardText({
   maxWidth = CARD_CONTENT_WIDTH,
   align = 'left',
   size,
+  superscript,
   style,
   ...spanProps
 }) {
@@ -50,6 +54,8 @@ export function CardText({
   };
   // A transform does not change the layout, so one measurement is final.
   const fitStyle = {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
     transform: [{ scale: Math.min((maxWidth * scale) / textWidth, 1) }],
     transformOrigin: align,
   };
@@ -58,6 +64,15 @@ export function CardText({
     <View style={boxStyle}>
       <View style={fitStyle} onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width)}>
         <CardSpan size={size} style={[{ lineHeight }, style]} {...spanProps} />
+        {Boolean(superscript) && (
+          <CardSpan
+            {...spanProps}
+            size={size * SUPERSCRIPT_SIZE_FACTOR}
+            style={{ lineHeight: lineHeight * SUPERSCRIPT_HEIGHT_FACTOR }}
+          >
+            {superscript}
+          </CardSpan>
+        )}
       </View>
     </View>
   );

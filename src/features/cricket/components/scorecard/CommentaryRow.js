@@ -30,8 +30,8 @@ function OverEndRow({ item: { over, score } }) {
       <Text variant="caption" color="textSubtle" style={styles.text}>
         <Text color="textDefault" weight={600}>
           End of over {over.index + 1}
-        </Text>{' '}
-        · {formatCount(over.runs, 'run')}
+        </Text>
+        {` · ${formatCount(over.runs, 'run')}`}
       </Text>
       <Text variant="bodyStrong" isTabular>
         {formatInningsScore(score)}

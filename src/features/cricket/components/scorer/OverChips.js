@@ -62,7 +62,13 @@ export function OverChips({ over, onEdit }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  chips: { minHeight: sizes.touchTarget, alignItems: 'center', gap: CHIP_GAP },
+  chips: {
+    minHeight: sizes.touchTarget,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: CHIP_GAP,
+  },
   remainingBall: {
     width: BALL_CHIP_SIZE,
     height: BALL_CHIP_SIZE,

@@ -63,7 +63,7 @@ export function ScoreHeader({ state, isCompact }) {
           variant={scoreVariant}
           isCelebrated={lastEntry?.type === 'delivery' && isBoundaryShot(lastEntry.payload)}
         />
-        <Text variant={scoreVariant} color="textSubtle" isTabular>
+        <Text variant={scoreVariant} weight={500} color="textSubtle" isTabular>
           /{wickets}
         </Text>
         <Row isFlexible gap="xs" align="baseline" justify="flex-end">
@@ -82,11 +82,11 @@ export function ScoreHeader({ state, isCompact }) {
         <Text variant="title" color="accentText">
           {formatHeadline(state, isComplete)}
         </Text>
-        <Row gap="xs">
+        <Row gap="none">
           <LabeledValue label="Rate" value={formatRunRate(runs, elapsedBallCount)} />
           {requiredRuns !== null && (
             <LabeledValue
-              label="· Required"
+              label=" · Required"
               value={formatRunRate(requiredRuns, countRemainingBalls(state))}
             />
           )}
