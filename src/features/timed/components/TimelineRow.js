@@ -1,7 +1,9 @@
 import { formatClock, formatScoreline, sumScore } from '@toli/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Divider, Row, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
+import { useStableCallback } from '../../../utils/useStableCallback';
 import { describeEntry, formatEntry } from '../timedText';
 import { EntryMarker } from './EntryMarker';
 
@@ -17,19 +19,23 @@ export function BreakRow({ row: { breakName, score } }) {
   );
 }
 
-/** An entry on its team's side of the minute. It is pressable if it has `onPress`. */
-export function EntryRow({ session, row: { entry, score }, onPress }) {
-  const { team, entryName, playerName, caption } = describeEntry(session, entry);
-  const canAddScorer = session.canCorrect && entry.kind === 'goal' && !playerName;
-  const captionText = canAddScorer ? 'Add the scorer' : caption;
-  const hasScored = sumScore(entry.scoreChange) > 0;
+const MemoizedEntry = memo(function Entry({
+  sport,
+  entry,
+  team,
+  label,
+  title,
+  scoreText,
+  caption,
+  onPress,
+}) {
   const isMirrored = team === 'A';
   const Container = onPress ? Touchable : View;
 
   return (
     <Container
       accessible
-      aria-label={formatEntry(session, entry)}
+      aria-label={label}
       style={[styles.entryRow, isMirrored && styles.mirrored]}
       onPress={onPress}
     >
@@ -38,12 +44,7 @@ export function EntryRow({ session, row: { entry, score }, onPress }) {
         {entry.clock ? formatClock(entry.clock) : '–'}
       </Text>
       <Row isFlexible style={isMirrored && styles.mirrored}>
-        <EntryMarker
-          sport={session.match.sport}
-          kind={entry.kind}
-          team={team}
-          points={entry.scoreChange[team]}
-        />
+        <EntryMarker sport={sport} kind={entry.kind} team={team} points={entry.scoreChange[team]} />
         <Column isFlexible>
           <Row gap="xs" justify={isMirrored ? 'flex-end' : 'flex-start'}>
             <Text
@@ -52,22 +53,46 @@ export function EntryRow({ session, row: { entry, score }, onPress }) {
               numberOfLines={2}
               style={styles.title}
             >
-              {playerName ?? entryName}
+              {title}
             </Text>
-            {score && hasScored && (
+            {Boolean(scoreText) && (
               <Text variant="caption" color="textSubtle">
-                {formatScoreline(score)}
+                {scoreText}
               </Text>
             )}
           </Row>
-          {Boolean(captionText) && (
+          {Boolean(caption) && (
             <Text variant="caption" color="textSubtle" align={isMirrored ? 'right' : 'left'}>
-              {captionText}
+              {caption}
             </Text>
           )}
         </Column>
       </Row>
     </Container>
+  );
+});
+
+/**
+ * An entry on its team's side of the minute. It is pressable if it has `onPress`. A new `session`
+ * re-renders it only if its text changes.
+ */
+export function EntryRow({ session, row: { entry, score }, onPress }) {
+  const handlePress = useStableCallback(onPress);
+  const { team, entryName, playerName, caption } = describeEntry(session, entry);
+  const canAddScorer = session.canCorrect && entry.kind === 'goal' && !playerName;
+  const hasScored = sumScore(entry.scoreChange) > 0;
+
+  return (
+    <MemoizedEntry
+      sport={session.match.sport}
+      entry={entry}
+      team={team}
+      label={formatEntry(session, entry)}
+      title={playerName ?? entryName}
+      scoreText={score && hasScored && formatScoreline(score)}
+      caption={canAddScorer ? 'Add the scorer' : caption}
+      onPress={onPress && handlePress}
+    />
   );
 }
 
