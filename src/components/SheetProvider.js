@@ -15,7 +15,8 @@ export const SheetStatusContext = createContext(null);
  * Returns the functions that control the app's one bottom sheet:
  * - `openSheet(element)` shows `element` instead of any open sheet, and returns its key.
  * - `updateSheet(key, element)` replaces that sheet's element, for useLiveSheet. Null closes it.
- * - `pushSheet(element)` shows it over the open sheet, which keeps its state.
+ * - `pushSheet(element, key)` shows it over the open sheet, which keeps its state. It replaces a
+ *   sheet that was pushed with the same optional `key`.
  * - `closeSheet()` closes the top sheet.
  * - `closeAllSheets()` resolves once they are hidden. iOS presents a share sheet, a picker or a
  *   modal screen only after that.

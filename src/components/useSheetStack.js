@@ -22,9 +22,9 @@ export function useSheetStack() {
   const hideListenersRef = useRef([]);
 
   const controls = useMemo(() => {
-    function createSheet(element) {
+    function createSheet(element, key = ++lastKeyRef.current) {
       Keyboard.dismiss();
-      return { element, key: ++lastKeyRef.current };
+      return { element, key };
     }
     return {
       openSheet(element) {
@@ -33,10 +33,10 @@ export function useSheetStack() {
         return sheet.key;
       },
       updateSheet: (key, element) => setStack((current) => replaceElement(current, key, element)),
-      pushSheet(element) {
-        const sheet = createSheet(element);
+      pushSheet(element, key) {
+        const sheet = createSheet(element, key);
         setStack(({ sheets, isVisible }) => ({
-          sheets: isVisible ? [...sheets, sheet] : [sheet],
+          sheets: isVisible ? [...sheets.filter((other) => other.key !== key), sheet] : [sheet],
           isVisible: true,
         }));
       },

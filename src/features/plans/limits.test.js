@@ -8,6 +8,8 @@ import { pressButton, pressControl } from '../../../test/pressButton';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { createVendorServices } from '../../services/vendorServices';
 
+// A refusal's sheet cannot close until it has finished opening.
+const SHEET_ENTRY_MS = 500;
 const CREATE_GAME_ROUTE = 'POST /groups/group-1/games';
 const WATCH_AD_LABEL = 'Watch an ad for one bonus game';
 
@@ -55,9 +57,14 @@ async function scheduleRefusedGame({ isOwnPlan = true, ...options } = {}) {
     ...options,
   });
   await scheduleGame();
-  // The refusal's sheet cannot close until it has finished opening.
-  await advanceTime(500);
+  await advanceTime(SHEET_ENTRY_MS);
   return services;
+}
+
+async function addGuest(name) {
+  await pressButton('Add guest');
+  await userEvent.paste(screen.getByLabelText('Guest’s name'), name);
+  await pressButton('Add to the group');
 }
 
 test('a blocked series leads its owner to Plans', async () => {
@@ -82,6 +89,27 @@ test('the member limit’s sheet keeps the unsaved attendance under it', async (
   await pressButton('Mark attendance');
   await pressControl('checkbox', 'Arjun Nair');
   await pressButton('Add guest');
+
+  await pressButton('Not now');
+
+  expect(screen.getByRole('checkbox', { name: 'Arjun Nair' })).toBeChecked();
+});
+
+test('two refused guests open one sheet, over the unsaved attendance', async () => {
+  const { api } = await renderApp({ path: 'games/game-1', routes: { 'GET /home': buildHome() } });
+  await pressButton('Mark attendance');
+  await pressControl('checkbox', 'Arjun Nair');
+  await addGuest('Joel');
+  await addGuest('Sameer');
+  api.routes['POST /groups/group-1/guests'] = buildErrorReply(403, 'plan_limit_reached', {
+    plan: 'free',
+    limitName: 'memberCount',
+    maxCount: 20,
+    requiredCount: 21,
+    isOwnPlan: true,
+  });
+  await advanceTime(30_000);
+  await advanceTime(SHEET_ENTRY_MS);
 
   await pressButton('Not now');
 

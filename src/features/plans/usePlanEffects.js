@@ -12,6 +12,9 @@ import { OwnerLimitSheet } from './components/OwnerLimitSheet';
 import { isLimitError, resendAsBonusGame, retryLimitedWrites } from './refusedWrites';
 import { usePlan } from './usePlan';
 
+// Several refusals in a row show one sheet.
+const REFUSAL_SHEET_KEY = 'limit_refusal';
+
 /** Returns whether `route` shows the group or game that `write` failed to create. */
 function isRouteOfRefusedWrite({ name, params }, { type, payload }) {
   if (name === 'GroupDetail') return type === 'createGroup' && params.groupId === payload.groupId;
@@ -21,7 +24,7 @@ function isRouteOfRefusedWrite({ name, params }, { type, payload }) {
 function useLimitSheetOnRefusal() {
   const navigation = useContext(NavigationContainerRefContext);
   const { dispatch, getState } = useStore();
-  const { openSheet } = useSheet();
+  const { pushSheet } = useSheet();
 
   useWriteRefusal(({ error, writes: [write] }) => {
     if (!isLimitError(error)) return;
@@ -38,9 +41,12 @@ function useLimitSheetOnRefusal() {
     }
 
     if (violation.isOwnPlan) {
-      openSheet(<LimitSheet violation={violation} group={group} onAllowed={handleAllowed} />);
+      pushSheet(
+        <LimitSheet violation={violation} group={group} onAllowed={handleAllowed} />,
+        REFUSAL_SHEET_KEY,
+      );
     } else if (group && group.ownerId !== selectUser(getState()).id) {
-      openSheet(<OwnerLimitSheet violation={violation} group={group} />);
+      pushSheet(<OwnerLimitSheet violation={violation} group={group} />, REFUSAL_SHEET_KEY);
     }
   });
 }
