@@ -4,7 +4,7 @@ import { createAuthentication } from './features/auth/authentication.js';
 import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createValidator } from './http/validator.js';
-import { API_ROUTERS, PAGE_ROUTERS } from './routers.js';
+import { API_ROUTERS, PAGE_PATHS, PAGE_ROUTERS } from './routers.js';
 
 const MAX_JSON_BODY_SIZE = '256kb';
 
@@ -21,7 +21,7 @@ export function createApp(dependencies) {
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
-  app.use(PAGE_ROUTERS);
+  app.get(PAGE_PATHS, PAGE_ROUTERS);
   app.use(createAuthentication(dependencies));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use(createValidator(dependencies));

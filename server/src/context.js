@@ -9,11 +9,14 @@ import {
  * `database`, `now` and the signed-in `user` (null for jobs and public routes).
  */
 export function createContext(dependencies, user = null) {
+  // In Node 20, a key that is added after a spread gives each result its own hidden class, which
+  // slows every function that reads it. So the spread is last, and a transaction adds no key.
   return {
-    ...dependencies,
     database: createDatabase(dependencies.pool),
     now: dependencies.clock.getNow(),
     user,
+    runAfterCommit: null,
+    ...dependencies,
   };
 }
 
@@ -33,6 +36,8 @@ export async function runInTransaction(context, callback) {
       database,
       runAfterCommit: (listener) => commitListeners.push(listener),
     });
+    // COMMIT is never sent behind a statement that can still fail or block.
+    await database.waitForStatements();
     await database.queryRows('COMMIT');
   } catch (error) {
     await database.queryRows('ROLLBACK');

@@ -21,6 +21,17 @@ import { pollsRouter } from './features/polls/pollsRoutes.js';
 import { statsRouter } from './features/stats/statsRoutes.js';
 import { pageAssetRouter } from './pages/pageAssetRoutes.js';
 
+/** The paths of PAGE_ROUTERS. */
+export const PAGE_PATHS = [
+  '/assets/*path',
+  '/health',
+  '/invite/:code',
+  '/live/:token',
+  '/media/:fileName',
+  '/pay/:token',
+  '/ready',
+];
+
 /** Routes outside the OpenAPI contract, which need no session. */
 export const PAGE_ROUTERS = [
   healthRouter,
@@ -31,21 +42,22 @@ export const PAGE_ROUTERS = [
   payPageRouter,
 ];
 
+/** The busiest come first, because Express waits an event loop turn after each that does not match. */
 export const API_ROUTERS = [
+  matchesRouter,
+  gamesRouter,
+  paymentsRouter,
+  homeRouter,
+  membersRouter,
+  invitesRouter,
+  groupsRouter,
+  cardsRouter,
+  pollsRouter,
+  notificationsRouter,
   accountRouter,
   authRouter,
-  cardsRouter,
-  exampleRouter,
-  gamesRouter,
-  groupsRouter,
   historyRouter,
-  homeRouter,
-  invitesRouter,
-  matchesRouter,
-  membersRouter,
-  notificationsRouter,
-  paymentsRouter,
-  plansRouter,
-  pollsRouter,
   statsRouter,
+  plansRouter,
+  exampleRouter,
 ];

@@ -44,12 +44,8 @@ function buildQueryMethods(getResult) {
 
 /** Returns a database in which each statement is its own transaction. */
 export function createDatabase(pool) {
-  return {
-    ...buildQueryMethods((text, values) => sendQuery(pool, text, values)),
-    async executeStatement(text, values) {
-      await sendQuery(pool, text, values);
-    },
-  };
+  const getResult = (text, values) => sendQuery(pool, text, values);
+  return { executeStatement: getResult, ...buildQueryMethods(getResult) };
 }
 
 /**
@@ -60,26 +56,28 @@ export function createPipelinedDatabase(client) {
   const socket = client.connection.stream;
   // PostgreSQL aborts the transaction at the first error, so any later one is only a consequence.
   let firstError = null;
+  let lastResponse;
 
-  function sendPipelinedQuery(text, values) {
+  function executeStatement(text, values) {
     // The statements of one tick leave in one socket write.
     socket.cork();
     process.nextTick(() => socket.uncork());
-    return sendQuery(client, text, values).catch((error) => {
+    lastResponse = sendQuery(client, text, values).catch((error) => {
       firstError ??= error;
     });
   }
 
-  async function getResult(text, values) {
-    const result = await sendPipelinedQuery(text, values);
+  /** Returns the result of the last statement. */
+  async function waitForStatements() {
+    const result = await lastResponse;
     if (firstError) throw firstError;
     return result;
   }
 
-  return {
-    ...buildQueryMethods(getResult),
-    async executeStatement(text, values) {
-      sendPipelinedQuery(text, values);
-    },
-  };
+  function getResult(text, values) {
+    executeStatement(text, values);
+    return waitForStatements();
+  }
+
+  return { executeStatement, waitForStatements, ...buildQueryMethods(getResult) };
 }

@@ -8,6 +8,7 @@ export function createValidator({ isResponseValidationEnabled = false }) {
     apiSpec: OPENAPI_PATH,
     $refParser: { mode: 'dereference' },
     ajvFormats: { mode: 'full' },
+    fileUploader: false,
     // The validator's bearer scheme accepts any token; authentication.js checks sessions.
     validateSecurity: false,
     validateResponses: isResponseValidationEnabled,

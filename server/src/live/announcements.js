@@ -16,7 +16,7 @@ function runCommandAfterCommit({ runSocketCommand, runAfterCommit }, command) {
 }
 
 function announceToRooms(context, audience, announcement) {
-  runCommandAfterCommit(context, { ...audience, method: 'emit', args: ['changed', announcement] });
+  runCommandAfterCommit(context, { method: 'emit', args: ['changed', announcement], ...audience });
 }
 
 export function announceToGroup(context, groupId, announcement) {

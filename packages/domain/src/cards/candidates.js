@@ -29,5 +29,6 @@ export function rankCandidates(state) {
 
 /** Returns undefined if `membershipId` is not a player of the match. */
 export function findCandidate(state, membershipId) {
-  return rankCandidates(state).find((candidate) => candidate.membershipId === membershipId);
+  const player = summarizePlayers(state).find((row) => row.membershipId === membershipId);
+  return player && buildCandidate(state.sport, player);
 }

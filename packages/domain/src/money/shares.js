@@ -40,20 +40,21 @@ export function computeShare({ membershipId, splitPaise, isDifferenceSettled, pa
   const amountPaise = coveredPaise > 0 && !isDifferenceSettled ? coveredPaise : splitPaise;
   const activePayments = listActivePayments(payments);
   const refunds = activePayments.filter((payment) => payment.amountPaise < 0);
-  const share = {
+  const balancePaise = amountPaise - coveredPaise;
+  return {
     membershipId,
+    status: getShareStatus({ claimedPaise, balancePaise, paidPaise, waivedPaise }),
     amountPaise,
     splitPaise,
     paidPaise,
     refundedPaise: Math.abs(sumField(refunds, 'amountPaise')),
     claimedPaise,
     waivedPaise,
-    balancePaise: amountPaise - coveredPaise,
+    balancePaise,
     differencePaise: splitPaise - amountPaise,
     isDifferenceSettled,
     payments: activePayments,
   };
-  return { ...share, status: getShareStatus(share) };
 }
 
 /** No money moves for the collector's own share, so it is paid and follows the split. */

@@ -1,5 +1,5 @@
 import { createNotFoundError } from '../../apiError.js';
-import { buildJsonArray, buildJsonObject, buildJsonText } from '../../database/jsonSql.js';
+import { buildJsonArray, buildJsonText } from '../../database/jsonSql.js';
 import { buildPage, decodeCursor } from '../../http/pagination.js';
 import { joinRawJson, RawJson } from '../../http/rawJson.js';
 import { requireGroupReader } from '../groups/groupAccess.js';
@@ -25,36 +25,36 @@ const SERIES_JSON = `
   SELECT json_build_object('weekday', weekday, 'isBlocked', is_blocked)
   FROM series WHERE series.id = games.series_id AND is_active`;
 
+/** The select list that determines who pays whom, for a query over `games`. */
+export const SPLIT_COLUMNS = `
+  games.id, games.group_id AS "groupId", games.status, games.total_cost_paise AS "totalCostPaise",
+  games.player_cap AS "playerCap", games.is_attendance_saved AS "isAttendanceSaved",
+  games.collector_id AS "collectorId", games.collector_upi_id AS "collectorUpiId",
+  ${RSVPS_JSON} AS rsvps, ${SPONSORS_JSON} AS sponsors`;
+
 /** The select list of the game document without its matches, for a query over `games`. */
 export const GAME_COLUMNS = `
-  games.id, games.version, games.group_id AS "groupId", games.sport, games.venue,
-  format_iso(games.starts_at) AS "startsAt", games.total_cost_paise AS "totalCostPaise",
-  games.status, games.player_cap AS "playerCap", games.is_attendance_saved AS "isAttendanceSaved",
-  games.is_bonus AS "isBonus", games.collector_id AS "collectorId",
-  games.collector_upi_id AS "collectorUpiId", games.created_by AS "createdBy",
-  ${RSVPS_JSON} AS rsvps, ${SPONSORS_JSON} AS sponsors, (${SERIES_JSON}) AS series,
-  ${GAME_PAYMENT_COLUMNS}`;
+  ${SPLIT_COLUMNS}, games.version, games.sport, games.venue,
+  format_iso(games.starts_at) AS "startsAt", games.is_bonus AS "isBonus",
+  games.created_by AS "createdBy", (${SERIES_JSON}) AS series, ${GAME_PAYMENT_COLUMNS}`;
 
 /** The text of the game document, for a query over `games`. */
 export const GAME_JSON = buildJsonText(`${GAME_COLUMNS}, ${GAME_MATCH_COLUMNS}`);
 
+const SELECT_GAME = `
+  SELECT ${GAME_JSON} AS json FROM games
+  WHERE id = $1 AND ${buildReaderCondition('games.group_id', '$2')}`;
+
 /** Returns the GAME_COLUMNS without an access check, or undefined. */
 export function findGame(database, gameId) {
-  return database.queryJson(
-    `SELECT ${buildJsonObject(GAME_COLUMNS)} AS json FROM games WHERE id = $1`,
-    [gameId],
-  );
+  return database.queryRow(`SELECT ${GAME_COLUMNS} FROM games WHERE id = $1`, [gameId]);
 }
 
 /** Returns the game document. Throws status 404 unless the user may read its group. */
 export async function getGame({ database, user }, gameId) {
-  const row = await database.queryRow(
-    `SELECT ${GAME_JSON} AS json FROM games
-     WHERE id = $1 AND ${buildReaderCondition('games.group_id', '$2')}`,
-    [gameId, user.id],
-  );
-  if (!row) throw createNotFoundError('gameId', gameId);
-  return new RawJson(row.json);
+  const text = await database.queryJson(SELECT_GAME, [gameId, user.id]);
+  if (!text) throw createNotFoundError('gameId', gameId);
+  return new RawJson(text);
 }
 
 /** Returns a page of the group's game documents, latest start first. */

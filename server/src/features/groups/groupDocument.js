@@ -44,9 +44,9 @@ function serializeGroup({ rosterRevision, rosterText, pollParts, ...group }, cac
   partsByGroupId.set(group.id, parts);
   const [memberships, ...polls] = parts.map((part) => part.text);
   return serializeObject({
-    ...group,
     memberships: new RawJson(memberships),
     polls: joinRawJson(polls),
+    ...group,
   });
 }
 

@@ -1,6 +1,5 @@
 import { buildInviteUrl, getFirstName } from '@toli/domain';
 import { lockGroup, requireCaptain } from '../groups/groupAccess.js';
-import { findMembershipByUser, updateMembership } from '../members/membersQueries.js';
 import { notifyUsers } from '../notifications/notify.js';
 import { insertInviteMail } from './inviteMailQueries.js';
 import * as queries from './invitesQueries.js';
@@ -20,12 +19,10 @@ function buildInviteMail({ user, publicUrl }, { name, inviteCode }) {
 /** If `email` has an account outside the group, lifts any removal and adds an inbox row. */
 async function inviteExistingUser(context, group, email) {
   const { database, user } = context;
-  const invitee = await queries.findUserByEmail(database, email);
-  if (!invitee) return;
-  const membership = await findMembershipByUser(database, group.id, invitee.id);
-  if (membership && !membership.isArchived) return;
+  const invitee = await queries.findInvitee(database, group.id, email);
+  if (!invitee || invitee.isMember) return;
 
-  if (membership) await updateMembership(database, { ...membership, archiveReason: 'left' });
+  if (invitee.isRemoved) await queries.allowRejoining(database, group.id, invitee.id);
   await notifyUsers(context, [invitee.id], {
     type: 'group_invite',
     groupId: group.id,

@@ -33,6 +33,20 @@ export function findGroupByCode(database, inviteCode, now) {
   );
 }
 
-export function findUserByEmail(database, email) {
-  return database.queryRow('SELECT id FROM users WHERE email = $1', [email]);
+/** Returns `{ id, isMember, isRemoved }` for the account of `email`, or undefined if there is none. */
+export function findInvitee(database, groupId, email) {
+  return database.queryRow(
+    `SELECT users.id, is_archived IS FALSE AS "isMember",
+       archive_reason IS NOT DISTINCT FROM 'removed' AS "isRemoved"
+     FROM users LEFT JOIN memberships ON user_id = users.id AND group_id = $1
+     WHERE email = $2`,
+    [groupId, email],
+  );
+}
+
+export function allowRejoining(database, groupId, userId) {
+  return database.executeStatement(
+    "UPDATE memberships SET archive_reason = 'left' WHERE group_id = $1 AND user_id = $2",
+    [groupId, userId],
+  );
 }

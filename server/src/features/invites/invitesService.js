@@ -56,12 +56,15 @@ async function addMember(context, group) {
 /** The row keeps its id, and so its history and dues. The player count does not change. */
 async function claimGuest(context, group, guestId) {
   const { database, user } = context;
-  const guest = await memberQueries.findMembership(database, group.id, guestId);
+  const [guest, captainUserIds] = await Promise.all([
+    memberQueries.findMembership(database, group.id, guestId),
+    memberQueries.listCaptainUserIds(database, group.id),
+  ]);
   if (guest?.role !== 'guest' || guest.isArchived) {
     throw new ApiError(409, 'guest_unavailable', `guestId ${guestId} is not an active guest`);
   }
   await memberQueries.updateMembership(database, { ...guest, userId: user.id, role: 'member' });
-  await notifyUsers(context, await memberQueries.listCaptainUserIds(database, group.id), {
+  await notifyUsers(context, captainUserIds, {
     type: 'guest_claimed',
     groupId: group.id,
     authorId: user.id,

@@ -46,10 +46,14 @@ function requireLogCapacity(eventCount, byteCount) {
   throw new ApiError(409, 'event_limit_reached', message);
 }
 
+// One write's state is the next write's previous state, for as long as its snapshot is cached.
+const playersByState = new WeakMap();
+
 /** Writes only the rows that changed, which after a ball are usually the batter and the bowler. */
 async function storePlayerChanges(database, match, previousState, state) {
-  const previousPlayers = summarizePlayers(previousState);
+  const previousPlayers = playersByState.get(previousState) ?? summarizePlayers(previousState);
   const players = summarizePlayers(state);
+  playersByState.set(state, players);
   const changedPlayers = players.filter(
     (player, index) => !isDeepStrictEqual(player, previousPlayers[index]),
   );

@@ -9,17 +9,17 @@ const MATCH_LOG_JSON = buildJsonText(
   `$1::uuid AS id, games.id AS "gameId", ${EVENTS_JSON} AS events`,
 );
 
+const SELECT_MATCH_LOG = `
+  SELECT ${GAME_JSON} AS game, ${MATCH_LOG_JSON} AS "matchLog" FROM games
+  WHERE id = (SELECT game_id FROM matches WHERE id = $1)
+    AND ${buildReaderCondition('games.group_id', '$3')}`;
+
 /**
  * Returns `{ game, matchLog }` with the events after `afterSeq`, or with none if it is null. One
  * statement reads both, so they agree. Throws status 404 unless the user may read the group.
  */
 export async function getMatchLog({ database, user }, matchId, afterSeq) {
-  const row = await database.queryRow(
-    `SELECT ${GAME_JSON} AS game, ${MATCH_LOG_JSON} AS "matchLog" FROM games
-     WHERE id = (SELECT game_id FROM matches WHERE id = $1)
-       AND ${buildReaderCondition('games.group_id', '$3')}`,
-    [matchId, afterSeq, user.id],
-  );
+  const row = await database.queryRow(SELECT_MATCH_LOG, [matchId, afterSeq, user.id]);
   if (!row) throw createNotFoundError('matchId', matchId);
   return { game: new RawJson(row.game), matchLog: new RawJson(row.matchLog) };
 }

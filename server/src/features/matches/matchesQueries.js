@@ -57,7 +57,7 @@ export async function countMatches(database, gameId) {
 export function upsertPlayers(database, match, players) {
   return database.executeStatement(
     `MERGE INTO match_players
-     USING json_to_recordset($3) AS player ("membershipId" uuid, team text, result text, figures jsonb)
+     USING jsonb_to_recordset($3) AS player ("membershipId" uuid, team text, result text, figures jsonb)
        ON match_id = $2 AND membership_id = "membershipId"
      WHEN MATCHED THEN UPDATE SET team = player.team, result = player.result, figures = player.figures
      WHEN NOT MATCHED THEN INSERT (group_id, match_id, membership_id, team, result, figures)

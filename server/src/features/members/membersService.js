@@ -28,8 +28,10 @@ async function requireGuestCapacity({ database }, groupId) {
 export async function addGuest(context, groupId, fields) {
   const group = await lockGroup(context, groupId);
   requireCaptain(group.actor);
-  await requireGuestCapacity(context, groupId);
-  if (!fields.isArchived) await requireMemberCapacity(context, group);
+  await Promise.all([
+    requireGuestCapacity(context, groupId),
+    !fields.isArchived && requireMemberCapacity(context, group),
+  ]);
   const isStored = await queries.upsertGuest(context.database, {
     id: fields.id,
     groupId,

@@ -9,7 +9,7 @@ export function buildPaymentsJson(conditionSql) {
     FROM payments WHERE ${conditionSql} ORDER BY seq`);
 }
 
-const SHARE_DETAILS_JSON = `
+export const SHARE_DETAILS_JSON = `
   SELECT coalesce(json_object_agg(membership_id, json_build_object(
     'settledPaise', settled_paise, 'reminderCount', reminder_count,
     'hasPayLink', pay_token IS NOT NULL

@@ -28,12 +28,12 @@ export function listMemberGames(database, gameIds, userId) {
   return database.queryJson(`SELECT ${MEMBER_GAMES_JSON} AS json`, [gameIds, userId]);
 }
 
+const SELECT_READABLE_GAMES = `
+  SELECT ${GAME_JSON} AS json FROM games
+  WHERE id = ANY($1) AND ${buildReaderCondition('games.group_id', '$2')}`;
+
 export function listReadableGames(database, gameIds, userId) {
-  return database.queryRows(
-    `SELECT ${GAME_JSON} AS json FROM games
-     WHERE id = ANY($1) AND ${buildReaderCondition('games.group_id', '$2')}`,
-    [gameIds, userId],
-  );
+  return database.queryRows(SELECT_READABLE_GAMES, [gameIds, userId]);
 }
 
 /** Inserts `payments`. A stored one keeps its amount and its payer. */

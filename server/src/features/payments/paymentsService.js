@@ -9,11 +9,11 @@ import {
 } from '@toli/domain';
 import { ApiError, createNotFoundError } from '../../apiError.js';
 import { joinRawJson } from '../../http/rawJson.js';
-import { findGame } from '../games/gameDocument.js';
 import { loadHomeDues } from './duesService.js';
 import { createAccessError, lockManagedGame, lockPaymentGames } from './paymentLocks.js';
 import { notifyCollectors } from './paymentNotifications.js';
 import * as queries from './paymentsQueries.js';
+import { findShareInputs } from './sharesQueries.js';
 import { storeGameShares } from './shareStore.js';
 
 // Void and merged records stay in the game document, so their number is bounded.
@@ -40,7 +40,7 @@ async function changePayments(context, entries, applyEntry) {
       .map((payment) => ({ ...payment, gameId, groupId })),
   );
   await queries.upsertPayments(context.database, changedPayments);
-  await storeGameShares(context, games);
+  for (const game of games) await storeGameShares(context, game);
   return games;
 }
 
@@ -96,8 +96,8 @@ export async function reviewPayments(context, { action, payments }) {
 
 export async function settleDifference(context, gameId, settlements) {
   await lockManagedGame(context, gameId);
-  const game = await findGame(context.database, gameId);
-  await storeGameShares(context, [applySettlements(game, settlements)]);
+  const game = await findShareInputs(context.database, gameId);
+  await storeGameShares(context, applySettlements(game, settlements));
 }
 
 /** Returns the games of `entries` (`[{ gameId }]`). An archived member gets their dues instead. */

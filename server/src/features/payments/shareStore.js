@@ -1,6 +1,5 @@
 import { computeGameSplit, computeShares, isShareOpen } from '@toli/domain';
 import { ApiError } from '../../apiError.js';
-import { findGame } from '../games/gameDocument.js';
 import * as queries from './sharesQueries.js';
 
 function requirePayable(game, shares) {
@@ -10,13 +9,8 @@ function requirePayable(game, shares) {
   }
 }
 
-function buildShareRows(game) {
-  const { costPaise, sponsoredPaise, payerCount, roundingPaise } = computeGameSplit(game);
-  const shares = computeShares(game);
-  requirePayable(game, shares);
-  return shares.map((share) => ({
-    group_id: game.groupId,
-    game_id: game.id,
+function buildShareRow(game, share) {
+  return {
     membership_id: share.membershipId,
     amount_paise: share.amountPaise,
     status: share.status,
@@ -25,19 +19,23 @@ function buildShareRows(game) {
     balance_paise: share.balancePaise,
     is_difference_settled: share.isDifferenceSettled,
     is_open: isShareOpen(share),
-    collector_id: game.collectorId,
-    split: { costPaise, sponsoredPaise, payerCount, roundingPaise },
     settled_paise: game.shareDetails[share.membershipId]?.settledPaise,
-  }));
+  };
 }
 
-/** Stores the shares of the game documents `games`, which the transaction has locked. */
-export function storeGameShares({ database, now }, games) {
-  const gameIds = games.map((game) => game.id);
-  return queries.replaceShares(database, gameIds, games.flatMap(buildShareRows), now);
+/** Stores the shares of a locked `game`, which has at least the fields of findShareInputs. */
+export function storeGameShares({ database, now }, game) {
+  const { costPaise, sponsoredPaise, payerCount, roundingPaise } = computeGameSplit(game);
+  const shares = computeShares(game);
+  requirePayable(game, shares);
+  return queries.replaceShares(database, game, {
+    rows: shares.map((share) => buildShareRow(game, share)),
+    split: { costPaise, sponsoredPaise, payerCount, roundingPaise },
+    now,
+  });
 }
 
-/** Call it after changing the attendees, cost, sponsors, collector or status of a locked game. */
+/** Call it after changing the attendees, cost, sponsors or collector of a locked game, or cancelling it. */
 export async function storeShares(context, gameId) {
-  await storeGameShares(context, [await findGame(context.database, gameId)]);
+  await storeGameShares(context, await queries.findShareInputs(context.database, gameId));
 }

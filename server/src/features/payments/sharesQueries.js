@@ -1,3 +1,21 @@
+import { buildJsonArray, buildJsonObject } from '../../database/jsonSql.js';
+import { SPLIT_COLUMNS } from '../games/gameDocument.js';
+import { SHARE_DETAILS_JSON } from './gamePaymentColumns.js';
+
+const PAYMENT_AMOUNTS_JSON = buildJsonArray(`
+  SELECT membership_id AS "membershipId", amount_paise AS "amountPaise", status
+  FROM payments WHERE game_id = games.id`);
+
+const SELECT_SHARE_INPUTS = `
+  SELECT ${buildJsonObject(`${SPLIT_COLUMNS},
+    ${PAYMENT_AMOUNTS_JSON} AS payments, (${SHARE_DETAILS_JSON}) AS "shareDetails"`)} AS json
+  FROM games WHERE id = $1`;
+
+/** Returns the part of the game document that determines its shares. */
+export function findShareInputs(database, gameId) {
+  return database.queryJson(SELECT_SHARE_INPUTS, [gameId]);
+}
+
 const COMPUTED_COLUMNS = [
   'amount_paise',
   'status',
@@ -15,23 +33,28 @@ function qualifyColumns(tableName) {
   return COMPUTED_COLUMNS.map((column) => `${tableName}.${column}`).join(', ');
 }
 
+const OBSOLETE_CONDITION =
+  'game_id = $1 AND membership_id <> ALL (ARRAY(SELECT membership_id FROM computed))';
+
 // An obsolete share that had reminders is zeroed instead of deleted, so that its reminder_count
 // still applies if the player is marked present again.
 const REPLACE_SHARES = `
-  WITH computed AS (SELECT * FROM json_populate_recordset(NULL::shares, $2)),
+  WITH computed AS (
+    SELECT *, $4::uuid AS collector_id, $5::jsonb AS split FROM jsonb_to_recordset($2) AS share (
+      membership_id uuid, amount_paise bigint, status text, split_paise integer, paid_paise bigint,
+      balance_paise bigint, is_difference_settled boolean, is_open boolean, settled_paise integer
+    )
+  ),
   deleted AS (
-    DELETE FROM shares
-    WHERE game_id = ANY($1) AND reminder_count = 0
-      AND (game_id, membership_id) NOT IN (SELECT game_id, membership_id FROM computed)
+    DELETE FROM shares WHERE ${OBSOLETE_CONDITION} AND reminder_count = 0
   ),
   zeroed AS (
     UPDATE shares SET amount_paise = 0, split_paise = 0, paid_paise = 0, balance_paise = 0,
       status = 'paid', is_open = false, paid_at = NULL, pay_token = NULL
-    WHERE game_id = ANY($1) AND reminder_count > 0
-      AND (game_id, membership_id) NOT IN (SELECT game_id, membership_id FROM computed)
+    WHERE ${OBSOLETE_CONDITION} AND reminder_count > 0
   )
   INSERT INTO shares (group_id, game_id, membership_id, ${COMPUTED_COLUMNS.join(', ')}, paid_at)
-  SELECT group_id, game_id, membership_id, ${qualifyColumns('computed')},
+  SELECT $6, $1, membership_id, ${qualifyColumns('computed')},
     CASE WHEN status = 'paid' THEN $3::timestamptz END
   FROM computed
   ON CONFLICT (game_id, membership_id) DO UPDATE
@@ -41,9 +64,16 @@ const REPLACE_SHARES = `
       CASE WHEN excluded.balance_paise = shares.balance_paise THEN shares.last_requested_at END
   WHERE (${qualifyColumns('shares')}) IS DISTINCT FROM (${qualifyColumns('excluded')})`;
 
-/** Makes `rows` the shares of `gameIds`. Their keys are column names. */
-export function replaceShares(database, gameIds, rows, now) {
-  return database.executeStatement(REPLACE_SHARES, [gameIds, JSON.stringify(rows), now]);
+/** Makes `rows`, whose keys are column names, the shares of `game`. Each stores a copy of `split`. */
+export function replaceShares(database, game, { rows, split, now }) {
+  return database.executeStatement(REPLACE_SHARES, [
+    game.id,
+    JSON.stringify(rows),
+    now,
+    game.collectorId,
+    split,
+    game.groupId,
+  ]);
 }
 
 /** Returns the share's token, which is `newToken` unless it has one, or undefined without a share. */
