@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { cancelGame, getGame } from './factories/games.js';
 import { createGroup } from './factories/groups.js';
+import { getInbox } from './factories/notifications.js';
 import {
   buildTransfer,
   claimPayment,
@@ -213,3 +214,19 @@ describe('PATCH /payments', () => {
     expect((await sendReview(member, 'reject', claim)).body.code).toBe('payment_conflict');
   });
 });
+
+test.each([
+  ['captain', ['Rohan says your ₹150 hasn’t arrived']],
+  ['member', []],
+])(
+  'a claim that the %s rejects gives its payer the notifications %j',
+  async (actorKey, expectedTitles) => {
+    const setup = await createSplitGame(server);
+    const claim = await claimPayment(setup.member, setup.game);
+
+    await sendReview(setup[actorKey], 'reject', claim);
+
+    const { notifications } = await getInbox(setup.member);
+    expect(notifications.map(({ title }) => title)).toEqual(expectedTitles);
+  },
+);

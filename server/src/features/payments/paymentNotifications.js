@@ -1,4 +1,11 @@
-import { formatIndiaDay, formatRupees, getFirstName, partitionByKey, sumField } from '@toli/domain';
+import {
+  findPayment,
+  formatIndiaDay,
+  formatRupees,
+  getFirstName,
+  partitionByKey,
+  sumField,
+} from '@toli/domain';
 import { addDuration, HOUR_MS } from '../../clock.js';
 import { runInTransaction } from '../../context.js';
 import { notifyUsers } from '../notifications/notify.js';
@@ -42,6 +49,22 @@ export async function requestPayments(context, gameId, membershipIds) {
   });
   const formatTitle = (amount) => `${getFirstName(user.displayName)} requests ${amount}`;
   await notifyPayers(context, shares, 'payment_requested', formatTitle);
+}
+
+/** Requests the share again from each payer whose claim in `rejections` another user rejected. */
+export async function notifyRejectedPayers(context, games, rejections) {
+  const { database, user, now } = context;
+  const formatTitle = (amount) =>
+    `${getFirstName(user.displayName)} says your ${amount} hasn’t arrived`;
+  for (const { id: gameId, actor, payments } of games) {
+    const membershipIds = rejections
+      .filter((rejection) => rejection.gameId === gameId)
+      .map((rejection) => findPayment(payments, rejection.id).membershipId)
+      .filter((id) => id !== actor.id);
+    const request = { gameId, membershipIds, now, requestedBefore: now };
+    const shares = await queries.markSharesRequested(database, request);
+    await notifyPayers(context, shares, 'payment_requested', formatTitle);
+  }
 }
 
 export function sendPaymentReminders(jobContext) {

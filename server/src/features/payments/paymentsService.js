@@ -11,7 +11,7 @@ import { ApiError, createNotFoundError } from '../../apiError.js';
 import { joinRawJson } from '../../http/rawJson.js';
 import { loadHomeDues } from './duesService.js';
 import { createAccessError, lockManagedGame, lockPaymentGames } from './paymentLocks.js';
-import { notifyCollectors } from './paymentNotifications.js';
+import { notifyCollectors, notifyRejectedPayers } from './paymentNotifications.js';
 import * as queries from './paymentsQueries.js';
 import { findShareInputs } from './sharesQueries.js';
 import { storeGameShares } from './shareStore.js';
@@ -88,10 +88,11 @@ export async function recordPayments(context, { transferId, status, payments }) 
 
 export async function reviewPayments(context, { action, payments }) {
   const reviews = payments.map((payment) => ({ ...payment, action }));
-  await changePayments(context, reviews, (game, review) => {
+  const games = await changePayments(context, reviews, (game, review) => {
     requireReviewable(game, review);
     return reviewPayment(game.payments, review);
   });
+  if (action === 'reject') await notifyRejectedPayers(context, games, reviews);
 }
 
 export async function settleDifference(context, gameId, settlements) {
