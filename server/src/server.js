@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
+import { createSessionLoader } from './features/auth/sessionLoader.js';
 import { createHttpServerOptions } from './http/httpServerOptions.js';
 import { createSocketRelay } from './live/socketRelay.js';
 import { createSocketServer } from './live/socketServer.js';
@@ -10,8 +11,10 @@ import { createSocketServer } from './live/socketServer.js';
  * `wrapApp` receives the Express app and returns the request listener to use.
  */
 export async function startServer(baseDependencies, listenOptions, wrapApp = (app) => app) {
-  const io = createSocketServer(baseDependencies);
-  const dependencies = { ...baseDependencies, io, runSocketCommand: createSocketRelay(io) };
+  const sessionLoader = createSessionLoader(baseDependencies);
+  const io = createSocketServer({ ...baseDependencies, sessionLoader });
+  const runSocketCommand = createSocketRelay(io);
+  const dependencies = { ...baseDependencies, sessionLoader, io, runSocketCommand };
   const app = createApp(dependencies);
   // Mounting `app` in another one changes its prototypes, so it precedes the options.
   const requestListener = wrapApp(app, dependencies);

@@ -44,13 +44,16 @@ export function insertSession(database, { tokenHash, userId, expiresAt }) {
   );
 }
 
-export function findSessionUser(database, tokenHash, now) {
-  return database.queryJson(
-    `SELECT ${buildJsonObject(USER_COLUMNS)} AS json
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE token_hash = $1 AND expires_at > $2`,
-    [tokenHash, now],
-  );
+const SELECT_SESSION_USERS = `
+  SELECT json_agg((
+    SELECT ${buildJsonObject(USER_COLUMNS)} FROM sessions JOIN users ON users.id = sessions.user_id
+    WHERE token_hash = requested.hash AND expires_at > $2
+  ) ORDER BY position) AS json
+  FROM unnest($1::text[]) WITH ORDINALITY AS requested (hash, position)`;
+
+/** Returns the user of each of `tokenHashes` in order, or null for an unknown or expired session. */
+export function listSessionUsers(database, tokenHashes, now) {
+  return database.queryJson(SELECT_SESSION_USERS, [tokenHashes, now]);
 }
 
 export function deleteSession(database, tokenHash) {

@@ -70,8 +70,8 @@ export async function verifySignInCode(context, email, code) {
 }
 
 /** Returns the user whose unexpired session has `token`. Throws status 401 otherwise. */
-export async function authenticateToken({ database, now }, token) {
-  const user = await queries.findSessionUser(database, hashSecret(token), now);
+export async function authenticateToken({ sessionLoader }, token) {
+  const user = await sessionLoader.load(hashSecret(token));
   if (!user) {
     throw new ApiError(401, 'unauthenticated', 'the bearer token is missing, unknown or expired');
   }

@@ -1,4 +1,3 @@
-import { createContext } from '../../context.js';
 import { authenticateToken } from './authService.js';
 
 const PUBLIC_PATHS = new Set(['/auth/code', '/auth/verify']);
@@ -11,7 +10,7 @@ export function getBearerToken(request) {
 export function createAuthentication(dependencies) {
   return async (request, response, next) => {
     if (!PUBLIC_PATHS.has(request.path)) {
-      request.user = await authenticateToken(createContext(dependencies), getBearerToken(request));
+      request.user = await authenticateToken(dependencies, getBearerToken(request));
     }
     next();
   };
