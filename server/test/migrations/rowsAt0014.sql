@@ -38,6 +38,7 @@ BEGIN
     'completed', 'A', 'Chargers won 2–0', '{}', captain_id, created_at);
   INSERT INTO match_players (group_id, match_id, membership_id, team, result, figures)
   VALUES (group_id, match_id, captain_id, 'A', 'won', '{"goalCount": 2}');
+  UPDATE matches SET player_of_match_id = captain_id;
 
   INSERT INTO notifications (user_id, group_id, type, title, body, subject, created_at, push_due_at)
   VALUES (user_id, group_id, 'game_changed', 'New venue', 'Baner Football', '{}', created_at, created_at);

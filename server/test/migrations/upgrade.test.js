@@ -57,6 +57,14 @@ describe('a database upgraded from migration 0014', () => {
     ]);
   });
 
+  test('keeps an award when its game is moved', async () => {
+    await server.pool.query("UPDATE games SET starts_at = '2027-04-26T01:30:00Z'");
+
+    expect((await getPersonalStats(captain)).sports).toMatchObject([
+      { totals: { winCount: 1, awardCount: 1 } },
+    ]);
+  });
+
   test('subtracts a stored match that is deleted', async () => {
     await readBody(captain.delete(`/games/${GAME_ID}/matches/${MATCH_ID}`));
 
