@@ -3,6 +3,10 @@ import { announceToGroup } from '../../live/announcements.js';
 import { requireCaptain } from '../groups/groupAccess.js';
 import * as queries from './gamesQueries.js';
 
+export function announceGameChange(context, { id, groupId, version }) {
+  announceToGroup(context, groupId, { entity: 'game', id, seq: version });
+}
+
 /**
  * Starts a write to a game document: locks the row, increments its version and announces the
  * change. Returns the game's columns with the user's membership as `actor`:
@@ -12,7 +16,7 @@ import * as queries from './gamesQueries.js';
 export async function lockGameUnchecked(context, gameId) {
   const game = await queries.incrementGameVersion(context.database, gameId, context.user?.id);
   if (!game) throw createNotFoundError('gameId', gameId);
-  announceToGroup(context, game.groupId, { entity: 'game', id: gameId, seq: game.version });
+  announceGameChange(context, game);
   return game;
 }
 

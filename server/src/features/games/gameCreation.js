@@ -1,5 +1,5 @@
-import { announceToGroup } from '../../live/announcements.js';
 import { consumeGameQuota } from '../plans/gameQuota.js';
+import { announceGameChange } from './gameAccess.js';
 import { notifyGameScheduled } from './gameNotifications.js';
 import * as queries from './gamesQueries.js';
 
@@ -16,7 +16,7 @@ export async function addGame(context, group, { sponsors = [], ...fields }) {
     createdAt: context.now,
   });
   if (sponsors.length > 0) await queries.insertSponsors(context.database, game, sponsors);
-  announceToGroup(context, group.id, { entity: 'game', id: game.id, seq: game.version });
+  announceGameChange(context, game);
   await notifyGameScheduled(context, game);
   return game;
 }

@@ -7,7 +7,8 @@ export const BOOKING_COLUMNS = `
   player_cap AS "playerCap", collector_id AS "collectorId", collector_upi_id AS "collectorUpiId",
   series_id AS "seriesId", (SELECT name FROM groups WHERE groups.id = games.group_id) AS "groupName"`;
 
-const LOCKED_GAME_JSON = buildJsonObject(`${BOOKING_COLUMNS},
+/** BOOKING_COLUMNS with the membership of the user $2 as `actor`. */
+export const LOCKED_GAME_JSON = buildJsonObject(`${BOOKING_COLUMNS},
   (SELECT json_build_object('id', actor.id, 'role', role, 'isArchived', is_archived)
    FROM memberships actor WHERE actor.group_id = games.group_id AND user_id = $2) AS actor`);
 

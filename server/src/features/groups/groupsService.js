@@ -4,8 +4,8 @@ import { announceToUsers, subscribeUserToGroup } from '../../live/announcements.
 import { parseField } from '../../parseField.js';
 import { generateCode } from '../../secrets.js';
 import { requireDisplayName } from '../account/displayName.js';
-import { getActionTarget } from '../members/memberAccess.js';
-import { insertMembership, updateMembership } from '../members/membersQueries.js';
+import { requireActionTarget } from '../members/memberAccess.js';
+import { findMembership, insertMembership, updateMembership } from '../members/membersQueries.js';
 import { replaceCollectorUpiId } from '../payments/collector.js';
 import { requireGroupCapacity } from '../plans/planLimits.js';
 import { lockGroup, requireCaptain, requireOwner } from './groupAccess.js';
@@ -86,10 +86,14 @@ async function requireNewOwnerCapacity(context, userId) {
 
 /** Makes a member the owner and a captain. Existing games keep their collector and UPI ID. */
 export async function transferGroup(context, groupId, fields) {
-  const group = await lockGroup(context, groupId);
+  const { membershipId } = fields;
+  const [group, membership] = await Promise.all([
+    lockGroup(context, groupId),
+    findMembership(context.database, groupId, membershipId),
+  ]);
   requireOwner(group, context.user);
   const upiId = parseField(fields, 'upiId', parseUpiId);
-  const membership = await getActionTarget(context, group, 'transferGroup', fields.membershipId);
+  requireActionTarget(group, 'transferGroup', { membershipId, membership });
   await requireNewOwnerCapacity(context, membership.userId);
 
   await updateMembership(context.database, { ...membership, role: 'captain' });

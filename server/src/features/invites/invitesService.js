@@ -94,10 +94,12 @@ async function restoreMembership(context, group, membership, guestId) {
 export async function joinGroup(context, inviteCode, guestId) {
   const { database, user } = context;
   requireDisplayName(user);
-  const group = await queries.incrementGroupVersionByCode(database, inviteCode);
+  const [group, membership] = await Promise.all([
+    queries.incrementGroupVersionByCode(database, inviteCode),
+    memberQueries.findMembershipByInviteCode(database, inviteCode, user.id),
+  ]);
   if (!group) throw createUnknownCodeError();
 
-  const membership = await memberQueries.findMembershipByUser(database, group.id, user.id);
   if (membership) await restoreMembership(context, group, membership, guestId);
   else if (guestId) await claimGuest(context, group, guestId);
   else await addMember(context, group);

@@ -1,6 +1,6 @@
 import { canWriteEvents, getFirstName } from '@toli/domain';
 import { ApiError, createNotFoundError } from '../../apiError.js';
-import { lockGameUnchecked } from '../games/gameAccess.js';
+import { announceGameChange } from '../games/gameAccess.js';
 import * as queries from './matchesQueries.js';
 
 /**
@@ -8,9 +8,10 @@ import * as queries from './matchesQueries.js';
  * Throws status 404 unless the user is an active member.
  */
 export async function lockMatch(context, matchId) {
-  const match = await queries.lockMatchRow(context.database, matchId);
-  const game = match && (await lockGameUnchecked(context, match.gameId));
+  const { match, game } =
+    (await queries.lockMatchAndGame(context.database, matchId, context.user.id)) ?? {};
   if (!game?.actor || game.actor.isArchived) throw createNotFoundError('matchId', matchId);
+  announceGameChange(context, game);
   return { match, game };
 }
 

@@ -1,4 +1,5 @@
 import { buildJsonObject } from '../../database/jsonSql.js';
+import { LOCKED_GAME_JSON } from '../games/gamesQueries.js';
 import { buildReaderCondition } from '../groups/groupsQueries.js';
 import { MATCH_COLUMNS } from './gameMatchColumns.js';
 
@@ -7,11 +8,22 @@ const RECORD_MATCH_COUNT = 30;
 const LOCKED_MATCH_JSON = buildJsonObject(`${MATCH_COLUMNS},
   ordinal, group_id AS "groupId", game_id AS "gameId", log_byte_count AS "logByteCount"`);
 
+const LOCK_MATCH_AND_GAME = `
+  WITH locked AS MATERIALIZED (
+    SELECT game_id, ${LOCKED_MATCH_JSON} AS match FROM matches WHERE id = $1 FOR NO KEY UPDATE
+  )
+  UPDATE games SET version = version + 1 FROM locked WHERE games.id = locked.game_id
+  RETURNING match, ${LOCKED_GAME_JSON} AS game`;
+
+/** Locks the match, and then increments its game's version. Returns `{ match, game }` or undefined. */
+export function lockMatchAndGame(database, matchId, userId) {
+  return database.queryRow(LOCK_MATCH_AND_GAME, [matchId, userId]);
+}
+
 export function lockMatchRow(database, matchId) {
-  return database.queryJson(
-    `SELECT ${LOCKED_MATCH_JSON} AS json FROM matches WHERE id = $1 FOR NO KEY UPDATE`,
-    [matchId],
-  );
+  return database.executeStatement('SELECT FROM matches WHERE id = $1 FOR NO KEY UPDATE', [
+    matchId,
+  ]);
 }
 
 /** Returns false, and inserts nothing, if the game already has `maxMatchCount` matches. */

@@ -5,14 +5,28 @@ export const PLAYER_NAME =
 const SELECT_MEMBERSHIP = `
   SELECT id, group_id AS "groupId", user_id AS "userId", guest_name AS "guestName", role,
     archive_reason AS "archiveReason", is_archived AS "isArchived"
-  FROM memberships WHERE group_id = $1`;
+  FROM memberships`;
 
 export function findMembership(database, groupId, membershipId) {
-  return database.queryRow(`${SELECT_MEMBERSHIP} AND id = $2`, [groupId, membershipId]);
+  return database.queryRow(`${SELECT_MEMBERSHIP} WHERE group_id = $1 AND id = $2`, [
+    groupId,
+    membershipId,
+  ]);
 }
 
 export function findMembershipByUser(database, groupId, userId) {
-  return database.queryRow(`${SELECT_MEMBERSHIP} AND user_id = $2`, [groupId, userId]);
+  return database.queryRow(`${SELECT_MEMBERSHIP} WHERE group_id = $1 AND user_id = $2`, [
+    groupId,
+    userId,
+  ]);
+}
+
+export function findMembershipByInviteCode(database, inviteCode, userId) {
+  return database.queryRow(
+    `${SELECT_MEMBERSHIP}
+     WHERE group_id = (SELECT id FROM groups WHERE invite_code = $1) AND user_id = $2`,
+    [inviteCode, userId],
+  );
 }
 
 export function insertMembership(database, { id, groupId, userId, role, joinedAt }) {

@@ -3,7 +3,7 @@ import { ApiError } from '../../apiError.js';
 import { parseField } from '../../parseField.js';
 import { lockGroup, requireCaptain, requireGroupReader } from '../groups/groupAccess.js';
 import { requireMemberCapacity } from '../plans/planLimits.js';
-import { getActionTarget } from './memberAccess.js';
+import { requireActionTarget } from './memberAccess.js';
 import { archiveMembership, detachUser } from './memberArchive.js';
 import * as queries from './membersQueries.js';
 
@@ -12,9 +12,13 @@ const MAX_GUEST_COUNT = 2000;
 
 /** Starts a captain's `action`: locks the group and returns the membership that it applies to. */
 async function lockMembership(context, { groupId, membershipId }, action) {
-  const group = await lockGroup(context, groupId);
+  const [group, membership] = await Promise.all([
+    lockGroup(context, groupId),
+    queries.findMembership(context.database, groupId, membershipId),
+  ]);
   requireCaptain(group.actor);
-  return getActionTarget(context, group, action, membershipId);
+  requireActionTarget(group, action, { membershipId, membership });
+  return membership;
 }
 
 async function requireGuestCapacity({ database }, groupId) {
@@ -68,8 +72,11 @@ export async function removeMember(context, ids) {
 }
 
 export async function leaveGroup(context, groupId) {
-  const group = await lockGroup(context, groupId);
-  const membership = await getActionTarget(context, group, 'leaveGroup', group.actor.id);
+  const [group, membership] = await Promise.all([
+    lockGroup(context, groupId),
+    queries.findMembershipByUser(context.database, groupId, context.user.id),
+  ]);
+  requireActionTarget(group, 'leaveGroup', { membershipId: group.actor.id, membership });
   await archiveMembership(context, membership, 'left');
 }
 

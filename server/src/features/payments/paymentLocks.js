@@ -1,13 +1,10 @@
 import { canManagePayments } from '@toli/domain';
 import { ApiError, createNotFoundError } from '../../apiError.js';
-import { announceToGroup } from '../../live/announcements.js';
-import { lockGameUnchecked } from '../games/gameAccess.js';
+import { announceGameChange, lockGameUnchecked } from '../games/gameAccess.js';
 import * as queries from './paymentsQueries.js';
 
 export function announceGames(context, games) {
-  for (const { id, groupId, version } of games) {
-    announceToGroup(context, groupId, { entity: 'game', id, seq: version });
-  }
+  games.forEach((game) => announceGameChange(context, game));
 }
 
 /** A user who is not an active member gets status 404, as for everything else in the group. */
