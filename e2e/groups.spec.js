@@ -50,6 +50,15 @@ test('a captain creates a group with a scanned UPI ID, edits it and deletes it',
   await expect(getVisibleText(page, 'No groups yet')).toBeVisible();
 });
 
+test('Type it instead focuses the UPI field', async ({ openPhone, server }) => {
+  const page = await openPhone(await createUser(server), { path: '/groups/new' });
+  await pressButton(page, 'Scan');
+
+  await pressButton(page, 'Type it instead');
+
+  await expect(page.getByLabel('UPI ID that collects the money')).toBeFocused();
+});
+
 test('a player claims a guest row with a new code, and the captain reverses the claim', async ({
   openPhone,
   server,

@@ -6,7 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 
 /**
  * Reads a UPI ID from the camera's payloads or from a gallery image, then returns to the previous
- * screen with the param `scanResult`: `{ upiId, payload }`.
+ * screen with the param `scanResult`: `{ upiId, payload }`, or `{ isSkipped }` after `skipScan`.
  */
 export function useUpiScan() {
   const navigation = useNavigation();
@@ -16,6 +16,16 @@ export function useUpiScan() {
   // The camera reports the same code on every frame until it unmounts.
   const isFinishedRef = useRef(false);
 
+  function returnResult(scanResult) {
+    isFinishedRef.current = true;
+    const previousRoute = navigation.getState().routes.at(-2);
+    navigation.popTo(previousRoute.name, { scanResult }, { merge: true });
+  }
+
+  function skipScan() {
+    if (!isFinishedRef.current) returnResult({ isSkipped: true });
+  }
+
   function handlePayloads(payloads) {
     if (isFinishedRef.current) return;
     const payload = payloads.find((text) => parseUpiQr(text));
@@ -23,11 +33,9 @@ export function useUpiScan() {
       setErrorMessage('That isn’t a UPI code. Use the one from your UPI app’s profile.');
       return;
     }
-    isFinishedRef.current = true;
     const { upiId, payeeName } = parseUpiQr(payload);
     haptics.triggerFeedback('impactLight');
-    const previousRoute = navigation.getState().routes.at(-2);
-    navigation.popTo(previousRoute.name, { scanResult: { upiId, payload } }, { merge: true });
+    returnResult({ upiId, payload });
     showToast({ message: payeeName ? `${payeeName} · ${upiId}` : upiId });
   }
 
@@ -43,5 +51,5 @@ export function useUpiScan() {
     }
   }
 
-  return { errorMessage, handlePayloads, scanGalleryImage };
+  return { errorMessage, handlePayloads, scanGalleryImage, skipScan };
 }

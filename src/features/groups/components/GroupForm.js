@@ -28,7 +28,10 @@ const resolver = yupResolver(
  * `onSubmit` receives the new values, and the values that the form opened with.
  */
 export function GroupForm({ title, submitLabel, defaultValues, canEditUpiId, onSubmit }) {
-  const { control, formState, handleSubmit, setValue } = useForm({ resolver, defaultValues });
+  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
+    resolver,
+    defaultValues,
+  });
   const { field: sportField } = useController({ control, name: 'sport' });
   const allowClose = useDiscardGuard(formState.isDirty);
 
@@ -58,6 +61,7 @@ export function GroupForm({ title, submitLabel, defaultValues, canEditUpiId, onS
         {canEditUpiId ? (
           <UpiIdField
             control={control}
+            setFocus={setFocus}
             setValue={setValue}
             label="UPI ID that collects the money"
           />

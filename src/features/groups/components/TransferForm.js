@@ -23,7 +23,7 @@ const resolver = yupResolver(object({ upiId: upiIdField }));
 /** Asks for one of `candidates`, then for the UPI ID that replaces the group's. */
 export function TransferForm({ candidates, onTransfer }) {
   const [newOwnerId, setNewOwnerId] = useState(null);
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
     resolver,
     defaultValues: { upiId: '', upiQrPayload: null },
   });
@@ -50,7 +50,12 @@ export function TransferForm({ candidates, onTransfer }) {
             control={<LinkButton label="Change" onPress={() => setNewOwnerId(null)} />}
           />
         </ListCard>
-        <UpiIdField control={control} setValue={setValue} label={`${shortName}’s UPI ID`} />
+        <UpiIdField
+          control={control}
+          setFocus={setFocus}
+          setValue={setValue}
+          label={`${shortName}’s UPI ID`}
+        />
         <SectionHeader title="What changes" />
         <ListCard>
           <ListRow

@@ -36,11 +36,11 @@ const CONTENT_BY_STATUS = {
   },
 };
 
-export function ScanUpiScreen({ navigation }) {
+export function ScanUpiScreen() {
   const { camera, linking } = useServices();
   const isFocused = useIsFocused();
   const { status, handleError } = useCameraStatus();
-  const { errorMessage, handlePayloads, scanGalleryImage } = useUpiScan();
+  const { errorMessage, handlePayloads, scanGalleryImage, skipScan } = useUpiScan();
   const { icon, title, message } = CONTENT_BY_STATUS[status];
 
   return (
@@ -78,12 +78,7 @@ export function ScanUpiScreen({ navigation }) {
           variant="secondary"
           onPress={scanGalleryImage}
         />
-        <Button
-          label="Type it instead"
-          icon="keyboard-outline"
-          variant="text"
-          onPress={() => navigation.goBack()}
-        />
+        <Button label="Type it instead" icon="keyboard-outline" variant="text" onPress={skipScan} />
       </ScreenFooter>
     </Screen>
   );
