@@ -11,7 +11,7 @@ async function renderPicker(sport, goingIds = ['rohan', 'arjun', 'imran', 'omkar
     response: 'going',
     attended: null,
   }));
-  await renderApp({
+  const services = await renderApp({
     path: 'games/game-1/new-match',
     routes: {
       'GET /games/game-1': { game: buildGame({ sport, rsvps }) },
@@ -19,6 +19,7 @@ async function renderPicker(sport, goingIds = ['rohan', 'arjun', 'imran', 'omkar
     },
   });
   await screen.findByRole('button', { name: 'Use these teams' });
+  return services;
 }
 
 test('Singles sits two of four players out', async () => {
@@ -72,4 +73,37 @@ test('the last teams are marked present in a game without attendees', async () =
   await pressButton('Back');
 
   expect(screen.getByText('2 present')).toBeOnTheScreen();
+});
+
+describe('changing teams from the setup form', () => {
+  test('keeps the overs, and sizes the sides for the new teams', async () => {
+    const { api } = await renderPicker('cricket');
+    await pressButton('Use these teams');
+    await pressButton('Increase overs');
+
+    await pressButton('Change teams');
+    await pressButton('Arjun Nair, Falcons');
+    await pressButton('Use these teams');
+    await pressButton('Pick openers and start');
+
+    expect(api.listRequests('POST /games/game-1/matches')[0].body.rulesJson).toMatchObject({
+      overCount: 9,
+      playersPerSide: 3,
+    });
+  });
+
+  test('replaces a picked server who no longer plays', async () => {
+    await renderPicker('badminton');
+    await pressButton('Use these teams');
+    await pressControl('radio', 'Imran');
+
+    await pressButton('Change teams');
+    await pressControl('radio', 'Singles');
+    await pressButton('Use these teams');
+    await pressButton('Start singles match');
+
+    expect(await screen.findByRole('button', { name: 'Point to Rohan' })).toHaveTextContent(
+      /Serving/,
+    );
+  });
 });

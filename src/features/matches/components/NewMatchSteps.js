@@ -67,8 +67,8 @@ export function NewMatchSteps({ game, group, roster, isLive }) {
       <Stack.Screen name="MatchForm">
         {({ navigation }) => (
           <Form
-            // A form's fields can name players, so other players need a new form.
-            key={JSON.stringify(lineup.players)}
+            // A result's fields name players, so other players need a new form.
+            key={isLive ? undefined : JSON.stringify(lineup.players)}
             setup={{ ...setup, openTeamPicker: () => navigation.push('PickTeams') }}
           />
         )}

@@ -1,4 +1,4 @@
-import { convertPlayersToSides } from '@toli/domain';
+import { convertPlayersToSides, getOpponent } from '@toli/domain';
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { SectionHeader } from '../../../components';
@@ -9,12 +9,22 @@ import { formatSideSizes } from '../rallyText';
 import { RallyRuleFields } from './RallyRuleFields';
 import { ServeFields } from './ServeFields';
 
+/** Drops a server or receiver who has left that side since being picked. */
+function restrictServe({ team, serverId, receiverId }, sides) {
+  return {
+    team,
+    ...(sides[team].includes(serverId) && { serverId }),
+    ...(sides[getOpponent(team)].includes(receiverId) && { receiverId }),
+  };
+}
+
 export function RallySetupForm({ setup }) {
   const { game, sport, lineup, roster, initialRules, hasLastRules, changeLineup, createMatch } =
     setup;
   const [rules, setRules] = useState(initialRules);
-  const [serve, setServe] = useState({ team: 'A' });
+  const [pickedServe, setServe] = useState({ team: 'A' });
   const sides = convertPlayersToSides(lineup.players);
+  const serve = restrictServe(pickedServe, sides);
 
   function startMatch() {
     createMatch({ rulesJson: rules, events: [{ type: 'serve_changed', payload: serve }] });

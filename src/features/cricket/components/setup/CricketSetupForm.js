@@ -21,7 +21,8 @@ export function CricketSetupForm({ setup }) {
   const { lineup, initialRules, hasLastRules, createMatch } = setup;
   const maxPlayersPerSide = getMaxPlayersPerSide(lineup);
   const [overCount, setOverCount] = useState(initialRules.overCount);
-  const [playersPerSide, setPlayersPerSide] = useState(maxPlayersPerSide);
+  const [editedSideSize, setEditedSideSize] = useState(null);
+  const playersPerSide = Math.min(editedSideSize ?? maxPlayersPerSide, maxPlayersPerSide);
   const [toss, setToss] = useState({ tossWinner: 'A', tossDecision: 'bat' });
   const [ruleChanges, setRuleChanges] = useState({});
   const rules = { ...initialRules, ...ruleChanges };
@@ -50,7 +51,7 @@ export function CricketSetupForm({ setup }) {
           value={playersPerSide}
           min={MIN_PLAYERS_PER_SIDE}
           max={maxPlayersPerSide}
-          onChange={setPlayersPerSide}
+          onChange={setEditedSideSize}
         />
       </Row>
       <TossFields lineup={lineup} toss={toss} onChange={setToss} />
