@@ -1,3 +1,4 @@
+import { compareTimes } from '@toli/domain';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectGamesById } from '../../sync/documentSelectors';
@@ -6,7 +7,7 @@ import { useGetMatchDefaultsQuery } from './matchesApi';
 function findNewestMatch(matches) {
   return matches
     .filter(Boolean)
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+    .sort((a, b) => compareTimes(a.createdAt, b.createdAt))
     .at(-1);
 }
 
