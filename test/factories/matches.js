@@ -11,6 +11,7 @@ export function buildMatchReply({
   entries = [],
   scorerId = 'rohan',
   rulesJson,
+  enteredLive = true,
   version = 1,
 } = {}) {
   const fields = buildMatch({ sport, rulesJson, players: { A: ['rohan'], B: ['arjun'] } });
@@ -19,7 +20,7 @@ export function buildMatchReply({
     ...fields,
     ...summarizeWrite(fields, snapshot, { membershipId: scorerId, installationId: null }),
     id: 'match-1',
-    enteredLive: true,
+    enteredLive,
     playerOfMatchId: null,
     hasLiveLink: false,
     createdAt: '2027-04-25T01:30:00.000Z',

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildRallyEntries } from '../../../packages/domain/test/rallyFactories';
+import { buildScore, MATCH_ENDED } from '../../../packages/domain/test/timedFactories';
 import { buildGame } from '../../../test/factories/games';
 import { buildGroup } from '../../../test/factories/groups';
 import { buildMatchReply } from '../../../test/factories/matches';
@@ -153,6 +154,36 @@ test('a shared scorecard has the result, the scores and the scorers', async () =
     'Strikers: 0',
     'Scored on Toli',
   ]);
+});
+
+test('a shared scorecard lists a player on both sides once', async () => {
+  const entries = [
+    buildArrival('B', 'rohan'),
+    buildScore('A', { scorerId: 'rohan' }),
+    buildScore('B', { scorerId: 'rohan' }),
+    MATCH_ENDED,
+  ];
+  const reply = buildMatchReply({ sport: 'football', entries });
+  const { device } = await renderMatch(reply, { path: SCORECARD_PATH });
+
+  await pressButton('Share scorecard');
+  await pressButton(/^Send as a message/);
+
+  expect(device.sharedItems[0].message).toContain(
+    'Chargers: 1\n\nStrikers: 1\n\nFor both sides\nRohan 2 goals',
+  );
+});
+
+test.each([
+  ['badminton', { A: 21, B: 17 }],
+  ['tennis', { A: 6, B: 4 }],
+])('a %s result that was entered later has the badge', async (sport, set) => {
+  const entries = [{ type: 'result_entered', payload: { sets: [set] } }];
+  const reply = buildMatchReply({ sport, entries, enteredLive: false });
+
+  await renderMatch(reply, { path: SCORECARD_PATH });
+
+  expect(await screen.findByText('Entered after the game')).toBeOnTheScreen();
 });
 
 describe('a new match', () => {

@@ -29,14 +29,24 @@ function formatScore(score) {
   return score.detail ? `${text} (${score.detail})` : text;
 }
 
-function formatTeam({ match, state, roster }, team) {
+/** `team` is `A`, `B` or `both`. */
+function listLeaderLines({ state, roster }, team) {
   const players = summarizePlayers(state).filter((player) => player.team === team);
-  return [
-    `${getTeamName(match, team)}: ${formatScore(match.scores[team])}`,
-    ...Object.keys(NOUNS_BY_FIGURE).map((name) => formatLeaders(players, name, roster.getPlayer)),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  return Object.keys(NOUNS_BY_FIGURE)
+    .map((figureName) => formatLeaders(players, figureName, roster.getPlayer))
+    .filter(Boolean);
+}
+
+function formatTeam(session, team) {
+  const { match } = session;
+  const heading = `${getTeamName(match, team)}: ${formatScore(match.scores[team])}`;
+  return [heading, ...listLeaderLines(session, team)].join('\n');
+}
+
+/** These players' figures are totals over both teams, so neither team lists them. */
+function formatBothSides(session) {
+  const lines = listLeaderLines(session, 'both');
+  return lines.length > 0 ? ['For both sides', ...lines].join('\n') : '';
 }
 
 /** Returns the scorecard of `session` as a chat message. */
@@ -46,6 +56,9 @@ export function formatScorecardMessage(session) {
   return [
     `${match.resultText || 'Live now'}\n${gameText}`,
     ...TEAMS.map((team) => formatTeam(session, team)),
+    formatBothSides(session),
     'Scored on Toli',
-  ].join('\n\n');
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 }

@@ -1,4 +1,5 @@
-import { Badge, Card, Row, Text } from '../../../components';
+import { Card, Row, Text } from '../../../components';
+import { EnteredLaterBadge } from './EnteredLaterBadge';
 import { LiveBadge } from './LiveBadge';
 import { MatchScoreRows } from './MatchScoreRows';
 
@@ -12,7 +13,7 @@ export function FinalScoreCard({ session: { match }, children }) {
           {isLive ? 'Score so far' : 'Final score'}
         </Text>
         {isLive && <LiveBadge />}
-        {!isLive && !match.enteredLive && <Badge label="Entered after the game" />}
+        <EnteredLaterBadge match={match} />
       </Row>
       {children ?? <MatchScoreRows match={match} isLarge />}
     </Card>

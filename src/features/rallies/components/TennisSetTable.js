@@ -7,6 +7,7 @@ import {
 } from '@toli/domain';
 import { Card, Divider, Icon, Row, TeamBadge, Text } from '../../../components';
 import { createStyles, radius, spacing, typography } from '../../../theme';
+import { EnteredLaterBadge } from '../../matches/components/EnteredLaterBadge';
 import { PlayDuration } from './PlayDuration';
 
 function SetCell({ state, setIndex, team, isCurrent }) {
@@ -65,10 +66,11 @@ function TeamRow({ session: { match, state, outcome }, team }) {
 
 export function TennisSetTable({ session }) {
   const styles = useStyles();
-  const { state, outcome } = session;
+  const { match, state, outcome } = session;
   const headingProps = { variant: 'label', color: 'textSubtle', style: styles.heading };
   return (
     <Card gap="sm" style={styles.card}>
+      <EnteredLaterBadge match={match} style={styles.badge} />
       <Row gap="xs">
         {outcome ? (
           <Text {...headingProps}>Final score</Text>
@@ -97,6 +99,7 @@ export function TennisSetTable({ session }) {
 
 const useStyles = createStyles((colors) => ({
   card: { paddingVertical: spacing.md },
+  badge: { alignSelf: 'flex-start' },
   heading: { flex: 1 },
   name: { flexShrink: 1 },
   column: { width: 36 },
