@@ -31,6 +31,12 @@ test('the page has the prefilled UPI link', async () => {
   );
 });
 
+test('the avatar has both initials of the collector', async () => {
+  const { getPage } = await createGuestLink();
+
+  expect((await getPage()).text).toContain('>RK</span>');
+});
+
 test('the page is noindex and names no other player or email address', async () => {
   const { headers, text } = await (await createGuestLink()).getPage();
 

@@ -1,5 +1,5 @@
+import { getInitials } from '@toli/domain';
 import { avatarPalette, createStyles, radius, useTheme } from '../theme';
-import { getInitials } from '../utils/names';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 

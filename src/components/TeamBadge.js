@@ -1,5 +1,5 @@
+import { getInitials } from '@toli/domain';
 import { teamTones, useTheme } from '../theme';
-import { getInitials } from '../utils/names';
 import { Column } from './Stack';
 import { Text } from './Text';
 

@@ -1,14 +1,4 @@
-import { formatNameList, getInitials } from './names';
-
-test.each([
-  ['rohan kulkarni', 'RK'],
-  ['Asha', 'A'],
-  ['रोहन कुलकर्णी', 'रोकु'],
-  ['🏏 Asha Rao', 'AR'],
-  ['🏏', '🏏'],
-])('getInitials(%j) is %j', (name, expected) => {
-  expect(getInitials(name)).toBe(expected);
-});
+import { formatNameList } from './names';
 
 test('formatNameList lists up to maxCount names', () => {
   expect(formatNameList(['Sameer', 'Tejas'])).toBe('Sameer, Tejas');

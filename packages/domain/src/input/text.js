@@ -3,6 +3,8 @@
 const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069]/g;
 // A field's maxLength can cut an emoji in half. The group captures a complete pair.
 const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+// A letter or digit with its combining marks, so that a Devanagari vowel sign stays attached.
+const INITIAL_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
 
 /** Returns `text` on one line, in NFC, with single spaces and no invisible characters. */
 export function normalizeText(text) {
@@ -16,6 +18,13 @@ export function normalizeText(text) {
 
 export function getFirstName(fullName) {
   return fullName.split(' ')[0];
+}
+
+/** Returns the initials of the first `maxCount` words, or the first symbol of a name without letters. */
+export function getInitials(name, maxCount = 2) {
+  const initials = name.split(' ').flatMap((word) => word.match(INITIAL_PATTERN) ?? []);
+  if (initials.length === 0) return [...name][0] ?? '';
+  return initials.slice(0, maxCount).join('').toUpperCase();
 }
 
 /** Returns `count` followed by the noun in the matching number, for example "1 run" or "2 runs". */

@@ -1,4 +1,4 @@
-import { formatCount, normalizeText } from './text.js';
+import { formatCount, getInitials, normalizeText } from './text.js';
 
 test('normalizeText collapses whitespace', () => {
   expect(normalizeText('  Asha \n\u00A0Rao ')).toBe('Asha Rao');
@@ -22,4 +22,14 @@ test.each([
   [2, '2 runs'],
 ])('formatCount formats %i as "%s"', (count, expected) => {
   expect(formatCount(count, 'run')).toBe(expected);
+});
+
+test.each([
+  ['rohan kulkarni', 'RK'],
+  ['Asha', 'A'],
+  ['रोहन कुलकर्णी', 'रोकु'],
+  ['🏏 Asha Rao', 'AR'],
+  ['🏏', '🏏'],
+])('getInitials(%j) is %j', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
 });

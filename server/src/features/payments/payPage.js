@@ -5,6 +5,7 @@ import {
   formatIndiaDay,
   formatRupees,
   getFirstName,
+  getInitials,
   sumField,
 } from '@toli/domain';
 import QRCode from 'qrcode';
@@ -84,6 +85,7 @@ export async function loadPayPage({ database, now }, token) {
     groupName: due.groupName,
     payerFirstName: getFirstName(due.payer.name),
     collectorName: due.collector.name,
+    collectorInitials: getInitials(due.collector.name),
     collectorFirstName: getFirstName(due.collector.name),
   };
 }

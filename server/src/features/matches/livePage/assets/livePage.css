@@ -46,7 +46,8 @@
 .chips {
   display: flex;
   flex-wrap: wrap;
-  gap: 4px;
+  /* Six chips fill a row. */
+  gap: 6px max(4px, 100% / 6 - 34px);
 }
 
 .chip {
