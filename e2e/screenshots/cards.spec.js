@@ -111,6 +111,7 @@ test('picking and posting', async ({ openPhone, server }) => {
   await pressButton(page, 'Pick Player of the Match');
   await captureScreen(page, 'cards-candidates');
   await pickCandidate(page, 'Arjun Nair');
+  await getVisibleText(page, `Posted to ${group.name}`).waitFor({ state: 'hidden' });
   await captureScreen(page, 'cards-post');
   await pressButton(page, 'Post to group');
   await getButton(gamePage, 'Share card').waitFor();

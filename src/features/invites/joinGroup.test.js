@@ -43,6 +43,7 @@ test.each(['k7m-4qx', 'Join us: https://api.example.com/invite/K7M4QX'])(
     await renderJoin(PREVIEW, { path: 'join' });
 
     fireEvent.changeText(screen.getByLabelText('6-character code'), text);
+    await advanceTime();
 
     expect(screen.getByLabelText('6-character code')).toHaveDisplayValue('K7M4QX');
   },
@@ -94,7 +95,7 @@ test('a removed member can rejoin as soon as an invite arrives', async () => {
   const { api, socket } = await renderJoin({ ...PREVIEW, guests: [], membershipStatus: 'removed' });
   api.routes['POST /invites/preview'] = { ...PREVIEW, guests: [], membershipStatus: 'left' };
 
-  socket.emit('changed', { entity: 'notification' });
+  act(() => socket.emit('changed', { entity: 'notification' }));
   await advanceTime();
 
   expect(await screen.findByRole('button', { name: 'Rejoin group' })).toBeEnabled();
