@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { ARJUN, buildDue, buildDuesReply } from '../../../test/factories/payments';
 import { pressButton } from '../../../test/pressButton';
@@ -65,6 +65,15 @@ test('a claim has the displayed amount when the split changes while the sheet is
   expect(api.listRequests('POST /payments')[0].body.payments).toMatchObject([
     { amountPaise: 15000 },
   ]);
+});
+
+test('the open sheet shows a corrected UPI ID', async () => {
+  const { api, socket } = await renderPaySheet();
+  api.routes['GET /dues'] = buildDuesReply(ARJUN.id, [buildDue({ collectorUpiId: 'rohan@ybl' })]);
+
+  act(() => socket.emit('changed', { entity: 'game', id: 'game-1', seq: 2 }));
+
+  expect(await screen.findByRole('button', { name: 'Copy UPI ID rohan@ybl' })).toBeOnTheScreen();
 });
 
 test('a claim made offline shows as pending and cannot be paid again', async () => {

@@ -1,6 +1,6 @@
 import { getFirstName } from '@toli/domain';
 import { useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { Avatar, BottomSheet, Button, Text, useSheet } from '../../../components';
 import { selectPayableDues } from '../dueSelectors';
 import { formatDueGames, formatDueGroups, formatDuesAmount } from '../dueText';
@@ -44,7 +44,10 @@ function PayActions({ dues }) {
 export function PaySheet({ gameIds }) {
   const store = useStore();
   // Read once: the claim must record the amount that was paid, even if the split changes meanwhile.
-  const [dues] = useState(() => selectPayableDues(store.getState(), gameIds));
+  const [initialDues] = useState(() => selectPayableDues(store.getState(), gameIds));
+  // The UPI ID stays current, since a collector may correct it while the payer waits here.
+  const upiId = useSelector((state) => selectPayableDues(state, gameIds)[0]?.collectorUpiId);
+  const dues = initialDues.map((due) => ({ ...due, collectorUpiId: upiId ?? due.collectorUpiId }));
 
   if (dues.length === 0) {
     return <BottomSheet title="Nothing to pay" caption="Your share is already taken care of." />;
