@@ -9,12 +9,12 @@ const getPollsTabRoute = ({ groupId }) => ['GroupDetail', { groupId, tab: 'polls
 
 /**
  * `getRoute` returns the name and params of the screen that a row opens. `action` names the control
- * in the row. A type without an `icon` shows its sport, and one without a `caption` its group.
+ * in the row. A type without an `icon` shows its sport, and one without `getCaption` its group.
  */
 const NOTIFICATION_TYPES = {
   group_invite: {
     getRoute: getInviteRoute,
-    caption: 'See the group and join',
+    getCaption: () => 'See the group and join',
     icon: 'email-open-outline',
     tone: 'primary',
   },
@@ -25,7 +25,12 @@ const NOTIFICATION_TYPES = {
   game_cancelled: { getRoute: getGameRoute, icon: 'calendar-remove', tone: 'danger' },
   waitlist_promoted: { getRoute: getGameRoute, icon: 'account-arrow-up-outline', tone: 'success' },
   rsvp_reminder: { getRoute: getGameRoute, action: 'reply' },
-  series_blocked: { getRoute: getGamesTabRoute, icon: 'calendar-lock', tone: 'warning' },
+  series_blocked: {
+    getRoute: getGamesTabRoute,
+    getCaption: ({ groupName }) => `${groupName} is at your plan’s limit`,
+    icon: 'calendar-lock',
+    tone: 'warning',
+  },
   payment_requested: {
     getRoute: getPaymentsRoute,
     action: 'pay',

@@ -1,4 +1,4 @@
-import { getUsageMonth, PLAN_LIMITS, PLAN_NAMES } from '@toli/domain';
+import { getUsageMonth, listSufficientPlans, PLAN_LIMITS, PLAN_NAMES } from '@toli/domain';
 import { formatMonthName, formatResetDate } from './planText';
 
 function describeQuota({ plan, maxCount, isBonusAvailable }, now) {
@@ -42,9 +42,13 @@ export function describeViolation(violation, group, now) {
   }
   const ownedCount = requiredCount - 1;
   const ownedText = ownedCount === maxCount ? `all ${ownedCount}` : ownedCount;
+  const adviceText =
+    listSufficientPlans(violation).length > 0
+      ? `Nothing changes for them if you stay on ${PLAN_NAMES[plan]}.`
+      : 'Handing over or deleting one makes room.';
   return {
     title: requiredCount === 6 ? 'Room for a sixth group?' : 'Room for another group?',
-    message: `${coverageText} and you run ${ownedText}. Nothing changes for them if you stay on ${PLAN_NAMES[plan]}.`,
+    message: `${coverageText} and you run ${ownedText}. ${adviceText}`,
   };
 }
 

@@ -73,3 +73,11 @@ test('Restore says when there is no purchase', async () => {
 
   expect(screen.getByText('No active purchase to restore')).toBeOnTheScreen();
 });
+
+test('Restore says when the store is unavailable', async () => {
+  await renderPlans(createVendorServices());
+
+  await pressButton('Restore');
+
+  expect(screen.getByText('Can’t reach the store to restore')).toBeOnTheScreen();
+});

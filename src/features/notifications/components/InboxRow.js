@@ -14,7 +14,7 @@ const ROWS_BY_ACTION = { reply: ReplyRow, pay: PayRow, confirm: ConfirmRow };
 export function InboxRow({ notification, timeText, isRepeated }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { action, caption, getRoute, icon, tone } = getNotificationType(notification);
+  const { action, getCaption, getRoute, icon, tone } = getNotificationType(notification);
   const RowComponent = ROWS_BY_ACTION[action] ?? NotificationRow;
 
   function markRead() {
@@ -32,7 +32,7 @@ export function InboxRow({ notification, timeText, isRepeated }) {
       leading={
         <IconTile icon={icon ?? sportIcons[notification.sport]} tone={tone} size={LEADING_SIZE} />
       }
-      caption={caption ?? notification.groupName}
+      caption={getCaption?.(notification) ?? notification.groupName}
       timeText={timeText}
       isRepeated={isRepeated}
       onAction={markRead}

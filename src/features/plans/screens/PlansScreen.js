@@ -41,7 +41,7 @@ export function PlansScreen({ navigation, route }) {
     <Screen
       header={
         <AppBar title="Plans" isModal>
-          <RestoreButton />
+          <RestoreButton isStoreAvailable={catalog.isAvailable} />
         </AppBar>
       }
     >
