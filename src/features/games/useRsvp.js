@@ -1,12 +1,12 @@
-import { countOpenSpots, getRsvpStatus, isRsvpOpen } from '@toli/domain';
+import { countOpenSpots, getRsvpStatus, isRsvpOpen, listAttendeeIds } from '@toli/domain';
 import { useServices } from '../../services/ServicesContext';
 import { useNow } from '../../utils/useNow';
 import { useRoster } from '../groups/useRoster';
 import { useGameWrite } from './useGameWrite';
 
 /**
- * Returns the user's own reply to `game`: its `status` (see getRsvpStatus), `canReply`, `isFull`
- * and `setResponse(response)`.
+ * Returns the user's own reply to `game`: its `status` (see getRsvpStatus), `isPresent`, `canReply`,
+ * `isFull` and `setResponse(response)`.
  */
 export function useRsvp(game) {
   const { haptics } = useServices();
@@ -16,6 +16,7 @@ export function useRsvp(game) {
 
   return {
     status: getRsvpStatus(game, viewer?.id),
+    isPresent: game.isAttendanceSaved && listAttendeeIds(game).includes(viewer?.id),
     canReply: Boolean(viewer) && isRsvpOpen(game, now),
     isFull: countOpenSpots(game) === 0,
     setResponse(response) {

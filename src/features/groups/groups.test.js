@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildGame } from '../../../test/factories/games';
 import { buildUser } from '../../../test/factories/users';
 import { buildErrorReply } from '../../../test/fakeApi';
 import { pressButton } from '../../../test/pressButton';
@@ -61,6 +62,22 @@ describe('scanning a UPI QR code', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
+});
+
+test('a game’s row shows the saved attendance instead of the replies', async () => {
+  const game = buildGame({
+    startsAt: new Date(2027, 4, 1, 9, 30).toISOString(),
+    isAttendanceSaved: true,
+    rsvps: [{ membershipId: 'rohan', response: null, attended: true }],
+  });
+
+  await renderGroup({
+    tab: 'games',
+    routes: { 'GET /groups/group-1/games': { games: [game], nextCursor: null } },
+  });
+
+  expect(await screen.findByText('1 present')).toBeOnTheScreen();
+  expect(screen.getByText('Present')).toBeOnTheScreen();
 });
 
 test('an edit sends only the changed field', async () => {

@@ -50,7 +50,7 @@ export function GameStatusRow({ game }) {
       icon="lock-outline"
       title="Replies are closed"
       caption="A captain marks who came."
-      trailing={<RsvpBadge status={rsvp.status} />}
+      trailing={<RsvpBadge status={rsvp.status} isPresent={rsvp.isPresent} />}
     />
   );
 }

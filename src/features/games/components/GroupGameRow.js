@@ -1,4 +1,4 @@
-import { countOpenSpots, formatCount, partitionGoingIds } from '@toli/domain';
+import { countOpenSpots, formatCount, listAttendeeIds, partitionGoingIds } from '@toli/domain';
 import moment from 'moment';
 import { StyleSheet } from 'react-native';
 import { Row, SegmentBar, Text } from '../../../components';
@@ -16,22 +16,29 @@ function formatAvailability(game) {
   return spotCount === 0 ? 'Full' : `${formatCount(spotCount, 'spot')} left`;
 }
 
-function TurnoutBar({ game, goingCount }) {
+function formatTurnout(game) {
+  return `${listAttendeeIds(game).length} ${game.isAttendanceSaved ? 'present' : 'going'}`;
+}
+
+function TurnoutBar({ game }) {
   const { players } = useRoster(game.groupId);
-  const remainingCount = Math.max((game.playerCap ?? players.length) - goingCount, 0);
+  const attendeeCount = listAttendeeIds(game).length;
+  const remainingCount = Math.max((game.playerCap ?? players.length) - attendeeCount, 0);
   return (
     <Row gap="md" style={styles.turnout}>
       <SegmentBar
         parts={[
-          { count: goingCount, color: 'primary' },
+          { count: attendeeCount, color: 'primary' },
           { count: remainingCount, color: 'border' },
         ]}
         height={6}
         style={styles.bar}
       />
       <Text variant="caption" color="textSubtle">
-        <Text color="textDefault" weight={600}>{`${goingCount} going`}</Text>
-        {game.playerCap !== null && ` · ${formatAvailability(game)}`}
+        <Text color="textDefault" weight={600}>
+          {formatTurnout(game)}
+        </Text>
+        {game.playerCap !== null && !game.isAttendanceSaved && ` · ${formatAvailability(game)}`}
       </Text>
     </Row>
   );
@@ -40,14 +47,13 @@ function TurnoutBar({ game, goingCount }) {
 /** An upcoming game in its group's list. The next one to be played also shows how full it is. */
 export function GroupGameRow({ game, isNext }) {
   const now = useNow();
-  const goingCount = partitionGoingIds(game).goingIds.length;
   const isSoon = moment(game.startsAt).isSameOrBefore(moment(now).add(1, 'day'), 'day');
   const dayText = isSoon ? formatRelativeDay(game.startsAt, now) : formatDate(game.startsAt);
   const shareText = formatShare(game);
   const captionParts = [
     game.series ? formatRepeat(game.series.weekday) : 'One-off game',
     isNext && shareText && `${shareText} each`,
-    !isNext && game.status !== 'cancelled' && `${goingCount} going`,
+    !isNext && game.status !== 'cancelled' && formatTurnout(game),
   ];
 
   return (
@@ -58,7 +64,7 @@ export function GroupGameRow({ game, isNext }) {
         caption={captionParts.filter(Boolean).join(' · ')}
         isHighlighted={isNext}
       />
-      {isNext && <TurnoutBar game={game} goingCount={goingCount} />}
+      {isNext && <TurnoutBar game={game} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ const APPEARANCES = {
   waitlisted: { icon: 'timer-sand', tone: 'warning' },
 };
 
-export function RsvpBadge({ status }) {
+export function RsvpBadge({ status, isPresent }) {
+  if (isPresent) return <Badge label="Present" {...APPEARANCES.going} />;
   return <Badge label={RSVP_LABELS[status]} {...APPEARANCES[status]} />;
 }

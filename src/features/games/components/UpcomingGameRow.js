@@ -26,13 +26,13 @@ export function UpcomingGameRow({ game, title, caption, isHighlighted }) {
   const navigation = useNavigation();
   const { openSheet } = useSheet();
   const { viewer } = useRoster(game.groupId);
-  const { status, canReply } = useRsvp(game);
-  const isReplyDue = canReply && status === 'unanswered';
+  const { status, isPresent, canReply } = useRsvp(game);
+  const isReplyDue = canReply && status === 'unanswered' && !isPresent;
   const badge =
     game.status === 'cancelled' ? (
       <Badge label="Cancelled" tone="danger" />
     ) : (
-      <RsvpBadge status={status} />
+      <RsvpBadge status={status} isPresent={isPresent} />
     );
 
   return (
