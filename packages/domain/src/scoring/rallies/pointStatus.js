@@ -18,14 +18,14 @@ export function getPointStake(state, team) {
 
 /**
  * True when the sides are level within one point of the target. A tiebreak has no deuce, and nor
- * does a set whose cap equals its target.
+ * does a set that its cap ends on the next point.
  */
 export function isDeuce(state) {
   const { score, points } = state.sets.at(-1);
   const isLevelNearTarget = ({ A, B }, { target }) => A === B && A >= target - 1;
   if (state.sport !== 'tennis') {
     const limits = getSetLimits(state, state.sets.length - 1);
-    return limits.cap !== limits.target && isLevelNearTarget(score, limits);
+    return score.A + 1 !== limits.cap && isLevelNearTarget(score, limits);
   }
   return !isTiebreakInPlay(state) && isLevelNearTarget(points, getGameLimits(state));
 }

@@ -83,6 +83,8 @@ test.each([
 test.each([
   [19, false],
   [20, true],
+  [28, true],
+  [29, false],
 ])('isDeuce at %i all is %s', (points, expectedValue) => {
   expect(isDeuce(reduceRallies(BADMINTON, buildWinners(points, points)))).toBe(expectedValue);
 });

@@ -50,6 +50,9 @@ export function getPeriodAbbreviation(rules, period) {
 export function getBreakName(rules, period) {
   if (period === rules.periodCount) return 'Full-time';
   if (period === rules.periodCount / 2) return 'Half-time';
+  if (period > rules.periodCount && rules.extraPeriodCount > 1) {
+    return isFinalPeriod(rules, period) ? 'After extra time' : 'Extra-time break';
+  }
   return `After ${getPeriodName(rules, period).toLowerCase()}`;
 }
 

@@ -4,7 +4,8 @@ import { getBreakName, getPeriodName, getPeriodOfMinute, isFinalPeriod } from '.
 test.each([
   ['football', 1, '1st half', 'Half-time'],
   ['football', 2, '2nd half', 'Full-time'],
-  ['football', 4, 'Extra time 2', 'After extra time 2'],
+  ['football', 3, 'Extra time', 'Extra-time break'],
+  ['football', 4, 'Extra time 2', 'After extra time'],
   ['hockey', 2, '2nd quarter', 'Half-time'],
   ['basketball', 3, '3rd quarter', 'After 3rd quarter'],
   ['basketball', 5, 'Overtime', 'After overtime'],
