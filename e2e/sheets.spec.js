@@ -1,5 +1,6 @@
+import { createGroup } from '../server/test/factories/groups.js';
 import { createUser } from '../server/test/factories/users.js';
-import { getSheet, pressButton } from './support/actions.js';
+import { getButton, getSheet, pressButton } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Opens the Period sheet of Stats, drags its title down by `distance`, and returns the page. */
@@ -27,4 +28,21 @@ test('a sheet stays usable after a short drag', async ({ openPhone, server }) =>
   await getSheet(page).getByRole('radio', { name: 'Last 30 days' }).click();
 
   await expect(page.getByText('No matches in the last 30 days')).toBeVisible();
+});
+
+test('a toast disappears when a sheet opens during its fade', async ({ openPhone, server }) => {
+  const { captain, group } = await createGroup(server);
+  const page = await openPhone(captain, { path: `/groups/${group.id}?tab=members` });
+  await getButton(page, 'Copy').waitFor();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await pressButton(page, 'Copy');
+  await page.getByRole('status').waitFor();
+  await page.clock.runFor(4100);
+
+  await pressButton(page, 'New code');
+  await page.clock.resume();
+
+  await expect(getButton(page, 'Get a new code')).toBeInViewport();
+  await expect(page.getByRole('status')).toBeHidden();
 });

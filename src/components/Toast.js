@@ -20,30 +20,27 @@ const SetToastOffsetContext = createContext(null);
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
   const [bottomOffset, setBottomOffset] = useState(0);
-  const [opacity] = useState(() => new Animated.Value(0));
+  const [isExpired, setIsExpired] = useState(false);
 
   useEffect(() => {
     if (!toast) return undefined;
-    const fadeTo = (toValue, duration) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration,
-        easing: Easing.out(Easing.ease),
-        useNativeDriver: true,
-      });
+    const timers = [
+      setTimeout(() => setIsExpired(true), VISIBLE_DURATION_MS),
+      setTimeout(() => setToast(null), VISIBLE_DURATION_MS + EXIT_DURATION_MS),
+    ];
     AccessibilityInfo.announceForAccessibility(toast.message);
-    fadeTo(1, ENTER_DURATION_MS).start();
-    const timer = setTimeout(
-      () => fadeTo(0, EXIT_DURATION_MS).start(({ finished }) => finished && setToast(null)),
-      VISIBLE_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast, opacity]);
+    return () => {
+      timers.forEach((timer) => clearTimeout(timer));
+      setIsExpired(false);
+    };
+  }, [toast]);
 
   return (
     <ShowToastContext value={setToast}>
       <SetToastOffsetContext value={setBottomOffset}>
-        <ToastContext value={toast && { ...toast, opacity, bottomOffset }}>{children}</ToastContext>
+        <ToastContext value={toast && { ...toast, isExpired, bottomOffset }}>
+          {children}
+        </ToastContext>
       </SetToastOffsetContext>
     </ShowToastContext>
   );
@@ -84,14 +81,28 @@ export function useToastClearance(tabBarHeight = 0) {
   return ({ nativeEvent }) => setHeight(nativeEvent.layout.height + tabBarHeight);
 }
 
-/** Draws the current toast, at the top if `isOverSheet`. Only its action receives touches. */
-export function Toast({ isOverSheet }) {
+/** The bar owns its fade, because it is remounted whenever a sheet opens or closes. */
+function useFadeOpacity(isExpired) {
+  const [opacity] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    Animated.timing(opacity, {
+      toValue: isExpired ? 0 : 1,
+      duration: isExpired ? EXIT_DURATION_MS : ENTER_DURATION_MS,
+      easing: Easing.out(Easing.ease),
+      useNativeDriver: true,
+    }).start();
+  }, [isExpired, opacity]);
+
+  return opacity;
+}
+
+function ToastBar({ toast, isOverSheet }) {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
-  const toast = useContext(ToastContext);
   const showToast = useToast();
-  if (!toast) return null;
-  const { message, icon = 'check-circle-outline', action, opacity, bottomOffset } = toast;
+  const { message, icon = 'check-circle-outline', action, isExpired, bottomOffset } = toast;
+  const opacity = useFadeOpacity(isExpired);
   const position = isOverSheet
     ? { top: insets.top + spacing.sm }
     : { bottom: insets.bottom + Math.max(bottomOffset, MIN_BOTTOM_OFFSET) + spacing.xs };
@@ -112,6 +123,12 @@ export function Toast({ isOverSheet }) {
       {action && <LinkButton label={action.label} color="onInverse" onPress={handleAction} />}
     </Animated.View>
   );
+}
+
+/** Draws the current toast, at the top if `isOverSheet`. Only its action receives touches. */
+export function Toast({ isOverSheet }) {
+  const toast = useContext(ToastContext);
+  return toast && <ToastBar toast={toast} isOverSheet={isOverSheet} />;
 }
 
 const useStyles = createStyles((colors) => ({
