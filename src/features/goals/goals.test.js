@@ -107,3 +107,12 @@ describe('entering a result', () => {
     );
   });
 });
+
+test('changing the teams of an entered result asks first', async () => {
+  await renderResultForm('football');
+  await pressButton('Increase Chargers goals');
+
+  await pressButton('Teams');
+
+  expect(screen.getByText('Change the teams?')).toBeOnTheScreen();
+});
