@@ -5,10 +5,13 @@
 ALTER TABLE memberships ADD roster_json text;
 
 CREATE FUNCTION set_roster_json() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  user_name text;
 BEGIN
+  -- The lock makes a concurrent rename wait for this row, and then update it.
+  SELECT display_name INTO user_name FROM users WHERE id = NEW.user_id FOR SHARE;
   SELECT row_to_json(player) INTO NEW.roster_json FROM (
-    SELECT NEW.id, NEW.user_id AS "userId",
-      coalesce((SELECT display_name FROM users WHERE id = NEW.user_id), NEW.guest_name) AS name,
+    SELECT NEW.id, NEW.user_id AS "userId", coalesce(user_name, NEW.guest_name) AS name,
       NEW.guest_name AS "guestName", NEW.role, format_iso(NEW.joined_at) AS "joinedAt",
       NEW.archive_reason IS NOT NULL AS "isArchived"
   ) player;

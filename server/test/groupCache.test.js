@@ -1,8 +1,10 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createContext, runInTransaction } from '../src/context.js';
 import { getGroup as loadGroupDocument } from '../src/features/groups/groupDocument.js';
-import { createGroup, createGuest, getGroup } from './factories/groups.js';
+import { createGroup, createGuest, getGroup, joinGroup } from './factories/groups.js';
 import { castVote, createPoll } from './factories/polls.js';
+import { createUser } from './factories/users.js';
+import { waitForBlockedQueries } from './faults/databaseFaults.js';
 import { useTestServer } from './support/useTestServer.js';
 
 // As in production, documents are sent without being parsed.
@@ -26,6 +28,24 @@ test('a cached roster follows a rename by another process', async () => {
   ]);
 
   expect((await getGroup(captain, group)).memberships[0].name).toBe('Rohan K');
+});
+
+test('a roster follows a rename that commits while its user is joining', async () => {
+  const { group, captain } = await createGroup(server);
+  const account = await createUser(server);
+  const client = await server.pool.connect();
+  onTestFinished(() => client.release(true));
+  await client.query('BEGIN');
+  await client.query("UPDATE users SET display_name = 'Asha Rao' WHERE id = $1", [account.user.id]);
+
+  const joining = joinGroup(account, group);
+  await waitForBlockedQueries(server, 1);
+  await client.query('COMMIT');
+  const { membershipId } = await joining;
+
+  expect((await getGroup(captain, group)).memberships).toContainEqual(
+    expect.objectContaining({ id: membershipId, name: 'Asha Rao' }),
+  );
 });
 
 test('cached polls follow a vote by another process', async () => {

@@ -12,7 +12,6 @@ import { claimPayment, createPlayedGame } from '../factories/payments.js';
 import { createPoll } from '../factories/polls.js';
 import { buildGoal, END_BY_SCORE } from '../factories/sampleMatch.js';
 import { createUser } from '../factories/users.js';
-import { readBody } from '../support/apiClient.js';
 
 // With the highest plan, only the role can cause a refusal.
 const USER_FIELDS = { plan: 'club' };

@@ -12,14 +12,17 @@ function waitForRowCount(pool, text, expectedCount) {
     .toBe(expectedCount);
 }
 
+export function waitForBlockedQueries({ pool }, queryCount) {
+  return waitForRowCount(pool, SELECT_BLOCKED_QUERIES, queryCount);
+}
+
 /** Blocks writes to `tableName`, which pauses a server's transaction at a known statement. */
 export async function lockTable({ pool }, tableName) {
   const client = await pool.connect();
   onTestFinished(() => client.release(true));
   await client.query(`BEGIN; LOCK TABLE ${tableName} IN EXCLUSIVE MODE`);
   return {
-    waitForBlockedQueries: (queryCount) =>
-      waitForRowCount(pool, SELECT_BLOCKED_QUERIES, queryCount),
+    waitForBlockedQueries: (queryCount) => waitForBlockedQueries({ pool }, queryCount),
     release: () => client.query('ROLLBACK'),
   };
 }
