@@ -39,6 +39,7 @@ export default [
     plugins: { import: importPlugin },
     settings: { react: { version: 'detect' }, 'import/ignore': ['node_modules'] },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-shadow': 'error',

@@ -10,9 +10,9 @@ function createPreviewMiddleware() {
     .use(express.static(path.join(__dirname, '../assets/fonts')))
     .use(express.static(path.dirname(ICON_FONT_PATH)))
     .use((request, response, next) => {
-      if (request.get('Accept')?.startsWith('text/html'))
+      if (request.get('Accept')?.startsWith('text/html')) {
         response.sendFile('preview.html', { root: __dirname });
-      else next();
+      } else next();
     });
 }
 

@@ -35,6 +35,7 @@ const pool = createPool(DATABASE_URL, pino());
 const user = await grantPlan(createDatabase(pool), grant, systemClock.getNow());
 await pool.end();
 
-if (!user)
+if (!user) {
   exitWithMessage(`No account has email ${grant.email}. The user must sign in once first.`);
+}
 console.log(`${grant.email}: plan ${grant.plan}, expiry ${user.planExpiresAt ?? 'none'}`);

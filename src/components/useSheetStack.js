@@ -48,8 +48,9 @@ export function useSheetStack() {
         ),
       async closeAllSheets() {
         setStack((current) => ({ ...current, isVisible: false }));
-        if (isPresentedRef.current)
+        if (isPresentedRef.current) {
           await new Promise((resolve) => hideListenersRef.current.push(resolve));
+        }
       },
     };
   }, []);

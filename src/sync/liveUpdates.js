@@ -20,8 +20,9 @@ export function watchLiveUpdates({ dispatch }, socket) {
   function handleInterruption() {
     wasInterrupted = true;
     // socket.io reconnects by itself, except after the server refuses or closes the connection.
-    if (!socket.active)
+    if (!socket.active) {
       handshakeTimer = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
+    }
   }
 
   socket.on('changed', (announcement) => {

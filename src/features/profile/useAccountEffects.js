@@ -39,8 +39,9 @@ const ANNOUNCEMENT_LISTENER = {
 function registerPushToken() {
   return async (dispatch, getState, { pushToken }) => {
     const token = await pushToken.getToken();
-    if (token)
+    if (token) {
       await dispatch(sendRequest({ method: 'PUT', url: '/me/push-token', data: { token } }));
+    }
   };
 }
 

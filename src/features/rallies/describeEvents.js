@@ -17,8 +17,9 @@ export function describeEvents(events) {
     .map((event) => event.payload.team);
   const setScores = resolvedEvents.findLast((event) => event.payload.sets)?.payload.sets;
   const scoresText = setScores?.map((score) => formatScoreline(score)).join(', ');
-  if (teams.length === 0)
+  if (teams.length === 0) {
     return { title: formatCount(events.length, 'score change'), caption: scoresText };
+  }
   return {
     title: formatCount(teams.length, 'rally', 'rallies'),
     caption: scoresText ? `Corrected to ${scoresText}` : 'Won by each side, in order',

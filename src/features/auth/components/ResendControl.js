@@ -7,8 +7,9 @@ const RESEND_DELAY_SECONDS = 30;
 export function ResendControl({ sentAtMs, isDisabled, onResend }) {
   const elapsedSeconds = Math.max(Math.floor((useNow(1000) - sentAtMs) / 1000), 0);
   const remainingSeconds = RESEND_DELAY_SECONDS - elapsedSeconds;
-  if (remainingSeconds <= 0)
+  if (remainingSeconds <= 0) {
     return <LinkButton label="Resend code" isDisabled={isDisabled} onPress={onResend} />;
+  }
   return (
     <Text color="textSubtle">
       Resend in{' '}

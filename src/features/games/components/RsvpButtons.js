@@ -1,8 +1,9 @@
 import { Button, Row } from '../../../components';
 
 function getGoingAppearance({ status, isFull }) {
-  if (status === 'going')
+  if (status === 'going') {
     return { label: 'You’re going', icon: 'check-circle', variant: 'success' };
+  }
   if (status === 'waitlisted') {
     return { label: 'On the waitlist', icon: 'timer-sand', variant: 'warning' };
   }

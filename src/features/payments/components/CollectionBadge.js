@@ -5,8 +5,9 @@ function getBadgeProps({ owedCount, claimedCount, refundCount, shortfallPaise, s
   if (owedCount > 0) return { label: formatCount(owedCount, 'owes', 'owe'), tone: 'warning' };
   if (claimedCount > 0) return { label: `${claimedCount} to confirm`, tone: 'info' };
   if (refundCount > 0) return { label: `${refundCount} to refund`, tone: 'info' };
-  if (shortfallPaise > 0)
+  if (shortfallPaise > 0) {
     return { label: `${formatRupees(shortfallPaise)} short`, tone: 'warning' };
+  }
   if (surplusPaise > 0) return { label: `${formatRupees(surplusPaise)} extra`, tone: 'info' };
   return { label: 'Settled', tone: 'success' };
 }

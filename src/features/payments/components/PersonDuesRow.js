@@ -33,10 +33,12 @@ function describeState(dues) {
   const [due] = dues;
   const state = getDueState(due);
   const isOwn = due.payer.isCurrentUser;
-  if (state === 'claimed')
+  if (state === 'claimed') {
     return { text: isOwn ? 'Yet to confirm' : 'Says it’s paid', color: 'info' };
-  if (state === 'refund')
+  }
+  if (state === 'refund') {
     return { text: isOwn ? 'Refund due to you' : 'Refund due from you', color: 'info' };
+  }
   if (state !== 'owed') return { text: STATE_APPEARANCES[state].label };
   if (dues.length === 1 && due.paidPaise > 0) {
     return { text: `${formatDuesAmount(dues)} more after the split changed`, color: 'warning' };
@@ -46,8 +48,9 @@ function describeState(dues) {
 
 function formatDetail(dues) {
   const [due] = dues;
-  if (dues.length > 1)
+  if (dues.length > 1) {
     return due.status === 'owed' ? formatDuesArithmetic(dues) : formatDueGames(dues);
+  }
   const details = { owed: formatDuesArithmetic(dues), refund: formatRefundReason(due) };
   return `${formatDate(due.startsAt)} · ${details[getDueState(due)] ?? due.groupName}`;
 }

@@ -21,10 +21,12 @@ function formatDetail(due, transferPaise) {
   if (due.differencePaise > 0) return `${formatRupees(due.differencePaise)} short`;
   if (due.differencePaise < 0) return `${formatRupees(-due.differencePaise)} extra`;
   if (due.status === 'owed' && due.paidPaise > 0) return `${formatRupees(due.paidPaise)} paid`;
-  if (due.status === 'owed' && due.waivedPaise > 0)
+  if (due.status === 'owed' && due.waivedPaise > 0) {
     return `${formatRupees(due.waivedPaise)} waived`;
-  if (due.status === 'owed' && due.reminderCount > 0)
+  }
+  if (due.status === 'owed' && due.reminderCount > 0) {
     return formatCount(due.reminderCount, 'reminder');
+  }
   return due.payer.isGuest && due.balancePaise >= 0 ? 'guest' : null;
 }
 

@@ -54,8 +54,9 @@ function describeSplit(game, split) {
       trailing: <CollectionBadge game={game} />,
     };
   }
-  if (split.costPaise === 0)
+  if (split.costPaise === 0) {
     return { title: 'Payments', caption: 'This game no longer has a cost' };
+  }
   return {
     title: `${formatRupees(split.sharePaise)} each for the whole booking`,
     caption: formatSplitArithmetic(split),

@@ -111,8 +111,9 @@ export function PaymentsScreen({ route }) {
   const query = useGameQuery(gameId);
   const { dues: openDues } = useDuesQuery();
 
-  if (query.game)
+  if (query.game) {
     return <GamePayments game={query.game} openDues={openDues} onRefresh={query.refetch} />;
+  }
   // An archived member cannot read the game, but still settles their own dues.
   if (query.error?.code === 'not_found') return <DuesScreen />;
   return <PendingScreen title="Payments" errorTitle="Couldn’t load payments" query={query} />;

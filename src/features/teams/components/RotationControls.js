@@ -10,11 +10,12 @@ export function RotationControls({ playingCount, availableCount, onRotate }) {
   function handleRotate(sideSize) {
     const requiredCount = 2 * sideSize;
     if (availableCount >= requiredCount) onRotate(sideSize);
-    else
+    else {
       showToast({
         icon: 'account-plus-outline',
         message: `That takes ${requiredCount} players. Add more first.`,
       });
+    }
   }
 
   return (

@@ -21,8 +21,9 @@ function describeLastEvent({ state, events, roster }) {
   if (events.at(-1).type === 'overs_revised') {
     return { title: `Revised to ${formatCount(state.rules.overCount, 'over')}` };
   }
-  if (!entry)
+  if (!entry) {
     return { title: 'Ready for the first ball', caption: 'Tap the runs, an extra or Wicket' };
+  }
   const { over, ball, bowlerId } = entry.payload;
   return {
     title: describeOverEntry(entry, getName).headline,

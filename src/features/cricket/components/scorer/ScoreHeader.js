@@ -24,8 +24,9 @@ const MAX_FULL_SIZE_CHARACTER_COUNT = 6;
 /** Returns the share of the overs that is used or, in the chase, of the target that is scored. */
 function getProgress(state) {
   const { runs, elapsedBallCount } = getCurrentInnings(state);
-  if (state.innings.length === 1)
+  if (state.innings.length === 1) {
     return elapsedBallCount / (state.rules.overCount * BALLS_PER_OVER);
+  }
   return Math.max(runs, 0) / Math.max(getChaseTarget(state), 1);
 }
 
