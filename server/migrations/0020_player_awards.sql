@@ -1,21 +1,11 @@
 -- Up Migration
 
--- With the award in the row, updating a player's figures or result does not read the match.
+-- The statement that inserts a match's players now copies the match's columns, including the award,
+-- so the trigger does not read the match once for each row.
 DROP FUNCTION set_player_counters CASCADE;
 
 ALTER TABLE match_players ADD is_player_of_match boolean NOT NULL DEFAULT false;
 UPDATE match_players SET is_player_of_match = true WHERE get_counter(counters, 'awardCount') = 1;
-
-CREATE FUNCTION copy_match_columns() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  SELECT sport, starts_at, ordinal, NEW.membership_id IS NOT DISTINCT FROM player_of_match_id
-  INTO NEW.sport, NEW.starts_at, NEW.match_ordinal, NEW.is_player_of_match
-  FROM matches WHERE id = NEW.match_id;
-  RETURN NEW;
-END $$;
--- Triggers fire in name order, so this one precedes set_player_counters.
-CREATE TRIGGER copy_match_columns BEFORE INSERT ON match_players
-  FOR EACH ROW EXECUTE FUNCTION copy_match_columns();
 
 CREATE FUNCTION set_player_counters() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -69,11 +69,17 @@ export async function countMatches(database, gameId) {
 export function upsertPlayers(database, match, players) {
   return database.executeStatement(
     `MERGE INTO match_players
-     USING jsonb_to_recordset($3) AS player ("membershipId" uuid, team text, result text, figures jsonb)
-       ON match_id = $2 AND membership_id = "membershipId"
+     USING (
+       SELECT summary.*, sport, starts_at, ordinal, player_of_match_id FROM matches,
+         jsonb_to_recordset($3) AS summary ("membershipId" uuid, team text, result text, figures jsonb)
+       WHERE id = $2
+     ) player ON match_id = $2 AND membership_id = "membershipId"
      WHEN MATCHED THEN UPDATE SET team = player.team, result = player.result, figures = player.figures
-     WHEN NOT MATCHED THEN INSERT (group_id, match_id, membership_id, team, result, figures)
-       VALUES ($1, $2, "membershipId", team, result, figures)`,
+     WHEN NOT MATCHED THEN
+       INSERT (group_id, match_id, membership_id, team, result, figures, sport, starts_at,
+         match_ordinal, is_player_of_match)
+       VALUES ($1, $2, "membershipId", team, result, figures, sport, starts_at, ordinal,
+         "membershipId" IS NOT DISTINCT FROM player_of_match_id)`,
     [match.groupId, match.id, JSON.stringify(players)],
   );
 }
