@@ -11,7 +11,7 @@ const LARGE_SIZE = {
   scoreWidth: 48,
 };
 // Several sets in the display size would leave no room for the names.
-const THREE_SET_SIZE = { ...LARGE_SIZE, scoreVariant: 'heading', scoreWidth: 36 };
+const THREE_SET_SIZE = { ...LARGE_SIZE, scoreVariant: 'heading', scoreWidth: 40 };
 const FIVE_SET_SIZE = { ...LARGE_SIZE, scoreVariant: 'title', scoreWidth: 26 };
 
 function getSize(isLarge, columnCount) {
