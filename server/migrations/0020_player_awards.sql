@@ -1,6 +1,6 @@
 -- Up Migration
 
--- The statement that inserts a match's players now copies the match's columns, including the award,
+-- The statement that inserts a match's players copies the match's columns, including the award,
 -- so the trigger does not read the match once for each row.
 DROP FUNCTION set_player_counters CASCADE;
 
