@@ -4,8 +4,8 @@ import { announceToUsers, subscribeUserToGroup } from '../../live/announcements.
 import { parseField } from '../../parseField.js';
 import { generateCode } from '../../secrets.js';
 import { requireDisplayName } from '../account/displayName.js';
-import { requireActionTarget } from '../members/memberAccess.js';
-import { findMembership, insertMembership, updateMembership } from '../members/membersQueries.js';
+import { lockGroupWithMembership, requireActionTarget } from '../members/memberAccess.js';
+import { insertMembership, updateMembership } from '../members/membersQueries.js';
 import { replaceCollectorUpiId } from '../payments/collector.js';
 import { requireGroupCapacity } from '../plans/planLimits.js';
 import { lockGroup, requireCaptain, requireOwner } from './groupAccess.js';
@@ -87,10 +87,7 @@ async function requireNewOwnerCapacity(context, userId) {
 /** Makes a member the owner and a captain. Existing games keep their collector and UPI ID. */
 export async function transferGroup(context, groupId, fields) {
   const { membershipId } = fields;
-  const [group, membership] = await Promise.all([
-    lockGroup(context, groupId),
-    findMembership(context.database, groupId, membershipId),
-  ]);
+  const { group, membership } = await lockGroupWithMembership(context, { groupId, membershipId });
   requireOwner(group, context.user);
   const upiId = parseField(fields, 'upiId', parseUpiId);
   requireActionTarget(group, 'transferGroup', { membershipId, membership });

@@ -3,7 +3,7 @@ import { ApiError } from '../../apiError.js';
 import { parseField } from '../../parseField.js';
 import { lockGroup, requireCaptain, requireGroupReader } from '../groups/groupAccess.js';
 import { requireMemberCapacity } from '../plans/planLimits.js';
-import { requireActionTarget } from './memberAccess.js';
+import { lockGroupWithMembership, requireActionTarget } from './memberAccess.js';
 import { archiveMembership, detachUser } from './memberArchive.js';
 import * as queries from './membersQueries.js';
 
@@ -12,10 +12,7 @@ const MAX_GUEST_COUNT = 2000;
 
 /** Starts a captain's `action`: locks the group and returns the membership that it applies to. */
 async function lockMembership(context, { groupId, membershipId }, action) {
-  const [group, membership] = await Promise.all([
-    lockGroup(context, groupId),
-    queries.findMembership(context.database, groupId, membershipId),
-  ]);
+  const { group, membership } = await lockGroupWithMembership(context, { groupId, membershipId });
   requireCaptain(group.actor);
   requireActionTarget(group, action, { membershipId, membership });
   return membership;
